@@ -1,0 +1,45 @@
+import * as z from 'zod';
+
+import { parseDecimal } from './decimal';
+import { SCORE_ERROR_MESSAGES } from './score';
+
+// These adapt typed text to the model's field schemas, so a form and the server share each rule.
+
+/** Trims the text; blank becomes null. */
+export function createTextInputSchema(
+  schema: z.ZodType<string, string>,
+): z.ZodType<string | null, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(schema.nullable());
+}
+
+/** Accepts digits only, so `1e3` and `0x10` are errors; blank becomes null. */
+export function createIntegerInputSchema(
+  schema: z.ZodType<number, number>,
+): z.ZodType<number | null, string> {
+  return z
+    .string()
+    .trim()
+    .transform((text) => {
+      if (text === '') return null;
+      return /^-?\d+$/.test(text) ? Number(text) : NaN;
+    })
+    .pipe(schema.nullable());
+}
+
+/** Accepts what `parseDecimal` does; blank becomes null. */
+export function createDecimalInputSchema(
+  schema: z.ZodType<string, string>,
+): z.ZodType<string | null, string> {
+  return z
+    .string()
+    .transform((text, context) => {
+      const result = parseDecimal(text);
+      if (result.ok) return result.value;
+      context.addIssue(SCORE_ERROR_MESSAGES[result.error]);
+      return null;
+    })
+    .pipe(schema.nullable());
+}

@@ -1,0 +1,44 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ß: 'ss', æ: 'ae', œ: 'oe' };
+
+/** The form that search and sort compare: without case, accents or outer spaces. */
+export function foldText(text: string): string {
+  return text
+    .trim()
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(/[øłđßæœ]/g, (letter) => BASE_LETTERS[letter] ?? letter);
+}
+
+/** The form in which two names count as the same name: case is ignored, accents are not. */
+export function getNameKey(name: string): string {
+  return name.trim().toLowerCase().normalize('NFC');
+}
+
+/** Code-unit order, which unlike `localeCompare` is the same on every device. */
+export function compareStrings(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+export function sortByName<Item extends { id: string; name: string }>(
+  items: Iterable<Item>,
+): Item[] {
+  return Array.from(items, (item) => ({ item, key: foldText(item.name) }))
+    .sort(
+      (left, right) =>
+        compareStrings(left.key, right.key) || compareStrings(left.item.id, right.item.id),
+    )
+    .map(({ item }) => item);
+}
+
+export function filterByName<Item extends { name: string }>(
+  items: readonly Item[],
+  query: string,
+): readonly Item[] {
+  const foldedQuery = foldText(query);
+  if (foldedQuery === '') return items;
+  return items.filter(({ name }) => foldText(name).includes(foldedQuery));
+}

@@ -1,0 +1,20 @@
+import type { Result } from '../model';
+
+export interface Session {
+  token: string;
+  userId: string;
+  email: string;
+}
+
+export type AuthFailure =
+  | { kind: 'unreachable' }
+  | { kind: 'invalid-email' }
+  | { kind: 'invalid-code' }
+  | { kind: 'rate-limited'; retryAfterSeconds: number };
+
+export interface AuthClient {
+  requestCode(email: string): Promise<Result<void, AuthFailure>>;
+  verifyCode(email: string, code: string): Promise<Result<Session, AuthFailure>>;
+  /** Revokes `token` on the server. It never rejects, because signing out must work offline. */
+  signOut(token: string): Promise<void>;
+}

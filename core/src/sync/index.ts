@@ -1,0 +1,2 @@
+export * from './authClient';
+export * from './transport';

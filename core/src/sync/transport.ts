@@ -1,0 +1,30 @@
+import type { Changes, Digest, RawChanges, RejectedUnit, Result } from '../model';
+
+export type TransportFailure =
+  | { kind: 'unauthorized' }
+  | { kind: 'payload-too-large' }
+  | { kind: 'network-error' }
+  | { kind: 'timeout' }
+  | { kind: 'http-error'; status: number }
+  /** A 2xx whose body is not the API's, as a captive portal sends. */
+  | { kind: 'invalid-response' };
+
+export interface PullPage {
+  changes: RawChanges;
+  /** The cursor for the next pull. */
+  serverTime: string;
+  hasMore: boolean;
+  /** Present on the last page. */
+  digest?: Digest;
+}
+
+export interface PushReceipt {
+  accepted: number;
+  rejected: RejectedUnit[];
+}
+
+export interface SyncTransport {
+  pull(token: string, since: string | null): Promise<Result<PullPage, TransportFailure>>;
+  push(token: string, changes: Changes): Promise<Result<PushReceipt, TransportFailure>>;
+  deleteAccount(token: string): Promise<Result<void, TransportFailure>>;
+}
