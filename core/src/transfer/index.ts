@@ -1,0 +1,4 @@
+export * from './ImportError';
+export * from './notices';
+export * from './progress';
+export * from './source';
