@@ -1,0 +1,57 @@
+import type { Result } from '@tracker/core/model';
+import type { SyncTransport, TransportFailure } from '@tracker/core/sync';
+import type * as z from 'zod';
+
+import { API_PATHS, pullReplySchema, pushReplySchema } from './schemas';
+import {
+  HTTP_STATUS,
+  type HttpClientOptions,
+  type HttpReply,
+  type HttpRequest,
+  parseReplyBody,
+  sendRequest,
+} from './sendRequest';
+
+export function createHttpSyncTransport({ baseUrl }: HttpClientOptions): SyncTransport {
+  async function requestJson<Body>(
+    request: HttpRequest,
+    schema: z.ZodType<Body>,
+  ): Promise<Result<Body, TransportFailure>> {
+    const result = await sendRequest(baseUrl, request);
+    if (!result.ok) return result;
+
+    const reply = result.value;
+    const body = reply.ok ? parseReplyBody(schema, reply) : null;
+    return body === null ? { ok: false, error: classifyFailure(reply) } : { ok: true, value: body };
+  }
+
+  return {
+    pull(token, since) {
+      const query = since === null ? '' : `?since=${encodeURIComponent(since)}`;
+      return requestJson({ method: 'GET', path: API_PATHS.sync + query, token }, pullReplySchema);
+    },
+
+    push(token, changes) {
+      const body = { changes };
+      return requestJson({ method: 'POST', path: API_PATHS.sync, token, body }, pushReplySchema);
+    },
+
+    async deleteAccount(token) {
+      const path = API_PATHS.account;
+      const result = await sendRequest(baseUrl, { method: 'DELETE', path, token });
+      if (!result.ok) return result;
+
+      // Only the API's own 204 counts, because a captive portal answers every request with 200.
+      return result.value.status === HTTP_STATUS.noContent
+        ? { ok: true, value: undefined }
+        : { ok: false, error: classifyFailure(result.value) };
+    },
+  };
+}
+
+function classifyFailure({ ok, status }: HttpReply): TransportFailure {
+  if (ok) return { kind: 'invalid-response' };
+  if (status === HTTP_STATUS.unauthorized) return { kind: 'unauthorized' };
+  if (status === HTTP_STATUS.payloadTooLarge) return { kind: 'payload-too-large' };
+  return { kind: 'http-error', status };
+}

@@ -1,0 +1,3 @@
+export type { PageLimits, PullReply } from './pull';
+export * from './syncService';
+export type * from './syncStore';

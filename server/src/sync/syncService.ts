@@ -1,0 +1,45 @@
+import type { Clock } from '@tracker/core/library';
+import { countUnitRows, parseUnits, type RawChanges } from '@tracker/core/model';
+import type { PushReceipt } from '@tracker/core/sync';
+
+import { type PageLimits, type PullReply, readPage } from './pull';
+import { storeNewerUnits } from './push';
+import type { SyncStore } from './syncStore';
+
+const DEFAULT_PAGE_LIMITS: PageLimits = { maxUnitCount: 1000, maxByteCount: 1024 * 1024 };
+
+/** `pull` and `push` resolve to null if the account does not exist. */
+export interface SyncService {
+  pull(userId: string, since: string | null): Promise<PullReply | null>;
+  push(userId: string, changes: RawChanges): Promise<PushReceipt | null>;
+  deleteAccount(userId: string): Promise<void>;
+}
+
+interface SyncServiceOptions {
+  store: SyncStore;
+  clock: Clock;
+  pageLimits?: PageLimits;
+}
+
+export function createSyncService({
+  store,
+  clock,
+  pageLimits = DEFAULT_PAGE_LIMITS,
+}: SyncServiceOptions): SyncService {
+  return {
+    pull(userId, since) {
+      return store.readAccount(userId, (account) => readPage(account, since, pageLimits));
+    },
+
+    push(userId, changes) {
+      const { units, rejected } = parseUnits(changes);
+      const accepted = units.reduce((rowCount, unit) => rowCount + countUnitRows(unit), 0);
+      return store.writeAccount(userId, async (account) => {
+        await storeNewerUnits(account, units, clock.now());
+        return { accepted, rejected };
+      });
+    },
+
+    deleteAccount: (userId) => store.deleteAccount(userId),
+  };
+}

@@ -1,0 +1,54 @@
+import type { Digest, Unit, UnitRef, UnitVersion } from '@tracker/core/model';
+
+export interface AccountState {
+  /** The highest stamp of the account's units, in epoch milliseconds; 0 if it has none. */
+  lastStamp: number;
+  digest: Digest;
+}
+
+export interface UnitMetadata {
+  /** When the server stored this version, in epoch milliseconds. Unique within an account. */
+  stamp: number;
+  /** The size of the record's JSON, which bounds a page before its records are read. */
+  byteCount: number;
+}
+
+export type StoredUnit = Unit & UnitMetadata;
+
+/** The stamps that are greater than `after` and at most `through`. */
+export interface StampRange {
+  after: number;
+  through: number;
+}
+
+export interface AccountReader {
+  state: AccountState;
+  /** The first `limit` units whose stamp is greater than `afterStamp`, in stamp order. */
+  listMetadata(afterStamp: number, limit: number): Promise<UnitMetadata[]>;
+  /** The units of each table are in stamp order. */
+  readUnits(range: StampRange): Promise<Unit[]>;
+}
+
+export interface AccountWriter {
+  state: AccountState;
+  /** Omits the units that are not stored. */
+  readVersions(refs: UnitRef[]): Promise<(UnitRef & UnitVersion)[]>;
+  /** Inserts or replaces `units`, children included, and replaces the account's state. */
+  writeUnits(units: StoredUnit[], state: AccountState): Promise<void>;
+}
+
+/** Storage only; `createSyncService` holds the protocol. Null means that there is no account. */
+export interface SyncStore {
+  /** Runs `read` against one snapshot. */
+  readAccount<Value>(
+    userId: string,
+    read: (account: AccountReader) => Promise<Value>,
+  ): Promise<Value | null>;
+  /** Runs `write` in one transaction that holds the account's lock. */
+  writeAccount<Value>(
+    userId: string,
+    write: (account: AccountWriter) => Promise<Value>,
+  ): Promise<Value | null>;
+  /** Waits for the account's lock, then removes the account and all that belongs to it. */
+  deleteAccount(userId: string): Promise<void>;
+}
