@@ -1,10 +1,9 @@
+import * as z from 'zod';
+
 import type { Result } from '../model';
 
-export interface Session {
-  token: string;
-  userId: string;
-  email: string;
-}
+export const sessionSchema = z.object({ token: z.string(), userId: z.string(), email: z.string() });
+export type Session = z.output<typeof sessionSchema>;
 
 export type AuthFailure =
   | { kind: 'unreachable' }

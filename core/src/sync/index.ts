@@ -1,2 +1,7 @@
 export * from './authClient';
+export type { Timers } from './RetryTimer';
+export type { SessionStore } from './sessionStore';
+export type { SyncStatus } from './status';
+export * from './SyncEngine';
+export type { SyncFailure, SyncProgress } from './SyncRun';
 export * from './transport';

@@ -21,6 +21,10 @@ export interface PullPage {
 export interface PushReceipt {
   accepted: number;
   rejected: RejectedUnit[];
+  /** The account's last stamp before this push. */
+  previousServerTime?: string;
+  /** The account's last stamp after this push. */
+  serverTime?: string;
 }
 
 export interface SyncTransport {

@@ -1,0 +1,44 @@
+import type { LibraryState, Transaction } from '../../library';
+import { UNIT_TABLES } from '../../model';
+import { dispatchAccountEvent } from '../accountEvents';
+import { enqueueAllUnits } from '../queue';
+import type { SyncRun } from '../SyncRun';
+
+/** Links the local data to the signed-in account, unless the user must choose Merge or Replace. */
+export async function linkAccount(run: SyncRun): Promise<'linked' | 'choice-required'> {
+  const { userId: linkedUserId, signIn } = run.state.syncState;
+  if (linkedUserId === run.userId) return 'linked';
+  if (signIn?.isChoiceRequired) return 'choice-required';
+
+  if (!hasUnits(run.state)) {
+    await mergeWithAccount(run);
+    return 'linked';
+  }
+
+  if (linkedUserId === null) {
+    const { units, cursor } = await run.pullPage(null);
+    if (units.length === 0) {
+      await run.transact((transaction) => linkAllUnits(transaction, run.userId, cursor));
+      return 'linked';
+    }
+  }
+
+  await run.transact((transaction) => {
+    dispatchAccountEvent(transaction, { type: 'choice-requested' });
+  });
+  return 'choice-required';
+}
+
+/** Merge: the next sync pushes every unit and pulls from the start, which gives the union by id. */
+export function mergeWithAccount(run: SyncRun): Promise<void> {
+  return run.transact((transaction) => linkAllUnits(transaction, run.userId, null));
+}
+
+function linkAllUnits(transaction: Transaction, userId: string, cursor: string | null): void {
+  enqueueAllUnits(transaction);
+  dispatchAccountEvent(transaction, { type: 'account-linked', userId, cursor });
+}
+
+function hasUnits(state: LibraryState): boolean {
+  return UNIT_TABLES.some((table) => state[table].size > 0);
+}

@@ -1,0 +1,42 @@
+import { listUnits, putUnit, removeUnit, type Transaction } from '../library';
+import { getUnitKey, getUnitRef, type Unit } from '../model';
+import { dispatchAccountEvent } from './accountEvents';
+import { downloadPages } from './phases/pull';
+import { SyncError, type SyncRun } from './SyncRun';
+
+/** Downloads the whole account, and only then swaps it for the local data in one transaction. */
+export async function replaceDevice(run: SyncRun): Promise<void> {
+  const confirmedQueue = run.state.pending;
+  // Keyed, because a unit that another device edits during the download appears on two pages.
+  const unitsByKey = new Map<string, Unit>();
+  const { cursor } = await downloadPages(run, null, ({ units }) => {
+    for (const unit of units) unitsByKey.set(getUnitKey(getUnitRef(unit)), unit);
+  });
+
+  await run.transact((transaction) => {
+    // The user did not agree to lose an edit that was saved after the confirmation.
+    if (transaction.state.pending !== confirmedQueue) throw new SyncError({ kind: 'canceled' });
+    replaceUnits(transaction, unitsByKey);
+    clearDeviceData(transaction, unitsByKey);
+    dispatchAccountEvent(transaction, { type: 'account-linked', userId: run.userId, cursor });
+  });
+}
+
+function replaceUnits(transaction: Transaction, unitsByKey: ReadonlyMap<string, Unit>): void {
+  for (const ref of listUnits(transaction.state).map(getUnitRef)) {
+    if (!unitsByKey.has(getUnitKey(ref))) removeUnit(transaction, ref);
+  }
+  for (const unit of unitsByKey.values()) putUnit(transaction, unit, 'sync');
+}
+
+function clearDeviceData(
+  { state, draft }: Transaction,
+  unitsByKey: ReadonlyMap<string, Unit>,
+): void {
+  draft.drafts.clear();
+  draft.keptPlays.clear();
+  for (const gameId of state.covers.keys()) {
+    const game = unitsByKey.get(getUnitKey({ table: 'games', id: gameId }));
+    if (game?.record.deletedAt !== null) draft.covers.delete(gameId);
+  }
+}
