@@ -77,7 +77,10 @@ export class SyncRun {
   }
 
   pushUnits(units: readonly Unit[]): Promise<Result<PushReceipt, TransportFailure>> {
-    return this.sendRequest((token) => this.transport.push(token, flattenUnits(units)));
+    const { lastPulledAt } = this.state.syncState;
+    return this.sendRequest((token) =>
+      this.transport.push(token, flattenUnits(units), lastPulledAt),
+    );
   }
 
   async pullPage(since: string | null): Promise<UnitPage> {

@@ -21,14 +21,16 @@ export interface PullPage {
 export interface PushReceipt {
   accepted: number;
   rejected: RejectedUnit[];
-  /** The account's last stamp before this push. */
-  previousServerTime?: string;
-  /** The account's last stamp after this push. */
+  /** The cursor past this push. Present only if the account had no other change after `since`. */
   serverTime?: string;
 }
 
 export interface SyncTransport {
   pull(token: string, since: string | null): Promise<Result<PullPage, TransportFailure>>;
-  push(token: string, changes: Changes): Promise<Result<PushReceipt, TransportFailure>>;
+  push(
+    token: string,
+    changes: Changes,
+    since: string | null,
+  ): Promise<Result<PushReceipt, TransportFailure>>;
   deleteAccount(token: string): Promise<Result<void, TransportFailure>>;
 }

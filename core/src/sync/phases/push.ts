@@ -3,7 +3,6 @@ import { countUnitRows, getUnitKey, getUnitRef, type RejectedUnit, type Unit } f
 import { dispatchAccountEvent } from '../accountEvents';
 import { listSendableUnits } from '../queue';
 import { SyncError, type SyncRun } from '../SyncRun';
-import type { PushReceipt } from '../transport';
 
 export const DEFAULT_BATCH_ROWS = 4000;
 export const REDUCED_BATCH_ROWS = 200;
@@ -54,9 +53,10 @@ async function pushBatch(
 ): Promise<'acknowledged' | 'too-large'> {
   const result = await run.pushUnits(batch);
   if (result.ok) {
+    const { rejected, serverTime: cursor } = result.value;
     await run.transact((transaction) => {
-      acknowledgeUnits(transaction, batch, result.value.rejected);
-      advanceCursorPastPush(transaction, result.value);
+      acknowledgeUnits(transaction, batch, rejected);
+      if (cursor) dispatchAccountEvent(transaction, { type: 'cursor-advanced', cursor });
     });
     return 'acknowledged';
   }
@@ -84,13 +84,5 @@ function acknowledgeUnits(
     const rejection = reasonsByKey.get(key);
     if (rejection === undefined) draft.pending.delete(key);
     else draft.pending.set(key, { ...ref, rejection });
-  }
-}
-
-/** The stamps between the receipt's two times belong to this push, so they need not be pulled. */
-function advanceCursorPastPush(transaction: Transaction, receipt: PushReceipt): void {
-  const wasUpToDate = transaction.state.syncState.lastPulledAt === receipt.previousServerTime;
-  if (wasUpToDate && receipt.serverTime !== undefined) {
-    dispatchAccountEvent(transaction, { type: 'cursor-advanced', cursor: receipt.serverTime });
   }
 }
