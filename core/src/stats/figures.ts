@@ -1,0 +1,62 @@
+import type { LibraryView } from '../library';
+import { computeWinPercent } from '../rules';
+import { filterPlays, type PlayFilter } from './playFilter';
+
+/** A number of plays, and the filter that lists exactly those plays. */
+export interface PlayCount {
+  readonly count: number;
+  readonly filter: PlayFilter;
+}
+
+/** Wins among the plays whose result counts. */
+export interface WinRecord {
+  plays: PlayCount;
+  wins: PlayCount;
+  /** Null when `plays.count` is 0. */
+  winPercent: number | null;
+}
+
+export function countPlays(view: LibraryView, filter: PlayFilter): PlayCount {
+  return { count: filterPlays(view, filter).length, filter };
+}
+
+export function createWinRecord(plays: PlayCount, wins: PlayCount): WinRecord {
+  return { plays, wins, winPercent: computeWinPercent(wins.count, plays.count) };
+}
+
+/** The higher exact rate first; cross-multiplied, so rounding never makes a tie. */
+export function compareWinRates(left: WinRecord, right: WinRecord): number {
+  return (
+    right.wins.count * Math.max(left.plays.count, 1) -
+    left.wins.count * Math.max(right.plays.count, 1)
+  );
+}
+
+/** More wins first, then the higher rate. */
+export function compareWins(left: WinRecord, right: WinRecord): number {
+  return right.wins.count - left.wins.count || compareWinRates(left, right);
+}
+
+/** Null when `values` is empty. */
+export function computeMedian(values: readonly number[]): number | null {
+  const sorted = [...values].sort((left, right) => left - right);
+  const lower = sorted[Math.floor((sorted.length - 1) / 2)];
+  const upper = sorted[Math.floor(sorted.length / 2)];
+  return lower === undefined || upper === undefined ? null : (lower + upper) / 2;
+}
+
+/** The median duration in whole minutes; null when no play has a duration. */
+export function computeTypicalMinutes(
+  plays: readonly { durationMin: number | null }[],
+): number | null {
+  const median = computeMedian(plays.flatMap(({ durationMin }) => durationMin ?? []));
+  return median === null ? null : Math.round(median);
+}
+
+/** Rounds half to even, so that the expected wins and the gap shown still add up to the wins. */
+export function roundToTenth(value: number): number {
+  const tenths = Number((value * 10).toFixed(5));
+  const isHalfway = Math.abs(tenths % 1) === 0.5;
+  // Adding 0 turns a negative zero, which would display as "-0", into 0.
+  return (isHalfway ? 2 * Math.round(tenths / 2) : Math.round(tenths)) / 10 + 0;
+}

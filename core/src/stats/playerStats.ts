@@ -1,0 +1,112 @@
+import type { LibraryView } from '../library';
+import type { Player } from '../model';
+import { MIN_RANKED_PLAY_COUNT, sortByName } from '../rules';
+import { compareWinRates, type WinRecord } from './figures';
+import { countByMonth, type MonthlySeries } from './monthlySeries';
+import { countWinRecord, findNemesis, listOpponents, type Opponent } from './opponents';
+import {
+  addSeat,
+  createPlayerRecord,
+  createPlayerTally,
+  listPlayerRecords,
+  type PlayerRecord,
+  type PlayerTally,
+} from './playerRecords';
+import { filterPlays, type PlayFilter } from './playFilter';
+import { type PlaySelection, selectPlays } from './playIndex';
+import { computeStreaks, type Streaks } from './streaks';
+
+export interface RosterEntry {
+  player: Player;
+  record: PlayerRecord;
+}
+
+export interface GameRecord {
+  gameId: string;
+  record: PlayerRecord;
+}
+
+export interface PlayerStats extends PlayerRecord {
+  coop: WinRecord;
+  solo: WinRecord;
+  favoriteGame: GameRecord | null;
+  bestGame: GameRecord | null;
+  /** By plays, then by the most recent play. */
+  games: GameRecord[];
+  /** From the month of the player's first play to that of their last. */
+  winsPerMonth: MonthlySeries;
+  streaks: Streaks;
+  nemesis: Opponent | null;
+  /** Everyone who shared a play, the most frequent company first. */
+  opponents: Opponent[];
+}
+
+/** Every player, archived ones included, by name. */
+export function listRoster(view: LibraryView): readonly RosterEntry[] {
+  return view.derive(buildRoster);
+}
+
+function buildRoster(view: LibraryView): RosterEntry[] {
+  const records = listPlayerRecords(selectPlays(view, {}));
+  const recordsById = new Map(records.map((record) => [record.playerId, record]));
+  return sortByName(view.players.values()).map((player) => ({
+    player,
+    record: recordsById.get(player.id) ?? createPlayerRecord(createPlayerTally(player.id), {}),
+  }));
+}
+
+/** `playerId` is the id of a player in `view.players`. */
+export function computePlayerStats(view: LibraryView, playerId: string): PlayerStats {
+  const selection = selectPlays(view, { playerIds: [playerId] });
+  const { record, games } = tallyPlayerGames(selection, playerId);
+  const opponents = listOpponents(selection, playerId);
+  return {
+    ...record,
+    coop: countWinRecord(view, [playerId], 'coop'),
+    solo: countWinRecord(view, [playerId], 'solo'),
+    favoriteGame: games[0] ?? null,
+    bestGame: findBestGame(games),
+    games,
+    winsPerMonth: computeWinsPerMonth(view, playerId),
+    streaks: computeStreaks(view.getPlayerPlays(playerId), playerId),
+    nemesis: findNemesis(opponents),
+    opponents,
+  };
+}
+
+function tallyPlayerGames(
+  { plays }: PlaySelection,
+  playerId: string,
+): { record: PlayerRecord; games: GameRecord[] } {
+  const totalTally = createPlayerTally(playerId);
+  const gameTallies = new Map<string, PlayerTally>();
+  for (const play of plays) {
+    const isWinner = play.seats.some((seat) => seat.isWinner && seat.playerId === playerId);
+    const gameTally = gameTallies.get(play.gameId) ?? createPlayerTally(playerId);
+    gameTallies.set(play.gameId, gameTally);
+    addSeat(gameTally, play, isWinner);
+    addSeat(totalTally, play, isWinner);
+  }
+  const games = Array.from(gameTallies, ([gameId, tally]) => ({
+    gameId,
+    record: createPlayerRecord(tally, { gameId }),
+  })).sort((left, right) => right.record.plays.count - left.record.plays.count);
+  return { record: createPlayerRecord(totalTally, {}), games };
+}
+
+/** `games` is sorted by plays, then recency, which therefore breaks ties. */
+function findBestGame(games: readonly GameRecord[]): GameRecord | null {
+  const [bestGame] = games
+    .filter(({ record }) => record.overall.plays.count >= MIN_RANKED_PLAY_COUNT)
+    .sort((left, right) => compareWinRates(left.record.overall, right.record.overall));
+  return bestGame ?? null;
+}
+
+function computeWinsPerMonth(view: LibraryView, playerId: string): MonthlySeries {
+  const filter: PlayFilter = { winnerIds: [playerId] };
+  const plays = view.getPlayerPlays(playerId);
+  const newestMs = plays[0]?.playedAtMs;
+  const oldestMs = plays.at(-1)?.playedAtMs;
+  if (newestMs === undefined || oldestMs === undefined) return { months: [], filter };
+  return { months: countByMonth(filterPlays(view, filter), oldestMs, newestMs), filter };
+}
