@@ -1,0 +1,63 @@
+import { API_PATHS, HTTP_STATUS, pullQuerySchema, pushRequestSchema } from '@tracker/api';
+import type { RawChanges } from '@tracker/core/model';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { HttpError, UnauthorizedError } from '../http/errors';
+import { parseInput, readBearerToken } from '../http/request';
+import type { SyncService } from './syncService';
+
+/** Bounds the validation work and the `rejected` list that a body of tiny rows could cause. */
+const MAX_PUSH_ROW_COUNT = 10_000;
+
+/** Resolves to the token's userId, or to null if the token is unknown or expired. */
+export type Authenticator = (token: string) => Promise<string | null>;
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    userId: string;
+  }
+}
+
+export function registerSyncRoutes(
+  server: FastifyInstance,
+  sync: SyncService,
+  authenticateToken: Authenticator,
+): void {
+  async function authenticateRequest(request: FastifyRequest): Promise<void> {
+    const userId = await authenticateToken(readBearerToken(request));
+    if (userId === null) throw new UnauthorizedError();
+    request.userId = userId;
+  }
+
+  server.decorateRequest('userId', '');
+  // onRequest runs before the body is read, so an anonymous client cannot make the server parse one.
+  const options = { onRequest: authenticateRequest };
+
+  server.get(API_PATHS.sync, options, async (request) => {
+    const { since = null } = parseInput(pullQuerySchema, request.query);
+    const page = await sync.pull(request.userId, since);
+    if (!page) throw new UnauthorizedError();
+    return page;
+  });
+
+  server.post(API_PATHS.sync, options, async (request) => {
+    const { changes } = parseInput(pushRequestSchema, request.body);
+    assertRowLimit(changes);
+    const receipt = await sync.push(request.userId, changes);
+    if (!receipt) throw new UnauthorizedError();
+    return receipt.rejected.length > 0 ? receipt : { accepted: receipt.accepted };
+  });
+
+  server.delete(API_PATHS.account, options, async (request, reply) => {
+    await sync.deleteAccount(request.userId);
+    return reply.code(HTTP_STATUS.noContent).send();
+  });
+}
+
+function assertRowLimit(changes: RawChanges): void {
+  const rowCount = Object.values(changes).reduce((count, rows) => count + rows.length, 0);
+  if (rowCount > MAX_PUSH_ROW_COUNT) {
+    const message = `changes: ${rowCount} rows exceed the limit of ${MAX_PUSH_ROW_COUNT}`;
+    throw new HttpError(HTTP_STATUS.payloadTooLarge, message);
+  }
+}

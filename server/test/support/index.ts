@@ -1,0 +1,4 @@
+export * from './backend';
+export * from './scratchDatabase';
+export * from './serverProcess';
+export * from './smtpListener';
