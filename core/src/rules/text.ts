@@ -1,6 +1,8 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ß: 'ss', æ: 'ae', œ: 'oe' };
+/** Whitespace, and the punctuation of ASCII, Latin-1 and the General Punctuation block. */
+const WORD_SEPARATORS = /[\s!-/:-@[-`{-¿\u2000-\u206f]+/;
 
 /** The form that search and sort compare: without case, accents or outer spaces. */
 export function foldText(text: string): string {
@@ -10,6 +12,11 @@ export function foldText(text: string): string {
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
     .replace(/[øłđßæœ]/g, (letter) => BASE_LETTERS[letter] ?? letter);
+}
+
+/** The folded words of `text`, without punctuation. */
+export function splitWords(text: string): string[] {
+  return foldText(text).split(WORD_SEPARATORS).filter(Boolean);
 }
 
 /** The form in which two names count as the same name: case is ignored, accents are not. */
