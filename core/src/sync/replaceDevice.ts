@@ -6,7 +6,9 @@ import { SyncError, type SyncRun } from './SyncRun';
 
 /** Downloads the whole account, and only then swaps it for the local data in one transaction. */
 export async function replaceDevice(run: SyncRun): Promise<void> {
-  const confirmedQueue = run.state.pending;
+  const { syncState, pending: confirmedQueue } = run.state;
+  if (!syncState.signIn?.isChoiceRequired) throw new SyncError({ kind: 'canceled' });
+
   // Keyed, because a unit that another device edits during the download appears on two pages.
   const unitsByKey = new Map<string, Unit>();
   const { cursor } = await downloadPages(run, null, ({ units }) => {

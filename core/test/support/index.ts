@@ -1,3 +1,4 @@
 export * from './builders';
 export * from './memoryStorage';
+export * from './syncStandIns';
 export * from './testLibrary';

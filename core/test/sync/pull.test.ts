@@ -1,0 +1,158 @@
+import { describe, expect, test } from 'vitest';
+
+import { EMPTY_DIGEST, updateDigest } from '../../src/model';
+import {
+  buildFailure,
+  buildGuestPlay,
+  buildPage,
+  buildReceipt,
+  CURSOR,
+  GAME,
+  logPlay,
+  NEXT_CURSOR,
+  signInAndSync,
+  startEngine,
+  startSyncedEngine,
+  waitForIdle,
+} from './harness';
+
+const EARLIER = '2024-01-01T00:00:00.000Z';
+const LOCAL_TIME = '2024-01-02T00:00:00.000Z';
+const LATER = '2024-01-03T00:00:00.000Z';
+const PLAY = buildGuestPlay('play', { notes: 'local', updatedAt: LOCAL_TIME });
+
+function buildPageWithPlay(updatedAt: string) {
+  return buildPage({ plays: [{ ...PLAY, notes: 'server', updatedAt }] });
+}
+
+describe('applying a page', () => {
+  test.each([
+    { age: 'an earlier', updatedAt: EARLIER, winner: 'local', pendingCount: 1 },
+    { age: 'an equally old', updatedAt: LOCAL_TIME, winner: 'server', pendingCount: 0 },
+    { age: 'a later', updatedAt: LATER, winner: 'server', pendingCount: 0 },
+  ])('a pending play against $age server version: $winner wins', async (scenario) => {
+    const { library, engine, transport } = await startEngine({ plays: [PLAY] });
+    const rejected = [{ table: 'plays', id: PLAY.id, reason: 'invalid' } as const];
+    transport.push.mockResolvedValueOnce(buildReceipt({ rejected }));
+    await signInAndSync(engine);
+    transport.pull.mockResolvedValueOnce(buildPageWithPlay(scenario.updatedAt));
+
+    await engine.sync();
+
+    expect(library.getState().plays.get(PLAY.id)?.notes).toBe(scenario.winner);
+    expect(engine.getStatus().pendingCount).toBe(scenario.pendingCount);
+  });
+
+  test('a pulled play keeps its timestamp and is not pushed back', async () => {
+    const { library, engine, transport } = await startSyncedEngine({ plays: [PLAY] });
+    transport.pull.mockResolvedValueOnce(buildPageWithPlay(LATER));
+
+    await engine.sync();
+
+    expect(library.getState().plays.get(PLAY.id)?.updatedAt).toBe(LATER);
+    expect(transport.push).not.toHaveBeenCalled();
+  });
+
+  test('an acknowledged play is pushed again if the server returns an earlier version', async () => {
+    const { engine, transport } = await startSyncedEngine({ plays: [PLAY] });
+    transport.pull.mockResolvedValueOnce(buildPageWithPlay(EARLIER));
+
+    await engine.sync();
+
+    expect(transport.push.mock.lastCall?.[1].plays).toMatchObject([{ notes: 'local' }]);
+  });
+
+  test("a pulled game keeps the device's cover", async () => {
+    const { library, engine, transport } = await startSyncedEngine({ games: [GAME] });
+    await library.transact(({ draft }) => void draft.covers.set(GAME.id, 'cover-key'));
+    transport.pull.mockResolvedValueOnce(buildPage({ games: [{ ...GAME, updatedAt: LATER }] }));
+
+    await engine.sync();
+
+    expect(library.getState().covers.get(GAME.id)).toBe('cover-key');
+  });
+});
+
+describe('the cursor', () => {
+  test('an interrupted download resumes after its last applied page', async () => {
+    const { engine, transport } = await startSyncedEngine();
+    transport.pull
+      .mockResolvedValueOnce(
+        buildPage({ plays: [PLAY] }, { serverTime: NEXT_CURSOR, hasMore: true }),
+      )
+      .mockResolvedValueOnce(buildFailure());
+    await engine.sync();
+
+    await engine.sync();
+
+    const cursors = transport.pull.mock.calls.map(([, since]) => since);
+    expect(cursors).toEqual([CURSOR, NEXT_CURSOR, NEXT_CURSOR]);
+  });
+
+  test('a page that cannot be stored does not move the cursor', async () => {
+    const { library, engine, transport, storage } = await startSyncedEngine();
+    transport.pull.mockResolvedValueOnce(buildPage({ plays: [PLAY] }, { serverTime: NEXT_CURSOR }));
+    storage.writeError = new Error('Quota exceeded');
+
+    await engine.sync();
+
+    expect(engine.getStatus().failure).toEqual({ kind: 'storage-error' });
+    expect(library.getState().syncState.lastPulledAt).toBe(CURSOR);
+  });
+
+  test('a page with an unreadable unit does not move the cursor', async () => {
+    const { library, engine, transport } = await startSyncedEngine();
+    const games = [{ ...GAME, name: '' }];
+    transport.pull.mockResolvedValueOnce(buildPage({ games }, { serverTime: NEXT_CURSOR }));
+
+    await engine.sync();
+
+    expect(engine.getStatus().failure).toEqual({ kind: 'invalid-response' });
+    expect(library.getState().syncState.lastPulledAt).toBe(CURSOR);
+  });
+});
+
+describe('self-repair', () => {
+  const MATCHING_PAGE = buildPage({}, { digest: updateDigest(EMPTY_DIGEST, null, PLAY) });
+  const DIVERGED_PAGE = buildPage({}, { digest: EMPTY_DIGEST });
+
+  test('a matching digest pushes nothing', async () => {
+    const { engine, transport } = await startSyncedEngine({ plays: [PLAY] });
+    transport.pull.mockResolvedValue(MATCHING_PAGE);
+
+    await engine.sync();
+
+    expect(transport.push).not.toHaveBeenCalled();
+  });
+
+  test('a different digest pushes everything and pulls from the start', async () => {
+    const { engine, transport, listPushedPlayCounts } = await startSyncedEngine({ plays: [PLAY] });
+    transport.pull.mockResolvedValueOnce(DIVERGED_PAGE);
+
+    await engine.sync();
+
+    expect(listPushedPlayCounts()).toEqual([1]);
+    expect(transport.pull.mock.lastCall?.[1]).toBeNull();
+  });
+
+  test('a digest that stays different is repaired only once, even across a restart', async () => {
+    const { engine, transport, restartApp } = await startSyncedEngine({ plays: [PLAY] });
+    transport.pull.mockResolvedValue(DIVERGED_PAGE);
+    await engine.sync();
+
+    await restartApp();
+
+    expect(transport.push).toHaveBeenCalledOnce();
+  });
+
+  test('a second restore of the same database backup is repaired again', async () => {
+    const { engine, transport } = await startSyncedEngine({ plays: [PLAY] });
+    transport.pull.mockResolvedValueOnce(DIVERGED_PAGE).mockResolvedValueOnce(MATCHING_PAGE);
+    await engine.sync();
+    transport.pull.mockResolvedValueOnce(DIVERGED_PAGE);
+
+    await engine.sync();
+
+    expect(transport.push).toHaveBeenCalledTimes(2);
+  });
+});
