@@ -1,0 +1,73 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import Papa from 'papaparse';
+
+import type { LibraryView, ResolvedPlay } from '../../library';
+import { computeRanks } from '../../rules';
+import {
+  EXPORT_COLUMNS,
+  EXPORTED_SCORING_MODES,
+  type ExportHeader,
+  formatExportedList,
+  FORMULA_PATTERN,
+} from '../spreadsheet/exportFormat';
+
+/** Only strings are escaped as formulas, so a negative score is passed as a number. */
+type ExportRow = Record<ExportHeader, string | number | null>;
+
+/** Without it, Excel reads the file in the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const NEWLINE = '\r\n';
+const HEADERS = EXPORT_COLUMNS.map(([header]) => header);
+
+/** Every play, oldest first, with a row for each participant. */
+export function exportPlaysCsv(view: LibraryView): string {
+  const options = { columns: HEADERS, header: false, escapeFormulae: FORMULA_PATTERN };
+  const playLines = view.plays.map((play) => Papa.unparse(listPlayRows(view, play), options));
+  const lines = [Papa.unparse([HEADERS])].concat(playLines.reverse());
+  return BYTE_ORDER_MARK + lines.join(NEWLINE) + NEWLINE;
+}
+
+function listPlayRows(view: LibraryView, play: ResolvedPlay): ExportRow[] {
+  const scores = play.participants.map(({ score }) => score);
+  const ranks = computeRanks(scores, play.scoringMode);
+  const playCells = {
+    Date: lightFormat(play.playedAtMs, 'yyyy-MM-dd'),
+    Time: lightFormat(play.playedAtMs, 'HH:mm'),
+    Game: view.getGame(play.gameId).name,
+    'Scoring mode': EXPORTED_SCORING_MODES[play.scoringMode],
+    "Don't count the result": formatFlag(play.resultIgnored),
+    Expansions: formatExportedList(view.getPlayExpansions(play).map(({ name }) => name)),
+    Variant: play.variant,
+    'Duration (min)': play.durationMin,
+    Location: play.location,
+    Notes: play.notes,
+    'Played at (UTC)': play.playedAt,
+    'Play ID': play.id,
+    'Game ID': play.gameId,
+  };
+  return play.participants.map((participant, index) => ({
+    ...playCells,
+    Player: participant.playerId === null ? 'Guest' : view.getPlayer(participant.playerId).name,
+    Score: participant.score === null ? null : Number(participant.score),
+    Rank: ranks[index] ?? null,
+    Winner: formatFlag(participant.isWinner),
+    Place: participant.place,
+    Team: participant.team,
+    Role: participant.role,
+    'First time': formatFlag(participant.firstPlay),
+    'Start player': formatFlag(participant.startPlayer),
+    'Score sheet': formatScoreParts(play, index),
+    'Player ID': participant.playerId,
+  }));
+}
+
+function formatFlag(value: boolean): string {
+  return value ? 'Yes' : 'No';
+}
+
+function formatScoreParts({ scoreSheet }: ResolvedPlay, participantIndex: number): string {
+  const parts = (scoreSheet ?? []).map(({ label, scores }) =>
+    `${label}: ${scores[participantIndex] ?? ''}`.trim(),
+  );
+  return formatExportedList(parts);
+}

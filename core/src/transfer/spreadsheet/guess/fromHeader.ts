@@ -1,0 +1,114 @@
+import { isDate } from '../cells/dates';
+import { findHeaderTerm } from '../cells/headers';
+import type { HeaderTerm } from '../cells/headerTerms';
+import { parseTime } from '../cells/times';
+import { isCoop, isFlag, isNumeric, isPlace, parseStartPlayer } from '../cells/values';
+import { isMostly } from '../grid';
+import type { ColumnMeaning } from '../meanings';
+import { type ColumnGuess, holdsLists, holdsSequence, holdsText } from './columnGuess';
+
+type MeaningRule = ColumnMeaning | ((column: ColumnGuess) => ColumnMeaning | undefined);
+
+/** A clock value before this, under a header such as "Time", is more likely a duration. */
+const EARLIEST_USUAL_START = '08:00';
+/** Under a header such as "Result", numbers above this are scores. */
+const MAX_USUAL_PLACE = 8;
+const HOURS_UNIT_PATTERN = /[( _](h|hrs?|hours|std|stunden)\)?$/i;
+
+/** A term that is absent here depends on the other columns, and is decided later. */
+const RULES: Partial<Record<HeaderTerm, MeaningRule>> = {
+  bggId: 'bggId',
+  coop: 'coop',
+  derived: 'ignored',
+  extra: 'labeledNote',
+  hours: 'durationHours',
+  id: 'playId',
+  location: 'location',
+  notes: 'notes',
+  opponent: 'opponents',
+  resultIgnored: 'resultIgnored',
+  role: 'role',
+  score: 'score',
+  team: 'team',
+  username: 'username',
+  variant: 'variant',
+  date: guessDate,
+  day: ({ cells }) => (isMostly(cells, isDate) ? 'date' : undefined),
+  duration: guessDurationUnit,
+  expansions: (column) => (isMostly(column.cells, isFlag) ? 'labeledNote' : 'expansions'),
+  firstPlay: ({ cells }) => (isMostly(cells, isFlag) ? 'firstPlay' : 'labeledNote'),
+  game: (column) => (isNumbering(column) ? 'playId' : 'game'),
+  loser: (column) => (holdsText(column) ? 'placedPlayers' : 'ignored'),
+  mode: ({ cells }) =>
+    cells.some((cell) => isCoop(cell) && !isFlag(cell)) ? 'coop' : 'labeledNote',
+  place: guessPlace,
+  player: guessPlayer,
+  quantity: (column) => (isRunningCount(column) ? 'ignored' : 'quantity'),
+  result: guessResult,
+  startPlayer: guessStart,
+  time: (column) => (holdsTimesOfDay(column) ? 'time' : guessDurationUnit(column)),
+  winner: guessWinner,
+  won: guessWinner,
+};
+
+/** What the column's own header and cells say, without regard to the other columns. */
+export function guessFromHeader(column: ColumnGuess): ColumnMeaning | undefined {
+  if (column.cells.length === 0) return 'ignored';
+  const rule = column.term && RULES[column.term];
+  return typeof rule === 'function' ? rule(column) : rule;
+}
+
+/** Digits suffice: dates in an unknown form are then listed, and not dropped without a word. */
+function guessDate({ cells }: ColumnGuess): ColumnMeaning {
+  return cells.some((cell) => /\d/.test(cell) && !isPlace(cell)) ? 'date' : 'labeledNote';
+}
+
+/** "Game" can number the plays, but 1830 and 1846 are names. */
+function isNumbering(column: ColumnGuess): boolean {
+  return holdsSequence(column) && isMostly(column.cells, isPlace);
+}
+
+function isRunningCount({ cells }: ColumnGuess): boolean {
+  return cells.length > 3 && cells.every((cell, index) => Number(cell) === index + 1);
+}
+
+function guessDurationUnit({ header }: ColumnGuess): ColumnMeaning {
+  return HOURS_UNIT_PATTERN.test(header) ? 'durationHours' : 'duration';
+}
+
+function holdsTimesOfDay({ cells }: ColumnGuess): boolean {
+  return isMostly(cells, (cell) => (parseTime(cell) ?? '') >= EARLIEST_USUAL_START);
+}
+
+function guessPlayer(column: ColumnGuess): ColumnMeaning {
+  const isCountOrId =
+    isMostly(column.cells, isNumeric) || findHeaderTerm(column.qualifier) === 'id';
+  if (isCountOrId) return 'ignored';
+  return holdsLists(column) ? 'playerList' : 'player';
+}
+
+/** "Place" is a rank, or who took a rank ("2nd place"), or where the game was played. */
+function guessPlace(column: ColumnGuess): ColumnMeaning {
+  if (isMostly(column.cells, (cell) => isPlace(cell) || isNumeric(cell))) return 'place';
+  return /^\d+$/.test(column.qualifier) ? 'placedPlayers' : 'location';
+}
+
+function guessWinner({ cells }: ColumnGuess): ColumnMeaning {
+  return isMostly(cells, isFlag) ? 'won' : 'winners';
+}
+
+function guessResult(column: ColumnGuess): ColumnMeaning | undefined {
+  const { cells } = column;
+  const numbers = cells.map((cell) => parseInt(cell, 10)).filter(Number.isFinite);
+  const highestNumber = Math.max(0, ...numbers);
+  if (isMostly(cells, isFlag) && highestNumber <= 1) return 'won';
+  if (isMostly(cells, isPlace) && highestNumber <= MAX_USUAL_PLACE) return 'place';
+  return isMostly(cells, (cell) => /^-?\d/.test(cell)) ? 'score' : undefined;
+}
+
+function guessStart(column: ColumnGuess): ColumnMeaning {
+  if (isMostly(column.cells, isDate)) return 'date';
+  if (holdsTimesOfDay(column)) return 'time';
+  const holdsMarks = isMostly(column.cells, (cell) => parseStartPlayer(cell) !== undefined);
+  return holdsMarks ? 'startPlayer' : 'startPlayerName';
+}

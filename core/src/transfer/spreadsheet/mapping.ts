@@ -1,0 +1,55 @@
+import type { ScoringMode } from '../../model';
+import { type ColumnMeaning, isSeatMeaning } from './meanings';
+
+export type DateOrder = 'day-first' | 'month-first' | 'year-first';
+export type WinnerRule = Exclude<ScoringMode, 'coop'>;
+
+export interface Column {
+  index: number;
+  header: string;
+  meaning: ColumnMeaning;
+}
+
+/** How to read a grid: guessed first, then changed by the user. */
+export interface SheetMapping {
+  /** The index of the first row below the header. */
+  firstRowIndex: number;
+  columns: Column[];
+  /** Null if the dates do not determine it and the user has not chosen. */
+  dateOrder: DateOrder | null;
+  /** For a sheet with scores and no winners. Null until the user has chosen. */
+  winnerRule: WinnerRule | null;
+  /** For a sheet with no game column. */
+  gameName: string;
+  isOwnExport: boolean;
+}
+
+const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
+/** The header, or the spreadsheet's own name for a column without one: `Column AB`. */
+export function getColumnTitle({ index, header }: Column): string {
+  return header || `Column ${formatColumnLetters(index)}`;
+}
+
+function formatColumnLetters(index: number): string {
+  if (index < 0) return '';
+  const prefix = formatColumnLetters(Math.floor(index / ALPHABET.length) - 1);
+  return prefix + ALPHABET.charAt(index % ALPHABET.length);
+}
+
+export function findColumn<Item extends { meaning?: ColumnMeaning }>(
+  columns: readonly Item[],
+  meaning: ColumnMeaning,
+): Item | undefined {
+  return columns.find((column) => column.meaning === meaning);
+}
+
+/** True if a row names one player, so that a play spans several rows. */
+export function hasRowPerPlayer(columns: readonly { meaning?: ColumnMeaning }[]): boolean {
+  const seatColumns = columns.filter(({ meaning }) => isSeatMeaning(meaning));
+  return seatColumns.length === 1 && seatColumns[0]?.meaning === 'player';
+}
+
+export function hasDates(columns: readonly Column[]): boolean {
+  return columns.some(({ meaning }) => meaning === 'date' || meaning === 'year');
+}

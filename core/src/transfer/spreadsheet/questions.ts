@@ -1,0 +1,97 @@
+import { dependsOnOrder, guessDateOrder, listDateOrders } from './cells/dates';
+import { parsePlayerList } from './cells/names';
+import { type Grid, readCell, SAMPLE_SIZE } from './grid';
+import { type Column, type DateOrder, findColumn, type SheetMapping } from './mapping';
+import { type ColumnMeaning, isNameMeaning, isRepeatableMeaning } from './meanings';
+
+export interface DateOrderQuestion {
+  exampleCell: string;
+  orders: DateOrder[];
+}
+
+/** What the columns leave undetermined, whether or not the mapping holds an answer yet. */
+export interface SheetQuestions {
+  /** Null if no date depends on the order of day and month. */
+  dateOrder: DateOrderQuestion | null;
+  needsWinnerRule: boolean;
+  needsGameName: boolean;
+}
+
+const SCORE_MEANINGS: ColumnMeaning[] = ['score', 'playerScore'];
+const WINNER_MEANINGS: ColumnMeaning[] = [
+  'winners',
+  'won',
+  'place',
+  'placedPlayers',
+  'playerPlace',
+  'playerWon',
+];
+
+export function listSheetQuestions(grid: Grid, mapping: SheetMapping): SheetQuestions {
+  return {
+    dateOrder: findDateOrderQuestion(grid, mapping),
+    needsWinnerRule: needsWinnerRule(grid, mapping),
+    needsGameName: !findColumn(mapping.columns, 'game'),
+  };
+}
+
+/** What the user must still answer before the sheet can be imported, or null. */
+export function findMappingProblem(grid: Grid, mapping: SheetMapping): string | null {
+  const questions = listSheetQuestions(grid, mapping);
+  if (questions.needsGameName && mapping.gameName.trim() === '') {
+    return 'Say which game these plays are of.';
+  }
+  if (questions.dateOrder && mapping.dateOrder === null) {
+    return `Say whether the day or the month comes first in ${questions.dateOrder.exampleCell}.`;
+  }
+  if (questions.needsWinnerRule && mapping.winnerRule === null) {
+    return 'Say whether the highest or the lowest score wins.';
+  }
+  return null;
+}
+
+/** A meaning that only one column can have is taken from the column that had it. */
+export function setColumnMeaning(
+  grid: Grid,
+  mapping: SheetMapping,
+  columnIndex: number,
+  meaning: ColumnMeaning,
+): SheetMapping {
+  const columns = mapping.columns.map((column): Column => {
+    if (column.index === columnIndex) return { ...column, meaning };
+    const isReplaced = column.meaning === meaning && !isRepeatableMeaning(meaning);
+    return isReplaced ? { ...column, meaning: 'ignored' } : column;
+  });
+  const changed = { ...mapping, columns };
+  return meaning === 'date' ? resetDateOrder(grid, changed) : changed;
+}
+
+export function resetDateOrder(grid: Grid, mapping: SheetMapping): SheetMapping {
+  return { ...mapping, dateOrder: guessDateOrder(listDateCells(grid, mapping)) };
+}
+
+export function needsWinnerRule(grid: Grid, { columns, firstRowIndex }: SheetMapping): boolean {
+  if (columns.some(({ meaning }) => WINNER_MEANINGS.includes(meaning))) return false;
+
+  const sampleRows = grid.slice(firstRowIndex, firstRowIndex + SAMPLE_SIZE);
+  const listedPlayers = columns
+    .filter(({ meaning }) => isNameMeaning(meaning))
+    .flatMap(({ index }) => sampleRows.flatMap((row) => parsePlayerList(readCell(row, index))));
+  if (listedPlayers.some(({ isWinner }) => isWinner)) return false;
+  return (
+    columns.some(({ meaning }) => SCORE_MEANINGS.includes(meaning)) ||
+    listedPlayers.some(({ score }) => score !== undefined)
+  );
+}
+
+function findDateOrderQuestion(grid: Grid, mapping: SheetMapping): DateOrderQuestion | null {
+  const exampleCell = listDateCells(grid, mapping).find(dependsOnOrder);
+  return exampleCell ? { exampleCell, orders: listDateOrders(exampleCell) } : null;
+}
+
+/** The distinct cells of the whole date column. */
+function listDateCells(grid: Grid, { columns, firstRowIndex }: SheetMapping): string[] {
+  const column = findColumn(columns, 'date');
+  if (!column) return [];
+  return [...new Set(grid.slice(firstRowIndex).map((row) => readCell(row, column.index)))];
+}

@@ -1,0 +1,62 @@
+import type { ImportNotice, NoticeKind } from '../../notices';
+import { listFilledCells, readCell, type Row } from '../grid';
+import { type Column, getColumnTitle } from '../mapping';
+import type { ColumnMeaning } from '../meanings';
+
+/** What all rows of one sheet share. */
+export interface SheetContext {
+  columnsByMeaning: ReadonlyMap<ColumnMeaning, Column[]>;
+  notices: ImportNotice[];
+}
+
+const MAX_QUOTED_LENGTH = 60;
+
+/** A row of the sheet, read by column meaning. It reports what it cannot read to the context. */
+export class SheetRow {
+  constructor(
+    readonly cells: Row,
+    private readonly rowNumber: number,
+    private readonly context: SheetContext,
+  ) {}
+
+  getCell({ index }: Column): string {
+    return readCell(this.cells, index);
+  }
+
+  listFilledColumns(meaning: ColumnMeaning): Column[] {
+    const columns = this.context.columnsByMeaning.get(meaning) ?? [];
+    return columns.filter((column) => this.getCell(column) !== '');
+  }
+
+  /** Blank if no column has `meaning`. */
+  getText(meaning: ColumnMeaning): string {
+    const column = this.context.columnsByMeaning.get(meaning)?.[0];
+    return column ? this.getCell(column) : '';
+  }
+
+  /** Undefined for a blank cell, and for one that `parse` cannot read, which is reported. */
+  parseCell<Value>(
+    meaning: ColumnMeaning,
+    parse: (cell: string) => Value | undefined,
+  ): Value | undefined {
+    const [column] = this.listFilledColumns(meaning);
+    if (!column) return undefined;
+    const value = parse(this.getCell(column));
+    if (value === undefined) this.reportCell(column);
+    return value;
+  }
+
+  reportCell(column: Column, kind: NoticeKind = 'unreadable-cell'): void {
+    const location = `Row ${this.rowNumber}, ${getColumnTitle(column)}`;
+    this.context.notices.push({ kind, subject: `${location}: ${quoteText(this.getCell(column))}` });
+  }
+
+  reportRow(kind: NoticeKind): void {
+    const text = listFilledCells(this.cells).join(', ');
+    this.context.notices.push({ kind, subject: `Row ${this.rowNumber}: ${quoteText(text)}` });
+  }
+}
+
+function quoteText(text: string): string {
+  return `"${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}"`;
+}

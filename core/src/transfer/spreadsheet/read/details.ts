@@ -1,0 +1,87 @@
+import type { SourceEntity, SourceParticipant } from '../../source';
+import { isGuestName, splitValues } from '../cells/names';
+import { parseFlag, parsePlace, parseStartPlayer } from '../cells/values';
+import { parseExportedList } from '../exportFormat';
+import { type Column, getColumnTitle } from '../mapping';
+import type { DetailMeaning } from '../meanings';
+import type { DetailColumn } from './seats';
+import type { SheetRow } from './SheetRow';
+
+export interface ScorePart {
+  label: string;
+  score: string;
+}
+
+/** A participant while the cells about them are being collected. */
+export interface SheetParticipant extends Omit<SourceParticipant, 'player'> {
+  name: string;
+  username?: string;
+  exportedId?: string;
+  scoreParts?: ScorePart[];
+}
+
+type DetailParser = (cell: string, column: Column) => Partial<SheetParticipant> | undefined;
+
+const DETAIL_PARSERS: Record<DetailMeaning, DetailParser> = {
+  score: (score) => ({ score }),
+  team: (team) => ({ team }),
+  role: (role) => ({ role }),
+  username: (username) => ({ username }),
+  playerId: (exportedId) => ({ exportedId }),
+  place: parsePlace,
+  won: (cell) => wrapFlag('isWinner', parseFlag(cell)),
+  firstPlay: (cell) => wrapFlag('firstPlay', parseFlag(cell)),
+  startPlayer: (cell) => wrapFlag('startPlayer', parseStartPlayer(cell)),
+  scorePart: (score, column) => ({ scoreParts: [{ label: getColumnTitle(column), score }] }),
+  scoreSheet: (cell) => ({ scoreParts: parseExportedList(cell).map(parseScorePart) }),
+};
+
+/** Fills in `participants` from the `details` cells. For several, a cell has a value for each. */
+export function applyDetails(
+  row: SheetRow,
+  details: readonly DetailColumn[],
+  participants: readonly SheetParticipant[],
+): void {
+  for (const column of details) {
+    const cell = row.getCell(column);
+    if (cell === '') continue;
+    const values = splitValues(cell, participants.length) ?? [];
+    const parsedValues = values.map((value) => DETAIL_PARSERS[column.meaning](value, column));
+    if (values.length === 0 || parsedValues.includes(undefined)) row.reportCell(column);
+    participants.forEach((participant, index) => addFields(participant, parsedValues[index] ?? {}));
+  }
+}
+
+/** Roles and score parts accumulate, as several columns can hold them. */
+function addFields(participant: SheetParticipant, fields: Partial<SheetParticipant>): void {
+  const { role, scoreParts } = participant;
+  Object.assign(participant, fields);
+  if (role && fields.role) participant.role = `${role}, ${fields.role}`;
+  if (scoreParts && fields.scoreParts)
+    participant.scoreParts = scoreParts.concat(fields.scoreParts);
+}
+
+function wrapFlag(
+  field: 'isWinner' | 'firstPlay' | 'startPlayer',
+  value: boolean | undefined,
+): Partial<SheetParticipant> | undefined {
+  return value === undefined ? undefined : { [field]: value };
+}
+
+/** `Birds: 12`. The label may contain a colon; the score cannot. */
+function parseScorePart(text: string): ScorePart {
+  const [, label = text, score = ''] = /^(.*):([^:]*)$/s.exec(text) ?? [];
+  return { label, score: score.trim() };
+}
+
+/** The exported id keeps apart two players, or two games, that have the same name. */
+export function createExportedEntity(name: string, exportedId: string): SourceEntity {
+  return { name, sourceIds: [`csv:${exportedId.toLowerCase()}`] };
+}
+
+export function convertParticipant(participant: SheetParticipant): SourceParticipant {
+  const { name, username = '', exportedId, scoreParts, ...fields } = participant;
+  if (exportedId) return { ...fields, player: createExportedEntity(name, exportedId) };
+  const playerName = name || username;
+  return { ...fields, player: isGuestName(playerName) ? null : { name: playerName } };
+}

@@ -1,0 +1,112 @@
+import { groupBy, MAX_GAME_NAME_LENGTH } from '../../../model';
+import { getNameKey } from '../../../rules';
+import type { NoticeKind } from '../../notices';
+import { forEachInBatches, type ProgressReporter, scaleProgress } from '../../progress';
+import type { ImportSource, SourcePlay } from '../../source';
+import { isDate } from '../cells/dates';
+import { type Grid, listFilledCells, type Row } from '../grid';
+import { findColumn, hasRowPerPlayer, type SheetMapping } from '../mapping';
+import { needsWinnerRule } from '../questions';
+import { AUTHOR_NAME } from './participants';
+import { createRowGrouper, type PlayRows } from './playRows';
+import { readPlay } from './readPlay';
+import { arrangeSeats } from './seats';
+import { type SheetContext, SheetRow } from './SheetRow';
+
+const GROUPING_PROGRESS_SHARE = 0.25;
+const MAX_SHEET_ID_LENGTH = 60;
+const SUMMARY_LABEL_PATTERN =
+  /^\s*((grand |sub)?totals?( wins)?|sum|average|avg|wins|summe|gesamt|totale|totaal):?\s*$/i;
+
+/** Reads the plays of `grid`. A row or cell that cannot be read becomes a notice. */
+export async function readSheet(
+  grid: Grid,
+  chosenMapping: SheetMapping,
+  reportProgress: ProgressReporter,
+): Promise<ImportSource> {
+  // An answer no longer applies once a changed column has made its question unnecessary.
+  const winnerRule = needsWinnerRule(grid, chosenMapping) ? chosenMapping.winnerRule : null;
+  const mapping = { ...chosenMapping, winnerRule };
+  const context: SheetContext = {
+    columnsByMeaning: groupBy(mapping.columns, ({ meaning }) => meaning),
+    notices: [],
+  };
+  const reportGrouping = scaleProgress(reportProgress, 0, GROUPING_PROGRESS_SHARE);
+  const reportReading = scaleProgress(reportProgress, GROUPING_PROGRESS_SHARE, 1);
+
+  const rowGroups = await groupRows(grid, mapping, context, reportGrouping);
+  const seating = arrangeSeats(mapping.columns);
+  const idCounts = new Map<string, number>();
+  const plays: SourcePlay[] = [];
+  await forEachInBatches(rowGroups, reportReading, (rows) => {
+    const play = readPlay(rows, seating, mapping);
+    const sheetId = rows[0].getText('playId');
+    if (sheetId && !play.id) play.sourceIds = [createSourceId(sheetId, play, idCounts)];
+    plays.push(play);
+  });
+
+  return {
+    plays: isNewestFirst(plays) ? plays.reverse() : plays,
+    owner: seating.hasAuthor ? { name: AUTHOR_NAME } : undefined,
+    isVerbatim: mapping.isOwnExport,
+    notices: context.notices,
+  };
+}
+
+async function groupRows(
+  grid: Grid,
+  { columns, firstRowIndex }: SheetMapping,
+  context: SheetContext,
+  reportProgress: ProgressReporter,
+): Promise<PlayRows[]> {
+  const headerRow = grid[firstRowIndex - 1] ?? [];
+  // Templates number their rows in advance, so an id alone does not make a play.
+  const contentColumns = columns.filter(({ meaning }) => !['ignored', 'playId'].includes(meaning));
+  const grouper = hasRowPerPlayer(columns) ? createRowGrouper() : undefined;
+  const rowGroups = grouper?.plays ?? [];
+
+  await forEachInBatches(grid, reportProgress, (cells, index) => {
+    if (index < firstRowIndex || isRepeatedHeader(cells, headerRow)) return;
+    const row = new SheetRow(cells, index + 1, context);
+    if (!contentColumns.some((column) => row.getCell(column))) return;
+
+    const problem = findRowProblem(row, columns.length);
+    if (problem) row.reportRow(problem);
+    else if (grouper) grouper.addRow(row);
+    else rowGroups.push([row]);
+  });
+
+  if (!findColumn(columns, 'game')) return rowGroups;
+  for (const [row] of rowGroups) if (!row.getText('game')) row.reportRow('missing-game');
+  return rowGroups.filter(([row]) => row.getText('game'));
+}
+
+function isRepeatedHeader(cells: Row, headerRow: Row): boolean {
+  return (
+    cells.length === headerRow.length && cells.every((cell, index) => cell === headerRow[index])
+  );
+}
+
+function findRowProblem(row: SheetRow, columnCount: number): NoticeKind | undefined {
+  // An unquoted delimiter has moved the later cells under the wrong headers.
+  if (listFilledCells(row.cells.slice(columnCount)).length > 0) return 'too-many-cells';
+  const isSummary =
+    SUMMARY_LABEL_PATTERN.test(row.cells.find(Boolean) ?? '') && !isDate(row.getText('date'));
+  return isSummary ? 'summary-row' : undefined;
+}
+
+/** Other sheets use the same ids, and one id may cover a whole evening of plays. */
+function createSourceId(sheetId: string, play: SourcePlay, idCounts: Map<string, number>): string {
+  const gameKey = getNameKey(play.game.name).slice(0, MAX_GAME_NAME_LENGTH);
+  const [day = ''] = play.playedAt.split('T');
+  const key = `sheet:${getNameKey(sheetId).slice(0, MAX_SHEET_ID_LENGTH)}:${gameKey}:${day}`;
+  const count = (idCounts.get(key) ?? 0) + 1;
+  idCounts.set(key, count);
+  return `${key}:${count}`;
+}
+
+/** The order of the rows decides the order of plays on one day. */
+function isNewestFirst(plays: SourcePlay[]): boolean {
+  const dates = plays.map(({ playedAt }) => playedAt).filter(Boolean);
+  return (dates[0] ?? '') > (dates.at(-1) ?? '');
+}

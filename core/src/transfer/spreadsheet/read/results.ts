@@ -1,0 +1,129 @@
+import type { ScoringMode } from '../../../model';
+import { computeWinners, getNameKey, parseScore } from '../../../rules';
+import { parsePlayerList } from '../cells/names';
+import { isCoop, parseFlag, parseKeyword, parseScoringMode } from '../cells/values';
+import type { WinnerRule } from '../mapping';
+import type { SheetParticipant } from './details';
+import { findRowWith, type PlayRows } from './playRows';
+import type { SheetRow } from './SheetRow';
+
+/** Marks the winners among `participants`, and returns the scoring mode if the sheet implies one. */
+export function applyResult(
+  rows: PlayRows,
+  participants: SheetParticipant[],
+  winnerRule: WinnerRule | null,
+): ScoringMode | undefined {
+  for (const participant of participants) {
+    if (participant.place === 1) participant.isWinner ??= true;
+  }
+  const sharedResult = readSharedResult(rows);
+  if (sharedResult === undefined) markNamedWinners(rows, participants);
+  else for (const participant of participants) participant.isWinner = sharedResult;
+
+  const isCoopPlay =
+    sharedResult !== undefined || isCoop(findRowWith(rows, 'coop').getText('coop'));
+  applyWinnerScore(findRowWith(rows, 'winnerScore'), participants, isCoopPlay);
+
+  const statedMode = findRowWith(rows, 'scoringMode').parseCell('scoringMode', parseScoringMode);
+  if (isCoopPlay) return statedMode ?? 'coop';
+  if (winnerRule === null || winnerRule === 'none') return statedMode;
+  return markBestScores(participants, statedMode ?? winnerRule);
+}
+
+/** Whether everyone won or lost together, or undefined if the play has no shared result. */
+function readSharedResult(rows: PlayRows): boolean | undefined {
+  const winnerCell = findRowWith(rows, 'winners').getText('winners');
+  const keyword = parseKeyword(winnerCell || findRowWith(rows, 'coop').getText('coop'));
+  // One letter under "Winner" is more likely an initial than "W" or "L".
+  if (winnerCell.length === 1) return undefined;
+  if (keyword === 'won' || keyword === 'everyone') return true;
+  if (keyword === 'lost' || keyword === 'game') return false;
+  return winnerCell ? undefined : findRowWith(rows, 'outcome').parseCell('outcome', parseFlag);
+}
+
+function markNamedWinners(rows: PlayRows, participants: SheetParticipant[]): void {
+  // Each row of a play may repeat the same cell.
+  const appliedCells = new Set<string>();
+  for (const row of rows) {
+    for (const column of row.listFilledColumns('winners')) {
+      const cell = row.getCell(column);
+      if (appliedCells.has(cell)) continue;
+      appliedCells.add(cell);
+      if (!applyWinnerCell(cell, participants)) row.reportCell(column, 'unknown-winner');
+    }
+  }
+}
+
+/** False if part of `cell` fits nobody. */
+function applyWinnerCell(cell: string, participants: SheetParticipant[]): boolean {
+  const keyword = parseKeyword(cell);
+  if (keyword === 'nobody') return true;
+  if (keyword === 'tie') return markWinners(participants.length === 2 ? participants : []);
+  if (participants.length === 0) {
+    participants.push(...parsePlayerList(cell));
+    return markWinners(participants);
+  }
+  // The whole cell is tried first, since a name or team can contain a separator: "Mum & Dad".
+  if (markWinners(findWinners(cell, participants))) return true;
+
+  const unmatched = parsePlayerList(cell).filter(({ name, score }) => {
+    const winners = findWinners(name, participants);
+    for (const winner of winners) winner.score ??= score;
+    return !markWinners(winners);
+  });
+  return unmatched.length === 0;
+}
+
+/** One participant of that name, else a team or role, else the only name that starts so. */
+function findWinners(name: string, participants: SheetParticipant[]): SheetParticipant[] {
+  const nameKey = getNameKey(name);
+  const namesakes = participants.filter((other) => getNameKey(other.name) === nameKey);
+  const namesake = namesakes.find(({ isWinner }) => !isWinner) ?? namesakes[0];
+  if (namesake) return [namesake];
+
+  const members = participants.filter(({ team, role }) =>
+    [team, role].some((side) => side && [nameKey, `team ${nameKey}`].includes(getNameKey(side))),
+  );
+  if (members.length > 0) return members;
+
+  const abbreviated = participants.filter((other) => getNameKey(other.name).startsWith(nameKey));
+  return abbreviated.length === 1 ? abbreviated : [];
+}
+
+function markWinners(winners: SheetParticipant[]): boolean {
+  for (const winner of winners) winner.isWinner = true;
+  return winners.length > 0;
+}
+
+function applyWinnerScore(
+  row: SheetRow,
+  participants: SheetParticipant[],
+  isCoopPlay: boolean,
+): void {
+  const [column] = row.listFilledColumns('winnerScore');
+  if (!column) return;
+  const scorers = participants.filter(({ isWinner }) => isCoopPlay || isWinner);
+  if (scorers.length === 0) row.reportCell(column);
+  for (const scorer of scorers) scorer.score ??= row.getCell(column);
+}
+
+function markBestScores(
+  participants: SheetParticipant[],
+  mode: ScoringMode,
+): ScoringMode | undefined {
+  if (participants.every(({ score }) => score === undefined)) return undefined;
+
+  const scores: (string | null)[] = [];
+  for (const { score = '' } of participants) {
+    const result = parseScore(score);
+    // An unreadable number such as "1,200" could be the best score, so nobody is marked.
+    if (!result.ok && /\d/.test(score)) return mode;
+    scores.push(result.ok ? result.value : null);
+  }
+  const isUnscored = scores.length > 1 && scores.every((score) => Number(score) === 0);
+  const winners = isUnscored ? [] : computeWinners(scores, mode);
+  participants.forEach((participant, index) => {
+    participant.isWinner ??= winners[index];
+  });
+  return mode;
+}
