@@ -1,4 +1,11 @@
+export * from './commitImport';
 export * from './ImportError';
+export * from './limits';
 export * from './notices';
+export { NEW_ME_ID, NEW_ME_NAME } from './plan/me';
+export type * from './plan/options';
+export * from './plan/planImport';
 export * from './progress';
-export * from './source';
+export type { ImportFile } from './readFile';
+export * from './readFiles';
+export type * from './source';

@@ -23,3 +23,18 @@ export async function forEachInBatches<Item>(
     items.slice(start, start + BATCH_SIZE).forEach((item, offset) => visit(item, start + offset));
   }
 }
+
+/** `items.map(transform)` in sequence, each item taking an equal share of the progress. */
+export async function mapWithProgress<Item, Value>(
+  items: readonly Item[],
+  reportProgress: ProgressReporter,
+  transform: (item: Item, reportItemProgress: ProgressReporter) => Promise<Value>,
+): Promise<Value[]> {
+  const values: Value[] = [];
+  for (const [index, item] of items.entries()) {
+    const start = index / items.length;
+    const end = (index + 1) / items.length;
+    values.push(await transform(item, scaleProgress(reportProgress, start, end)));
+  }
+  return values;
+}

@@ -4,11 +4,18 @@ import type { ImportNotice } from './notices';
 // The shape that every reader yields. Readers copy values as found: text may be blank, padded or
 // too long, and a number may be 0, NaN or out of range. `planImport` applies the rules, once.
 
-/** Two objects are the same game or player if their first source ids, else their names, match. */
-export interface SourceEntity {
-  name: string;
+export interface SourceRecord {
+  /** A UUID that the source gives the record, which then also becomes its id here. */
+  id?: string;
   /** The source's own ids, most specific first, each prefixed with its source: `bgg:13`. */
   sourceIds?: string[];
+}
+
+/** Two objects are the same game or player if their first source ids, else their names, match. */
+export interface SourceEntity extends SourceRecord {
+  name: string;
+  /** Used if `name` is blank wherever the source mentions this entity. */
+  fallbackName?: string;
 }
 
 export interface SourceCopy {
@@ -49,13 +56,12 @@ export interface SourceScoreSheetRow {
   label: string;
   /** One cell for each participant, as written. */
   scores: string[];
+  /** The cells are subtracted from the total. */
+  isNegative?: boolean;
 }
 
-export interface SourcePlay {
-  /** This app's own id for the play, which only its CSV export has. */
-  id?: string;
-  /** Without `id` or these, a play is identified by its game, day, names and results. */
-  sourceIds?: string[];
+/** Without any id, a play is identified by its game, day, names and results. */
+export interface SourcePlay extends SourceRecord {
   game: SourceGame;
   expansions?: SourceGame[];
   /** ISO 8601: `YYYY-MM-DD`, optionally with a time, optionally with an offset. Else undated. */

@@ -1,0 +1,13 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+import type { PickFiles } from './fileTypes';
+
+// No type filter: `.bgsplay` has no registered type, and the format is told from the content.
+export const pickFiles: PickFiles = async () => {
+  const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
+  return (assets ?? []).map(({ name, uri }) => {
+    const file = new File(uri);
+    return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  });
+};

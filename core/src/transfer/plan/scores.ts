@@ -1,0 +1,13 @@
+import { parseScore } from '../../rules';
+
+/** Null if `text` is blank, words or out of range. */
+export function readScore(text = ''): string | null {
+  if (text === '') return null;
+  const result = parseScore(text);
+  return result.ok ? result.value : null;
+}
+
+/** Some apps write 0 for every participant of a play that was not scored. */
+export function areAllZero(scores: readonly (string | null)[]): boolean {
+  return scores.length > 1 && scores.every((score) => score === '0');
+}

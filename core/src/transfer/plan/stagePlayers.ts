@@ -1,0 +1,103 @@
+import { computeRedirects } from '../../library';
+import { getDefaultPlayerColor, groupBy, MAX_PLAYER_NAME_LENGTH } from '../../model';
+import { getNameKey } from '../../rules';
+import type { ImportSource, SourceEntity, SourcePlay } from '../source';
+import { createOccurrenceCounter } from '../sourceIds';
+import { collectEntities, type Entity, getEntityKey, matchEntities } from './matching';
+import { deriveId, findOwnId, fitSourceIds } from './recordIds';
+import type { Staging } from './Staging';
+import { fitText, truncateText } from './values';
+
+/** Stages the players that `source` lists or `newPlays` include. Returns ids by entity key. */
+export function stagePlayers(
+  staging: Staging,
+  source: ImportSource,
+  newPlays: readonly SourcePlay[],
+): Map<string, string> {
+  const allEntities = collectEntities(listMentions(source, source.plays));
+  const aliases = findAliases(allEntities);
+  const entities = allEntities.filter(({ key }) => !aliases.has(key));
+
+  const { players } = staging.records;
+  const activeFirst = [...players.values()].sort(
+    (left, right) => Number(left.archived) - Number(right.archived),
+  );
+  const playerIds = matchEntities(entities, activeFirst, computeRedirects(players), getCreatedId);
+
+  const usedKeys = new Set(
+    listMentions(source, newPlays)
+      .map(getEntityKey)
+      .map((key) => aliases.get(key) ?? key),
+  );
+  const reserveName = createNameRegistry(staging);
+  for (const entity of entities.filter(({ key }) => usedKeys.has(key))) {
+    const id = playerIds.get(entity.key) ?? getCreatedId(entity);
+    playerIds.set(entity.key, id);
+    const existing = players.get(id);
+    staging.importRecord('players', {
+      id,
+      name: existing?.name ?? reserveName(entity.name),
+      color: existing?.color ?? getDefaultPlayerColor(players.size),
+      sourceIds: fitSourceIds([...(existing?.sourceIds ?? []), ...entity.sourceIds]),
+    });
+  }
+
+  for (const [aliasKey, key] of aliases) {
+    const id = playerIds.get(key);
+    if (id !== undefined) playerIds.set(aliasKey, id);
+  }
+  return playerIds;
+}
+
+function getCreatedId(entity: Entity): string {
+  return findOwnId(entity) ?? deriveId('players', entity.key);
+}
+
+/** A play without participants mentions the file's owner, to whom it may be given. */
+function listMentions(source: ImportSource, plays: readonly SourcePlay[]): SourceEntity[] {
+  const participating = plays.flatMap(({ participants }) =>
+    participants.length > 0
+      ? participants.flatMap(({ player }) => player ?? [])
+      : (source.owner ?? []),
+  );
+  return (source.players ?? []).concat(participating);
+}
+
+/** A bare name joins the only identified player who has it. Maps its key to that player's key. */
+function findAliases(entities: readonly Entity[]): Map<string, string> {
+  const names = entities
+    .filter(({ sourceIds }) => sourceIds.length > 0)
+    .flatMap(({ key, name, mentions }) => {
+      const allNames = [name, ...mentions.map((mention) => mention.name)];
+      const aliasKeys = new Set(allNames.map((other) => getEntityKey({ name: other })));
+      return [...aliasKeys].map((aliasKey) => ({ aliasKey, key }));
+    });
+
+  const aliases = new Map<string, string>();
+  for (const [aliasKey, [first, second]] of groupBy(names, (name) => name.aliasKey)) {
+    if (first && !second) aliases.set(aliasKey, first.key);
+  }
+  return aliases;
+}
+
+/** Returns a function that makes a name unique among active players by numbering it. */
+function createNameRegistry(staging: Staging): (name: string) => string {
+  const takenKeys = new Set(
+    [...staging.records.players.values()]
+      .filter(({ deletedAt, archived, mergedInto }) => !deletedAt && !archived && !mergedInto)
+      .map(({ name }) => getNameKey(name)),
+  );
+  const countEarlier = createOccurrenceCounter();
+
+  return (sourceName) => {
+    const baseName = fitText(staging, sourceName, MAX_PLAYER_NAME_LENGTH) ?? '';
+    let name = baseName;
+    while (takenKeys.has(getNameKey(name))) {
+      const suffix = ` ${countEarlier(baseName) + 2}`;
+      name = truncateText(baseName, MAX_PLAYER_NAME_LENGTH - suffix.length) + suffix;
+    }
+    if (name !== baseName) staging.addNotice('numbered-name', name);
+    takenKeys.add(getNameKey(name));
+    return name;
+  };
+}

@@ -1,0 +1,126 @@
+import { MAX_TEXT_LENGTH, type Unit } from '../model';
+import { ImportError } from './ImportError';
+import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from './limits';
+import { mapWithProgress, type ProgressReporter, scaleProgress } from './progress';
+import { readBackup } from './readers/backup';
+import { readBggCollectionXml } from './readers/bggCollection';
+import { type BggPlaysPage, readBggPlaysPage } from './readers/bggPlays';
+import { isBgStatsDocument, readBgStats } from './readers/bgStats';
+import { findChild, parseXml, type XmlElement } from './readers/xml';
+import type { ImportSource } from './source';
+
+/** A global in browsers and Node; Expo installs it on Hermes. */
+declare const TextDecoder: new (
+  encoding: 'utf-8',
+  options: { fatal: boolean },
+) => { decode: (bytes: Uint8Array, options: { stream: boolean }) => string };
+
+export interface ImportFile {
+  name: string;
+  sizeBytes: number;
+  readBytes: () => Promise<Uint8Array>;
+}
+
+export type FileContent =
+  | { format: 'backup'; units: Unit[] }
+  | { format: 'bg-stats' | 'bgg-collection'; source: ImportSource }
+  | { format: 'bgg-plays'; page: BggPlaysPage };
+
+const SIGNATURE_LENGTH = 12;
+/** PNG, JPEG, GIF, WebP and HEIC. */
+const IMAGE_SIGNATURE = /^(\x89PNG|\xff\xd8\xff|GIF8|RIFF[^]{4}WEBP|[^]{4}ftyp)/;
+/** Text copied from a browser's XML view starts with the browser's own sentence. */
+const XML_START_PATTERN = /^\s*(This XML file[^<]*)?</;
+const HTML_START_PATTERN = /^\s*<(!doctype )?html/i;
+const JSON_START_PATTERN = /^\s*(\{|\[\s*[{["\d\]])/;
+
+/** Tells the format from the content. A file can hold several parts, such as worksheets. */
+export async function readFile(
+  file: ImportFile,
+  reportProgress: ProgressReporter,
+): Promise<FileContent[]> {
+  if (file.sizeBytes > MAX_FILE_BYTES) {
+    throw new ImportError(`This file is over the limit of ${MAX_FILE_MEGABYTES} MB.`);
+  }
+  const bytes = await file.readBytes().catch((cause: unknown) => {
+    throw new ImportError("This file couldn't be opened. Choose it again.", { cause });
+  });
+  const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
+  if (IMAGE_SIGNATURE.test(signature)) {
+    throw new ImportError('This is a picture, not a file of plays or games.');
+  }
+
+  const text = decodeText(bytes);
+  if (!/\S/.test(text)) throw new ImportError('This file is empty.');
+  if (JSON_START_PATTERN.test(text)) return [await readJson(text, reportProgress)];
+  if (HTML_START_PATTERN.test(text)) {
+    throw new ImportError("This is a web page, not BoardGameGeek's plays or collection XML.");
+  }
+  if (XML_START_PATTERN.test(text)) return readXml(text, reportProgress);
+  throw new ImportError("This file isn't in a format that can be imported.");
+}
+
+function decodeText(bytes: Uint8Array): string {
+  try {
+    // `stream` drops a character that is cut in half, so a cut-off file is reported as such.
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
+  } catch (cause) {
+    throw new ImportError(
+      "This file isn't UTF-8 text. Save a spreadsheet as .xlsx or as CSV UTF-8.",
+      { cause },
+    );
+  }
+}
+
+async function readJson(text: string, reportProgress: ProgressReporter): Promise<FileContent> {
+  const document = parseJson(text);
+  if ('format' in document) {
+    return { format: 'backup', units: await readBackup(document, reportProgress) };
+  }
+  if (isBgStatsDocument(document)) {
+    return { format: 'bg-stats', source: await readBgStats(document, reportProgress) };
+  }
+  throw new ImportError('This JSON is neither a backup from this app nor a BG Stats export.');
+}
+
+/** `text` starts with a bracket, so the result is an object or an array. */
+function parseJson(text: string): Record<string, unknown> {
+  try {
+    return JSON.parse(text) as Record<string, unknown>;
+  } catch (cause) {
+    throw new ImportError("This file is cut off or damaged: it isn't valid JSON.", { cause });
+  }
+}
+
+async function readXml(text: string, reportProgress: ProgressReporter): Promise<FileContent[]> {
+  const roots = await parseXml(text, scaleProgress(reportProgress, 0, 0.8));
+  return mapWithProgress(roots, scaleProgress(reportProgress, 0.8, 1), readXmlRoot);
+}
+
+async function readXmlRoot(
+  root: XmlElement,
+  reportProgress: ProgressReporter,
+): Promise<FileContent> {
+  if (root.name === 'plays') {
+    return { format: 'bgg-plays', page: await readBggPlaysPage(root, reportProgress) };
+  }
+  if (root.name === 'items')
+    return { format: 'bgg-collection', source: readBggCollectionXml(root) };
+
+  const reply = findBggReply(root);
+  if (reply !== null) {
+    throw new ImportError(
+      `This is a message from BoardGameGeek, not your data: “${reply}” Save the page again later.`,
+    );
+  }
+  throw new ImportError("This XML isn't BoardGameGeek's plays or collection.");
+}
+
+/** The text of an error or a "try again later" reply, or null if `root` is neither. */
+function findBggReply(root: XmlElement): string | null {
+  const isReply = /^(errors?|message)$/.test(root.name) || root.attributes.class?.includes('error');
+  if (!isReply) return null;
+  const error = findChild(root, 'error') ?? root;
+  const message = error.attributes.message ?? (findChild(error, 'message') ?? error).text;
+  return message.trim().slice(0, MAX_TEXT_LENGTH).replace(/\s+/g, ' ');
+}
