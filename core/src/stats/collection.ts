@@ -2,6 +2,7 @@ import type { LibraryView } from '../library';
 import type { CollectionStatus, Game } from '../model';
 import { sortByName } from '../rules';
 import type { PlayCount } from './figures';
+import { getIndexedGamePlays } from './playIndex';
 
 export const COLLECTION_SORTS = ['name', 'play-count', 'last-played'] as const;
 export type CollectionSort = (typeof COLLECTION_SORTS)[number];
@@ -62,7 +63,7 @@ function findOwnedGames(view: LibraryView): Game[] {
 }
 
 function findNeverPlayedGames(view: LibraryView): Game[] {
-  return view.derive(findOwnedGames).filter(({ id }) => view.getGamePlays(id).length === 0);
+  return view.derive(findOwnedGames).filter(({ id }) => getIndexedGamePlays(view, id).length === 0);
 }
 
 function countCollection(view: LibraryView): CollectionCounts {

@@ -1,6 +1,7 @@
 import type { LibraryView } from '../library';
 import { computeWinPercent } from '../rules';
-import { filterPlays, type PlayFilter } from './playFilter';
+import type { PlayFilter } from './playFilter';
+import { selectPlays } from './selection';
 
 /** A number of plays, and the filter that lists exactly those plays. */
 export interface PlayCount {
@@ -16,8 +17,21 @@ export interface WinRecord {
   winPercent: number | null;
 }
 
+/** Composes its filter on demand: an overview has thousands of counts, and few are ever opened. */
+export class NarrowedCount implements PlayCount {
+  constructor(
+    readonly count: number,
+    private readonly baseFilter: PlayFilter,
+    private readonly criteria: PlayFilter,
+  ) {}
+
+  get filter(): PlayFilter {
+    return { ...this.baseFilter, ...this.criteria };
+  }
+}
+
 export function countPlays(view: LibraryView, filter: PlayFilter): PlayCount {
-  return { count: filterPlays(view, filter).length, filter };
+  return { count: selectPlays(view, filter).plays.length, filter };
 }
 
 export function createWinRecord(plays: PlayCount, wins: PlayCount): WinRecord {

@@ -1,11 +1,11 @@
 import type { LibraryView } from '../library';
 import { groupBy } from '../model';
-import { createTextFolder } from './playFilter';
+import { getTextFolder } from './textFolder';
 import { countSince } from './timeline';
 
 /** The distinct `texts`, ignoring case and accents: the most frequent first, as first spelled. */
 export function listDistinctTexts(view: LibraryView, texts: readonly (string | null)[]): string[] {
-  const groups = groupBy(texts, view.derive(createTextFolder));
+  const groups = groupBy(texts, getTextFolder(view));
   groups.delete('');
   return [...groups.values()]
     .sort((left, right) => right.length - left.length)

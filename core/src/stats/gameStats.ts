@@ -12,8 +12,7 @@ import {
 import { listDistinctTexts, listTableSizes } from './filterOptions';
 import { type PlayTime, tallyGames } from './gameTallies';
 import { listPlayerRecords, type PlayerRecord } from './playerRecords';
-import { filterPlays, type PlayFilter } from './playFilter';
-import { selectPlays } from './playIndex';
+import type { PlayFilter } from './playFilter';
 import {
   computeAverageScore,
   computeTypicalWinningScore,
@@ -21,6 +20,7 @@ import {
   type RecordScore,
   type ScoreFigure,
 } from './scoreStats';
+import { filterPlays, selectPlays } from './selection';
 import { rankWinners } from './topWinners';
 
 const RECENT_PLAY_COUNT = 5;

@@ -1,8 +1,10 @@
 import type { LibraryView } from '../library';
 import { groupBy } from '../model';
-import type { PlayCount } from './figures';
+import { NarrowedCount, type PlayCount } from './figures';
+import { findNewToMePlays } from './newToMe';
 import type { PlayFilter } from './playFilter';
-import { type PlaySelection, selectPlays } from './playIndex';
+import { createGameArray } from './playIndex';
+import { type PlaySelection, selectPlays } from './selection';
 
 export interface GameCount {
   gameId: string;
@@ -28,17 +30,19 @@ export interface GameTallies {
   time: PlayTime;
 }
 
-export function tallyGames({ plays, filter, gameCount }: PlaySelection): GameTallies {
-  const talliesByIndex = new Array<GameTally | undefined>(gameCount);
+export function tallyGames({ view, filter, plays }: PlaySelection): GameTallies {
+  const newToMePlays = view.derive(findNewToMePlays);
+  const talliesByIndex = createGameArray<GameTally>(view);
   const games: GameTally[] = [];
   const newToMeGames: GameTally[] = [];
   let minutes = 0;
   let timedPlayCount = 0;
 
   for (const play of plays) {
-    const tally = (talliesByIndex[play.gameIndex] ??= { gameId: play.gameId, playCount: 0 });
+    const { id, index } = play.game;
+    const tally = (talliesByIndex[index] ??= { gameId: id, playCount: 0 });
     if (tally.playCount === 0) games.push(tally);
-    if (play.isNewToMe) newToMeGames.push(tally);
+    if (play === newToMePlays[index]) newToMeGames.push(tally);
     tally.playCount++;
     minutes += play.minutes;
     if (play.minutes > 0) timedPlayCount++;
@@ -61,7 +65,7 @@ export function rankGames(tallies: readonly GameTally[], limit = Infinity): Game
 export function createGameCounts(tallies: readonly GameTally[], filter: PlayFilter): GameCount[] {
   return tallies.map(({ gameId, playCount }) => ({
     gameId,
-    plays: { count: playCount, filter: { ...filter, gameId } },
+    plays: new NarrowedCount(playCount, filter, { gameId }),
   }));
 }
 

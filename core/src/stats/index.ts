@@ -25,8 +25,9 @@ export {
   type PlayerRecord,
 } from './playerRecords';
 export * from './playerStats';
-export { filterPlays, type PlayFilter, playFilterSchema } from './playFilter';
+export { type PlayFilter, playFilterSchema } from './playFilter';
 export type { RecordScore, ScoreFigure } from './scoreStats';
+export { filterPlays } from './selection';
 export type { Streaks } from './streaks';
 export * from './suggestions';
 export * from './topWinners';

@@ -1,8 +1,15 @@
-import type { LibraryView, ResolvedPlay } from '../library';
+import type { LibraryView } from '../library';
 import { PLAY_COUNT_MILESTONES } from './hobby';
-import { filterPlays } from './playFilter';
-import { isCompetitive, isResultCounted, isWonBy } from './playKinds';
+import {
+  getIndexedGamePlays,
+  getIndexedPlays,
+  getPlayerSeats,
+  hasWon,
+  type IndexedPlay,
+  type PlayerSeats,
+} from './playIndex';
 import { findRecordScore } from './scoreStats';
+import { selectPlays } from './selection';
 import { computeStreaks } from './streaks';
 
 const MIN_NOTABLE_STREAK_LENGTH = 3;
@@ -20,62 +27,77 @@ export type PlayMilestone =
 
 /** What the play achieved, given the plays before it; the most notable first. */
 export function listPlayMilestones(view: LibraryView, playId: string): PlayMilestone[] {
-  const play = view.findPlay(playId);
+  const play = getIndexedPlays(view).find(({ record }) => record.id === playId);
   if (!play) return [];
-  const winnerIds = play.participants
-    .flatMap(({ playerId }) => playerId ?? [])
-    .filter((playerId) => isWonBy(play, playerId));
+  const winnerMilestones = play.seats.flatMap((seat) =>
+    seat?.isWinner && play.kind !== 'ignored'
+      ? listWinnerMilestones(view, play, seat.player.id)
+      : [],
+  );
   return [
     findRecordMilestone(view, play),
     findPlayCountMilestone(view, play),
-    ...winnerIds.map((playerId) => findFirstWinMilestone(view, play, playerId)),
-    ...winnerIds.map((playerId) => findStreakMilestone(view, play, playerId)),
+    ...winnerMilestones,
   ].filter((milestone) => milestone !== null);
 }
 
 /** `plays` is sorted newest first and includes `play`. */
-function listEarlierPlays(plays: readonly ResolvedPlay[], play: ResolvedPlay): ResolvedPlay[] {
+function listEarlierPlays(plays: readonly IndexedPlay[], play: IndexedPlay): IndexedPlay[] {
   return plays.slice(plays.indexOf(play) + 1);
 }
 
 /** A game's first score beats nothing, so it is not announced. */
-function findRecordMilestone(view: LibraryView, play: ResolvedPlay): PlayMilestone | null {
-  const record = findRecordScore(view, play.gameId);
-  if (record?.play !== play) return null;
-  const scoredPlays = filterPlays(view, { gameId: play.gameId, subset: 'scored' });
+function findRecordMilestone(view: LibraryView, play: IndexedPlay): PlayMilestone | null {
+  const recordScore = findRecordScore(view, play.game.id);
+  if (recordScore?.play !== play.record) return null;
+  const scoredPlays = selectPlays(view, { gameId: play.game.id, subset: 'scored' }).plays;
   if (listEarlierPlays(scoredPlays, play).length === 0) return null;
-  return { kind: 'record-score', score: record.score, holderIds: record.holderIds };
+  return { kind: 'record-score', score: recordScore.score, holderIds: recordScore.holderIds };
 }
 
-function findPlayCountMilestone(view: LibraryView, play: ResolvedPlay): PlayMilestone | null {
-  const playCount = listEarlierPlays(view.getGamePlays(play.gameId), play).length + 1;
+function findPlayCountMilestone(view: LibraryView, play: IndexedPlay): PlayMilestone | null {
+  const playCount = listEarlierPlays(getIndexedGamePlays(view, play.game.id), play).length + 1;
   const isMilestone = PLAY_COUNT_MILESTONES.some((milestone) => milestone === playCount);
   return isMilestone ? { kind: 'play-count', playCount } : null;
 }
 
-function findFirstWinMilestone(
+function listWinnerMilestones(
   view: LibraryView,
-  play: ResolvedPlay,
+  play: IndexedPlay,
   playerId: string,
+): (PlayMilestone | null)[] {
+  const seats = getPlayerSeats(view, playerId);
+  const earlierPlays = listEarlierPlays(
+    selectPlays(view, { playerIds: [playerId], subset: 'counted' }).plays,
+    play,
+  );
+  return [
+    findFirstWinMilestone(play, earlierPlays, seats),
+    findStreakMilestone(play, earlierPlays, seats),
+  ];
+}
+
+function findFirstWinMilestone(
+  play: IndexedPlay,
+  earlierPlays: readonly IndexedPlay[],
+  seats: PlayerSeats,
 ): PlayMilestone | null {
-  const earlierPlays = listEarlierPlays(view.getPlayerPlays(playerId), play);
-  const isWin = (other: ResolvedPlay): boolean => isWonBy(other, playerId);
+  const playerId = seats.player.id;
+  const isWin = (earlierPlay: IndexedPlay): boolean => hasWon(earlierPlay, seats);
   if (!earlierPlays.some(isWin)) return { kind: 'first-win', playerId };
 
-  const attempts = earlierPlays.filter(
-    (other) => other.gameId === play.gameId && isResultCounted(other),
-  );
+  const attempts = earlierPlays.filter(({ game }) => game === play.game);
   if (attempts.length === 0 || attempts.some(isWin)) return null;
   return { kind: 'first-game-win', playerId, attemptCount: attempts.length + 1 };
 }
 
 function findStreakMilestone(
-  view: LibraryView,
-  play: ResolvedPlay,
-  playerId: string,
+  play: IndexedPlay,
+  earlierPlays: readonly IndexedPlay[],
+  seats: PlayerSeats,
 ): PlayMilestone | null {
-  if (!isCompetitive(play)) return null;
-  const earlierPlays = listEarlierPlays(view.getPlayerPlays(playerId), play);
-  const winCount = computeStreaks([play].concat(earlierPlays), playerId).current?.count ?? 0;
-  return winCount < MIN_NOTABLE_STREAK_LENGTH ? null : { kind: 'streak', playerId, winCount };
+  if (play.kind !== 'competitive') return null;
+  const winCount = computeStreaks([play].concat(earlierPlays), seats).current?.count ?? 0;
+  if (winCount < MIN_NOTABLE_STREAK_LENGTH) return null;
+  return { kind: 'streak', playerId: seats.player.id, winCount };
 }

@@ -1,7 +1,8 @@
 import type { LibraryView } from '../library';
 import { countPlays, createWinRecord, type PlayCount, type WinRecord } from './figures';
 import type { PlayFilter } from './playFilter';
-import type { PlaySelection } from './playIndex';
+import { createPlayerArray, getPlayerSeats, hasWon, listByPlayerName } from './playIndex';
+import type { PlaySelection } from './selection';
 
 const MIN_NEMESIS_WIN_COUNT = 3;
 
@@ -32,21 +33,21 @@ interface OpponentTally {
 }
 
 /** Everyone else in `selection`, which holds the plays of `playerId`: by shared plays, then name. */
-export function listOpponents({ plays, playerCount }: PlaySelection, playerId: string): Opponent[] {
-  const tallies = new Array<OpponentTally | undefined>(playerCount);
-  for (const { seats, winChance } of plays) {
-    const ownSeat = seats.find((seat) => seat.playerId === playerId);
-    for (const seat of seats) {
-      if (seat === ownSeat) continue;
-      const tally = (tallies[seat.playerIndex] ??= createOpponentTally(seat.playerId));
+export function listOpponents({ view, plays }: PlaySelection, playerId: string): Opponent[] {
+  const ownSeats = getPlayerSeats(view, playerId);
+  const tallies = createPlayerArray<OpponentTally>(view);
+  for (const play of plays) {
+    const isWinner = hasWon(play, ownSeats);
+    for (const seat of play.seats) {
+      if (!seat || seat.player === ownSeats.player) continue;
+      const tally = (tallies[seat.player.index] ??= createOpponentTally(seat.player.id));
       tally.playCount++;
-      if (winChance === 0 || seat.isWinner === ownSeat?.isWinner) continue;
-      if (seat.isWinner) tally.lossCount++;
-      else tally.winCount++;
+      if (play.kind !== 'competitive' || seat.isWinner === isWinner) continue;
+      if (isWinner) tally.winCount++;
+      else tally.lossCount++;
     }
   }
-  return tallies
-    .filter((tally) => tally !== undefined)
+  return listByPlayerName(view, tallies)
     .sort((left, right) => right.playCount - left.playCount)
     .map(({ opponentId, playCount, winCount, lossCount }) => ({
       playerId: opponentId,

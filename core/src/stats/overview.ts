@@ -11,7 +11,7 @@ import {
 import { computePeriodSeries, type MonthlySeries } from './monthlySeries';
 import { listPlayerRecords, type PlayerRecord } from './playerRecords';
 import type { PlayFilter } from './playFilter';
-import { selectPlays } from './playIndex';
+import { selectPlays } from './selection';
 import { rankWinners, type TopWinners } from './topWinners';
 
 const MOST_PLAYED_GAME_COUNT = 10;

@@ -1,93 +1,157 @@
-import type { LibraryView, ResolvedPlay } from '../library';
+import { type LibraryView, type ResolvedPlay, resolveId } from '../library';
 import { sortByName } from '../rules';
-import { type PlayFilter, selectItems } from './playFilter';
-import { computeWinChance, findNewToMePlays, isResultCounted } from './playKinds';
+import { classifyPlay, computeWinChance, type PlayKind } from './playKinds';
+
+/** A game or a player, numbered so that a tally can be an array instead of a map of strings. */
+export interface IndexedRecord {
+  id: string;
+  index: number;
+}
 
 export interface IndexedSeat {
-  playerId: string;
-  /** Ascends in name order, so a stable sort of players breaks ties by name. */
-  playerIndex: number;
+  player: IndexedRecord;
   isWinner: boolean;
 }
 
-/** A play with its rules evaluated and its ids numbered, so that a tally needs no hash lookups. */
-export interface IndexedPlay {
-  play: ResolvedPlay;
-  playedAtMs: number;
-  gameId: string;
-  gameIndex: number;
-  /** 0 when the play has no duration. */
-  minutes: number;
-  isCounted: boolean;
-  isNewToMe: boolean;
-  /** 0 unless the play is competitive. */
-  winChance: number;
-  /** Guests are omitted. */
-  seats: IndexedSeat[];
-}
-
-/** The plays that `filter` selects, newest first. */
-export interface PlaySelection {
-  filter: PlayFilter;
-  plays: readonly IndexedPlay[];
-  /** Exclusive upper bounds of `gameIndex` and `playerIndex`. */
-  gameCount: number;
-  playerCount: number;
-}
-
-/** A player's two possible seats, which all of their plays share. */
-interface SeatPair {
+/** A player's two possible seats. All of their plays share these, so seats compare by identity. */
+export interface PlayerSeats {
+  player: IndexedRecord;
   winning: IndexedSeat;
   losing: IndexedSeat;
 }
 
-export function selectPlays(view: LibraryView, filter: PlayFilter): PlaySelection {
-  const index = view.derive(buildPlayIndex);
-  return { ...index, filter, plays: selectItems(view, filter, index.plays, ({ play }) => play) };
+/** A play with its rules evaluated once. */
+export interface IndexedPlay {
+  record: ResolvedPlay;
+  playedAtMs: number;
+  game: IndexedRecord;
+  /** 0 when the play has no duration. */
+  minutes: number;
+  kind: PlayKind;
+  winChance: number;
+  /** In the order of the participants; null for a guest. */
+  seats: (IndexedSeat | null)[];
 }
 
-function buildPlayIndex(view: LibraryView): Omit<PlaySelection, 'filter'> {
-  const newToMePlays = view.derive(findNewToMePlays);
-  const gameIndexes = new Map<string, number>();
-  const seatPairs = new Map<string, SeatPair>();
+/** Numbers are only ever appended, so an indexed play stays valid as the library changes. */
+class PlayIndexer {
+  readonly games = new Map<string, IndexedRecord>();
+  readonly players = new Map<string, PlayerSeats>();
+  private readonly plays = new WeakMap<ResolvedPlay, IndexedPlay>();
 
-  function addGame(gameId: string): number {
-    const gameIndex = gameIndexes.size;
-    gameIndexes.set(gameId, gameIndex);
-    return gameIndex;
+  indexGame(id: string): IndexedRecord {
+    let game = this.games.get(id);
+    if (!game) {
+      game = { id, index: this.games.size };
+      this.games.set(id, game);
+    }
+    return game;
   }
 
-  function addPlayer(playerId: string): SeatPair {
-    const playerIndex = seatPairs.size;
-    const pair = {
-      winning: { playerId, playerIndex, isWinner: true },
-      losing: { playerId, playerIndex, isWinner: false },
-    };
-    seatPairs.set(playerId, pair);
-    return pair;
-  }
-
-  function indexSeats({ participants }: ResolvedPlay): IndexedSeat[] {
-    const seats: IndexedSeat[] = [];
-    for (const { playerId, isWinner } of participants) {
-      if (playerId === null) continue;
-      const pair = seatPairs.get(playerId) ?? addPlayer(playerId);
-      seats.push(isWinner ? pair.winning : pair.losing);
+  indexPlayer(id: string): PlayerSeats {
+    let seats = this.players.get(id);
+    if (!seats) {
+      const player = { id, index: this.players.size };
+      seats = { player, winning: { player, isWinner: true }, losing: { player, isWinner: false } };
+      this.players.set(id, seats);
     }
     return seats;
   }
 
-  for (const { id } of sortByName(view.players.values())) addPlayer(id);
-  const plays = view.plays.map((play) => ({
-    play,
-    playedAtMs: play.playedAtMs,
-    gameId: play.gameId,
-    gameIndex: gameIndexes.get(play.gameId) ?? addGame(play.gameId),
-    minutes: play.durationMin ?? 0,
-    isCounted: isResultCounted(play),
-    isNewToMe: newToMePlays.has(play),
-    winChance: computeWinChance(play),
-    seats: indexSeats(play),
+  indexPlay(record: ResolvedPlay): IndexedPlay {
+    let play = this.plays.get(record);
+    if (!play) {
+      play = {
+        record,
+        playedAtMs: record.playedAtMs,
+        game: this.indexGame(record.gameId),
+        minutes: record.durationMin ?? 0,
+        kind: classifyPlay(record),
+        winChance: computeWinChance(record),
+        seats: record.participants.map(({ playerId, isWinner }) =>
+          playerId === null ? null : this.indexPlayer(playerId)[isWinner ? 'winning' : 'losing'],
+        ),
+      };
+      this.plays.set(record, play);
+    }
+    return play;
+  }
+}
+
+function createIndexer(): PlayIndexer {
+  return new PlayIndexer();
+}
+
+function getIndexer(view: LibraryView): PlayIndexer {
+  return view.derive(createIndexer);
+}
+
+function indexPlays(view: LibraryView): IndexedPlay[] {
+  const indexer = getIndexer(view);
+  return view.plays.map((record) => indexer.indexPlay(record));
+}
+
+/** Newest first. */
+export function getIndexedPlays(view: LibraryView): readonly IndexedPlay[] {
+  return view.derive(indexPlays);
+}
+
+/** An empty array with one element for each game of an indexed play, addressed by `game.index`. */
+export function createGameArray<Value>(view: LibraryView): (Value | undefined)[] {
+  return new Array<Value | undefined>(getIndexer(view).games.size);
+}
+
+/** Like `createGameArray`, addressed by `player.index`. */
+export function createPlayerArray<Value>(view: LibraryView): (Value | undefined)[] {
+  return new Array<Value | undefined>(getIndexer(view).players.size);
+}
+
+function groupIndexedPlays(view: LibraryView): (IndexedPlay[] | undefined)[] {
+  const plays = getIndexedPlays(view);
+  const groups = createGameArray<IndexedPlay[]>(view);
+  for (const play of plays) (groups[play.game.index] ??= []).push(play);
+  return groups;
+}
+
+/** Newest first. Follows merges, so that an id from a URL still resolves. */
+export function getIndexedGamePlays(view: LibraryView, gameId: string): readonly IndexedPlay[] {
+  const groups = view.derive(groupIndexedPlays);
+  const game = getIndexer(view).indexGame(resolveId(view.redirects.games, gameId));
+  return groups[game.index] ?? [];
+}
+
+export function getPlayerSeats(view: LibraryView, playerId: string): PlayerSeats {
+  return getIndexer(view).indexPlayer(resolveId(view.redirects.players, playerId));
+}
+
+function sortPlayerIndexes(view: LibraryView): number[] {
+  const players = Array.from(getIndexer(view).players, ([id, { player }]) => ({
+    id,
+    index: player.index,
+    name: view.getPlayer(id).name,
   }));
-  return { plays, gameCount: gameIndexes.size, playerCount: seatPairs.size };
+  return sortByName(players).map(({ index }) => index);
+}
+
+/** The values of a `createPlayerArray` array, in the order of the players' names. */
+export function listByPlayerName<Value>(
+  view: LibraryView,
+  values: readonly (Value | undefined)[],
+): Value[] {
+  return view
+    .derive(sortPlayerIndexes)
+    .map((index) => values[index])
+    .filter((value) => value !== undefined);
+}
+
+export function hasPlayed(play: IndexedPlay, { winning, losing }: PlayerSeats): boolean {
+  return play.seats.includes(losing) || play.seats.includes(winning);
+}
+
+export function hasWon(play: IndexedPlay, { winning }: PlayerSeats): boolean {
+  return play.kind !== 'ignored' && play.seats.includes(winning);
+}
+
+export function hasLost(play: IndexedPlay, { losing }: PlayerSeats): boolean {
+  return play.kind !== 'ignored' && play.seats.includes(losing);
 }

@@ -1,62 +1,27 @@
-import type { LibraryView, ResolvedPlay } from '../library';
-import type { Participant, Play } from '../model';
+import type { Game, Play } from '../model';
 import { isScoredMode } from '../rules';
 
-export function findSeat(play: Play, playerId: string): Participant | undefined {
-  return play.participants.find((participant) => participant.playerId === playerId);
+/** An `undecided` play has several seats and no winner; an `ignored` one's result does not count. */
+export type PlayKind = 'competitive' | 'coop' | 'solo' | 'undecided' | 'ignored';
+
+export function classifyPlay({ resultIgnored, participants, scoringMode }: Play): PlayKind {
+  if (resultIgnored) return 'ignored';
+  if (participants.length === 1) return 'solo';
+  if (scoringMode === 'coop') return 'coop';
+  return participants.some(({ isWinner }) => isWinner) ? 'competitive' : 'undecided';
 }
 
-export function isResultCounted(play: Play): boolean {
-  return !play.resultIgnored;
+/** The wins that each seat of a competitive play expects: winners ÷ seats. */
+export function computeWinChance({ participants }: Play): number {
+  return participants.filter(({ isWinner }) => isWinner).length / participants.length;
 }
 
-export function isWonBy(play: Play, playerId: string): boolean {
-  return isResultCounted(play) && findSeat(play, playerId)?.isWinner === true;
-}
-
-export function isLostBy(play: Play, playerId: string): boolean {
-  return isResultCounted(play) && findSeat(play, playerId)?.isWinner === false;
-}
-
-export function isSolo(play: Play): boolean {
-  return isResultCounted(play) && play.participants.length === 1;
-}
-
-export function isCoop(play: Play): boolean {
-  return isResultCounted(play) && play.participants.length > 1 && play.scoringMode === 'coop';
-}
-
-/** The wins that each seat expects: winners ÷ seats in a competitive play, and 0 in any other. */
-export function computeWinChance(play: Play): number {
-  const { participants, scoringMode } = play;
-  if (!isResultCounted(play) || participants.length < 2 || scoringMode === 'coop') return 0;
-  let winnerCount = 0;
-  for (const { isWinner } of participants) if (isWinner) winnerCount++;
-  return winnerCount / participants.length;
-}
-
-/** Not co-op, two or more seats, a winner, and a result that counts. */
-export function isCompetitive(play: Play): boolean {
-  return computeWinChance(play) > 0;
-}
-
-/** Whether the play enters its game's score figures, which cover the game's current mode only. */
-export function isScored(view: LibraryView, play: Play): boolean {
+/** Whether `play` enters the score figures of `game`, which cover its current mode only. */
+export function isScored(play: Play, game: Game): boolean {
   return (
-    isResultCounted(play) &&
+    !play.resultIgnored &&
     isScoredMode(play.scoringMode) &&
-    play.scoringMode === view.getGame(play.gameId).scoringMode &&
+    play.scoringMode === game.scoringMode &&
     play.participants.some(({ score }) => score !== null)
   );
-}
-
-/** Me's earliest play of each game, if flagged as a first time. With no Me, each earliest play. */
-export function findNewToMePlays(view: LibraryView): ReadonlySet<ResolvedPlay> {
-  const meId = view.me?.id;
-  const earliestPlays = new Map<string, ResolvedPlay>();
-  for (const play of view.plays) {
-    if (meId === undefined || findSeat(play, meId)) earliestPlays.set(play.gameId, play);
-  }
-  const plays = [...earliestPlays.values()];
-  return new Set(plays.filter((play) => meId === undefined || findSeat(play, meId)?.firstPlay));
 }

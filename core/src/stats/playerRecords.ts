@@ -1,7 +1,8 @@
 import { MIN_RANKED_PLAY_COUNT } from '../rules';
-import { createWinRecord, type PlayCount, type WinRecord } from './figures';
+import { createWinRecord, NarrowedCount, type PlayCount, type WinRecord } from './figures';
 import type { PlayFilter } from './playFilter';
-import type { IndexedPlay, PlaySelection } from './playIndex';
+import { createPlayerArray, type IndexedPlay, listByPlayerName } from './playIndex';
+import type { PlaySelection } from './selection';
 
 /** Below this many competitive plays, a gap from the expected wins is too early to tell. */
 export const MIN_CONCLUSIVE_PLAY_COUNT = 10;
@@ -56,12 +57,12 @@ export function createPlayerTally(playerId: string): PlayerTally {
 
 export function addSeat(tally: PlayerTally, play: IndexedPlay, isWinner: boolean): void {
   tally.playCount++;
-  if (!play.isCounted) return;
+  if (play.kind === 'ignored') return;
   tally.countedPlayCount++;
   if (isWinner) tally.winCount++;
 
+  if (play.kind !== 'competitive') return;
   const { winChance } = play;
-  if (winChance === 0) return;
   tally.competitivePlayCount++;
   if (isWinner) tally.competitiveWinCount++;
   tally.expectedWins += winChance;
@@ -69,17 +70,16 @@ export function addSeat(tally: PlayerTally, play: IndexedPlay, isWinner: boolean
 }
 
 /** One record for each player who took part in `selection`, by name. */
-export function listPlayerRecords({ plays, filter, playerCount }: PlaySelection): PlayerRecord[] {
-  const tallies = new Array<PlayerTally | undefined>(playerCount);
+export function listPlayerRecords({ view, filter, plays }: PlaySelection): PlayerRecord[] {
+  const tallies = createPlayerArray<PlayerTally>(view);
   for (const play of plays) {
     for (const seat of play.seats) {
-      const tally = (tallies[seat.playerIndex] ??= createPlayerTally(seat.playerId));
+      if (!seat) continue;
+      const tally = (tallies[seat.player.index] ??= createPlayerTally(seat.player.id));
       addSeat(tally, play, seat.isWinner);
     }
   }
-  return tallies
-    .filter((tally) => tally !== undefined)
-    .map((tally) => createPlayerRecord(tally, filter));
+  return listByPlayerName(view, tallies).map((tally) => createPlayerRecord(tally, filter));
 }
 
 /** `filter` selects the plays that `tally` was counted over. */
@@ -87,18 +87,17 @@ export function createPlayerRecord(tally: PlayerTally, filter: PlayFilter): Play
   const { playerId } = tally;
   const groupIds = filter.playerIds ?? [];
   const playerIds = groupIds.includes(playerId) ? groupIds : [...groupIds, playerId];
-  const played: PlayFilter = { ...filter, playerIds };
-  const won: PlayFilter = { ...filter, winnerIds: [playerId] };
+  const winnerIds = [playerId];
   return {
     playerId,
-    plays: { count: tally.playCount, filter: played },
+    plays: new NarrowedCount(tally.playCount, filter, { playerIds }),
     overall: createWinRecord(
-      { count: tally.countedPlayCount, filter: { ...played, subset: 'counted' } },
-      { count: tally.winCount, filter: won },
+      new NarrowedCount(tally.countedPlayCount, filter, { playerIds, subset: 'counted' }),
+      new NarrowedCount(tally.winCount, filter, { winnerIds }),
     ),
     competitive: createWinRecord(
-      { count: tally.competitivePlayCount, filter: { ...played, subset: 'competitive' } },
-      { count: tally.competitiveWinCount, filter: { ...won, subset: 'competitive' } },
+      new NarrowedCount(tally.competitivePlayCount, filter, { playerIds, subset: 'competitive' }),
+      new NarrowedCount(tally.competitiveWinCount, filter, { winnerIds, subset: 'competitive' }),
     ),
     aboveExpected: computeAboveExpected(tally),
   };

@@ -12,8 +12,9 @@ import {
   type PlayerRecord,
   type PlayerTally,
 } from './playerRecords';
-import { filterPlays, type PlayFilter } from './playFilter';
-import { type PlaySelection, selectPlays } from './playIndex';
+import type { PlayFilter } from './playFilter';
+import { getPlayerSeats, hasWon, type IndexedRecord } from './playIndex';
+import { type PlaySelection, selectPlays } from './selection';
 import { computeStreaks, type Streaks } from './streaks';
 
 export interface RosterEntry {
@@ -67,27 +68,28 @@ export function computePlayerStats(view: LibraryView, playerId: string): PlayerS
     favoriteGame: games[0] ?? null,
     bestGame: findBestGame(games),
     games,
-    winsPerMonth: computeWinsPerMonth(view, playerId),
-    streaks: computeStreaks(view.getPlayerPlays(playerId), playerId),
+    winsPerMonth: computeWinsPerMonth(selection, playerId),
+    streaks: computeStreaks(selection.plays, getPlayerSeats(view, playerId)),
     nemesis: findNemesis(opponents),
     opponents,
   };
 }
 
 function tallyPlayerGames(
-  { plays }: PlaySelection,
+  { view, plays }: PlaySelection,
   playerId: string,
 ): { record: PlayerRecord; games: GameRecord[] } {
+  const seats = getPlayerSeats(view, playerId);
   const totalTally = createPlayerTally(playerId);
-  const gameTallies = new Map<string, PlayerTally>();
+  const gameTallies = new Map<IndexedRecord, PlayerTally>();
   for (const play of plays) {
-    const isWinner = play.seats.some((seat) => seat.isWinner && seat.playerId === playerId);
-    const gameTally = gameTallies.get(play.gameId) ?? createPlayerTally(playerId);
-    gameTallies.set(play.gameId, gameTally);
+    const isWinner = hasWon(play, seats);
+    const gameTally = gameTallies.get(play.game) ?? createPlayerTally(playerId);
+    gameTallies.set(play.game, gameTally);
     addSeat(gameTally, play, isWinner);
     addSeat(totalTally, play, isWinner);
   }
-  const games = Array.from(gameTallies, ([gameId, tally]) => ({
+  const games = Array.from(gameTallies, ([{ id: gameId }, tally]) => ({
     gameId,
     record: createPlayerRecord(tally, { gameId }),
   })).sort((left, right) => right.record.plays.count - left.record.plays.count);
@@ -102,11 +104,10 @@ function findBestGame(games: readonly GameRecord[]): GameRecord | null {
   return bestGame ?? null;
 }
 
-function computeWinsPerMonth(view: LibraryView, playerId: string): MonthlySeries {
+function computeWinsPerMonth({ view, plays }: PlaySelection, playerId: string): MonthlySeries {
   const filter: PlayFilter = { winnerIds: [playerId] };
-  const plays = view.getPlayerPlays(playerId);
   const newestMs = plays[0]?.playedAtMs;
   const oldestMs = plays.at(-1)?.playedAtMs;
   if (newestMs === undefined || oldestMs === undefined) return { months: [], filter };
-  return { months: countByMonth(filterPlays(view, filter), oldestMs, newestMs), filter };
+  return { months: countByMonth(selectPlays(view, filter).plays, oldestMs, newestMs), filter };
 }

@@ -8,7 +8,8 @@ import {
   MIN_RANKED_PLAY_COUNT,
 } from '../rules';
 import { computeMedian, type PlayCount } from './figures';
-import { filterPlays, type PlayFilter } from './playFilter';
+import type { PlayFilter } from './playFilter';
+import { filterPlays } from './selection';
 
 export interface ScoreFigure {
   /** A decimal string with at most two fraction digits. */

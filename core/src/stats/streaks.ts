@@ -1,6 +1,5 @@
-import type { Play } from '../model';
 import type { PlayCount } from './figures';
-import { isCompetitive, isWonBy } from './playKinds';
+import { hasWon, type IndexedPlay, type PlayerSeats } from './playIndex';
 
 /** A single win is not a streak. */
 const MIN_STREAK_LENGTH = 2;
@@ -15,18 +14,20 @@ export interface Streaks {
  * Consecutive wins among competitive plays; other plays neither extend nor end a streak.
  * `plays` are the player's own, newest first.
  */
-export function computeStreaks(plays: readonly Play[], playerId: string): Streaks {
-  const currentIds: string[] = [];
-  let longestIds = currentIds;
-  let streakIds = currentIds;
-  for (const play of plays.filter(isCompetitive)) {
-    if (isWonBy(play, playerId)) streakIds.push(play.id);
-    else streakIds = [];
-    if (streakIds.length > longestIds.length) longestIds = streakIds;
+export function computeStreaks(plays: readonly IndexedPlay[], seats: PlayerSeats): Streaks {
+  const currentWins: IndexedPlay[] = [];
+  let longestWins = currentWins;
+  let wins = currentWins;
+  for (const play of plays) {
+    if (play.kind !== 'competitive') continue;
+    if (hasWon(play, seats)) wins.push(play);
+    else wins = [];
+    if (wins.length > longestWins.length) longestWins = wins;
   }
-  return { current: createStreak(currentIds), longest: createStreak(longestIds) };
+  return { current: createStreak(currentWins), longest: createStreak(longestWins) };
 }
 
-function createStreak(playIds: string[]): PlayCount | null {
-  return playIds.length < MIN_STREAK_LENGTH ? null : { count: playIds.length, filter: { playIds } };
+function createStreak(wins: readonly IndexedPlay[]): PlayCount | null {
+  if (wins.length < MIN_STREAK_LENGTH) return null;
+  return { count: wins.length, filter: { playIds: wins.map(({ record }) => record.id) } };
 }

@@ -1,11 +1,17 @@
 import { subDays } from 'date-fns/subDays';
 
-import type { LibraryView, ResolvedPlay } from '../library';
+import type { LibraryView } from '../library';
 import type { Game } from '../model';
 import { isWithinPlayerRange, parseCalendarDate } from '../rules';
 import { compareLastPlayed, type GameSummary, listCollection } from './collection';
 import { computeTypicalMinutes } from './figures';
-import { findSeat } from './playKinds';
+import {
+  getIndexedGamePlays,
+  getPlayerSeats,
+  hasPlayed,
+  type IndexedPlay,
+  type PlayerSeats,
+} from './playIndex';
 
 /** The days without a play after which that is worth saying. */
 const MIN_UNPLAYED_DAYS = 30;
@@ -52,8 +58,9 @@ export function suggestGames(
   request: SuggestionRequest,
   today: string,
 ): Suggestion[] {
-  const { playerIds, availableMinutes } = request;
-  const tableSize = getTableSize(request);
+  const { playerIds, guestCount, availableMinutes } = request;
+  const group = playerIds.map((id) => getPlayerSeats(view, id));
+  const tableSize = playerIds.length + guestCount;
   const unplayedBeforeMs = subDays(parseCalendarDate(today), MIN_UNPLAYED_DAYS).getTime();
 
   function isFitUncertain({ estimate }: Candidate): boolean {
@@ -63,9 +70,12 @@ export function suggestGames(
   return listCollection(view, 'name', 'owned')
     .filter(({ game }) => tableSize === 0 || isWithinPlayerRange(game, tableSize))
     .map((summary): Candidate => {
-      const plays = view.getGamePlays(summary.game.id);
-      const learnerIds = playerIds.filter((id) => !plays.some((play) => findSeat(play, id)));
-      return { summary, learnerIds, estimate: estimateDuration(summary.game, plays, request) };
+      const plays = getIndexedGamePlays(view, summary.game.id);
+      const learnerIds = group
+        .filter((seats) => !plays.some((play) => hasPlayed(play, seats)))
+        .map(({ player }) => player.id);
+      const estimate = estimateDuration(summary.game, plays, group, tableSize);
+      return { summary, learnerIds, estimate };
     })
     .filter(({ estimate }) => (estimate?.minutes ?? 0) <= (availableMinutes ?? Infinity))
     .sort(
@@ -80,19 +90,15 @@ export function suggestGames(
     }));
 }
 
-function getTableSize({ playerIds, guestCount }: SuggestionRequest): number {
-  return playerIds.length + guestCount;
-}
-
 function estimateDuration(
   game: Game,
-  plays: readonly ResolvedPlay[],
-  request: SuggestionRequest,
+  plays: readonly IndexedPlay[],
+  group: readonly PlayerSeats[],
+  tableSize: number,
 ): DurationEstimate | null {
-  const { playerIds } = request;
-  const tablePlays = plays.filter((play) => play.participants.length === getTableSize(request));
+  const tablePlays = plays.filter((play) => play.seats.length === tableSize);
   const groupPlays = tablePlays.filter(
-    (play) => playerIds.length > 0 && playerIds.every((id) => findSeat(play, id)),
+    (play) => group.length > 0 && group.every((seats) => hasPlayed(play, seats)),
   );
   const samples = [
     ['group', groupPlays],
@@ -101,7 +107,7 @@ function estimateDuration(
   ] as const;
 
   for (const [source, samplePlays] of samples) {
-    const minutes = computeTypicalMinutes(samplePlays);
+    const minutes = computeTypicalMinutes(samplePlays.map(({ record }) => record));
     if (minutes !== null) return { source, minutes };
   }
   return game.playTimeMin === null ? null : { source: 'box', minutes: game.playTimeMin };

@@ -7,7 +7,7 @@ import { computeHIndex, listPlayDays, type PlayDay } from './hobby';
 import type { MonthCount } from './monthlySeries';
 import { computeOverview, type Overview } from './overview';
 import type { PlayerRecord } from './playerRecords';
-import { filterPlays } from './playFilter';
+import { filterPlays } from './selection';
 
 export interface YearInReview extends Overview {
   year: number;

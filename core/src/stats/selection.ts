@@ -1,0 +1,133 @@
+import type { LibraryView, ResolvedPlay } from '../library';
+import type { Participant } from '../model';
+import { foldText, getRangeInterval } from '../rules';
+import { findNewToMePlays } from './newToMe';
+import type { PlayFilter, PlaySubset } from './playFilter';
+import {
+  createGameArray,
+  getIndexedGamePlays,
+  getIndexedPlays,
+  getPlayerSeats,
+  hasLost,
+  hasPlayed,
+  hasWon,
+  type IndexedPlay,
+} from './playIndex';
+import { isScored } from './playKinds';
+import { getTextFolder } from './textFolder';
+import { sliceInterval } from './timeline';
+
+/** The plays of `view` that `filter` selects, newest first. */
+export interface PlaySelection {
+  view: LibraryView;
+  filter: PlayFilter;
+  plays: readonly IndexedPlay[];
+}
+
+type PlayPredicate = (play: IndexedPlay) => boolean;
+
+function hasParticipant(play: IndexedPlay, isMatch: (seat: Participant) => boolean): boolean {
+  return play.record.participants.some(isMatch);
+}
+
+const SUBSET_PREDICATES: Record<PlaySubset, (play: IndexedPlay, view: LibraryView) => boolean> = {
+  counted: (play) => play.kind !== 'ignored',
+  competitive: (play) => play.kind === 'competitive',
+  coop: (play) => play.kind === 'coop',
+  solo: (play) => play.kind === 'solo',
+  timed: (play) => play.minutes > 0,
+  scored: (play, view) => isScored(play.record, view.getGame(play.game.id)),
+  'winner-scored': (play, view) =>
+    SUBSET_PREDICATES.scored(play, view) &&
+    hasParticipant(play, (seat) => seat.isWinner && seat.score !== null),
+  'start-player': (play) =>
+    play.kind === 'competitive' && hasParticipant(play, (seat) => seat.startPlayer),
+  'start-player-won': (play) =>
+    play.kind === 'competitive' &&
+    hasParticipant(play, (seat) => seat.startPlayer && seat.isWinner),
+  'new-to-me': (play, view) => view.derive(findNewToMePlays)[play.game.index] === play,
+};
+
+const PLAYER_CRITERIA = [
+  ['playerIds', hasPlayed],
+  ['winnerIds', hasWon],
+  ['loserIds', hasLost],
+] as const;
+
+/** Newest first. */
+export function filterPlays(view: LibraryView, filter: PlayFilter): readonly ResolvedPlay[] {
+  // The unfiltered history is the first screen, which should not wait for the index.
+  if (filter.gameId === undefined && createPredicates(view, filter).length === 0) {
+    return sliceInterval(view.plays, getRangeInterval(filter));
+  }
+  return selectPlays(view, filter).plays.map(({ record }) => record);
+}
+
+export function selectPlays(view: LibraryView, filter: PlayFilter): PlaySelection {
+  const { gameId } = filter;
+  const candidates =
+    gameId === undefined ? getIndexedPlays(view) : getIndexedGamePlays(view, gameId);
+  const plays = createPredicates(view, filter).reduce(
+    (matches, predicate) => matches.filter(predicate),
+    sliceInterval(candidates, getRangeInterval(filter)),
+  );
+  return { view, filter, plays };
+}
+
+/** One predicate for each criterion of `filter` other than its game and dates. */
+function createPredicates(view: LibraryView, filter: PlayFilter): PlayPredicate[] {
+  const { expansionId, tableSize, subset, playIds } = filter;
+  const predicates: PlayPredicate[] = [];
+  for (const [key, isMatch] of PLAYER_CRITERIA) {
+    for (const playerId of filter[key] ?? []) {
+      const seats = getPlayerSeats(view, playerId);
+      predicates.push((play) => isMatch(play, seats));
+    }
+  }
+  if (tableSize !== undefined) predicates.push((play) => play.seats.length === tableSize);
+  if (subset !== undefined) {
+    const isInSubset = SUBSET_PREDICATES[subset];
+    predicates.push((play) => isInSubset(play, view));
+  }
+  if (expansionId !== undefined) {
+    predicates.push(({ record }) => record.expansionIds.includes(expansionId));
+  }
+  if (playIds !== undefined) {
+    const playIdSet = new Set(playIds);
+    predicates.push(({ record }) => playIdSet.has(record.id));
+  }
+  return predicates.concat(createTextPredicates(view, filter));
+}
+
+function createTextPredicates(view: LibraryView, filter: PlayFilter): PlayPredicate[] {
+  const { search = '', location, role, winningRole } = filter;
+  const foldCachedText = getTextFolder(view);
+  const predicates: PlayPredicate[] = [];
+  if (location !== undefined) {
+    const key = foldText(location);
+    predicates.push(({ record }) => foldCachedText(record.location) === key);
+  }
+  if (role !== undefined) {
+    const key = foldText(role);
+    predicates.push((play) => hasParticipant(play, (seat) => foldCachedText(seat.role) === key));
+  }
+  if (winningRole !== undefined) {
+    const key = foldText(winningRole);
+    predicates.push((play) =>
+      hasParticipant(play, (seat) => seat.isWinner && foldCachedText(seat.role) === key),
+    );
+  }
+  const query = foldText(search);
+  if (query !== '') predicates.push(createSearchPredicate(view, query));
+  return predicates;
+}
+
+function createSearchPredicate(view: LibraryView, foldedQuery: string): PlayPredicate {
+  const foldCachedText = getTextFolder(view);
+  const hasQuery = (text: string | null): boolean => foldCachedText(text).includes(foldedQuery);
+  const gameMatches = createGameArray<boolean>(view);
+  return ({ game, record }) =>
+    (gameMatches[game.index] ??= hasQuery(view.getGame(game.id).name)) ||
+    hasQuery(record.location) ||
+    hasQuery(record.notes);
+}
