@@ -27,6 +27,7 @@ export class LibraryView {
     readonly redirects: MergeRedirects,
     /** Live plays, newest first. */
     readonly plays: readonly ResolvedPlay[],
+    private readonly retainedValues = new Map<() => unknown, unknown>(),
   ) {}
 
   static create(stored: UnitMaps): LibraryView {
@@ -37,20 +38,28 @@ export class LibraryView {
   /** Equals `create(stored)`, but reuses the plays that are not in `changedPlayIds`. */
   update(stored: UnitMaps, changedPlayIds: ReadonlySet<string>): LibraryView {
     if (!dequal(computeMergeRedirects(stored), this.redirects)) return LibraryView.create(stored);
-    if (changedPlayIds.size === 0) return new LibraryView(stored, this.redirects, this.plays);
+    if (changedPlayIds.size === 0) {
+      return new LibraryView(stored, this.redirects, this.plays, this.retainedValues);
+    }
 
     const changedPlays = [...changedPlayIds].flatMap((id) => stored.plays.get(id) ?? []);
     const plays = mergeSortedPlays(
       this.plays.filter(({ id }) => !changedPlayIds.has(id)),
       resolvePlays(changedPlays, this.redirects),
     );
-    return new LibraryView(stored, this.redirects, plays);
+    return new LibraryView(stored, this.redirects, plays, this.retainedValues);
   }
 
   /** Calls `compute` once for this view and caches the result, keyed by the function. */
   derive<Value>(compute: (view: LibraryView) => Value): Value {
     if (!this.derivedValues.has(compute)) this.derivedValues.set(compute, compute(this));
     return this.derivedValues.get(compute) as Value;
+  }
+
+  /** Like `derive`, but the value is shared with the views that `update` makes from this one. */
+  retain<Value>(create: () => Value): Value {
+    if (!this.retainedValues.has(create)) this.retainedValues.set(create, create());
+    return this.retainedValues.get(create) as Value;
   }
 
   /** The games that the user sees, by id. */

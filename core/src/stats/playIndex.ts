@@ -1,4 +1,4 @@
-import { type LibraryView, type ResolvedPlay, resolveId } from '../library';
+import { comparePlays, type LibraryView, type ResolvedPlay, resolveId } from '../library';
 import { sortByName } from '../rules';
 import { classifyPlay, computeWinChance, type PlayKind } from './playKinds';
 
@@ -37,7 +37,7 @@ export interface IndexedPlay {
 class PlayIndexer {
   readonly games = new Map<string, IndexedRecord>();
   readonly players = new Map<string, PlayerSeats>();
-  private readonly plays = new WeakMap<ResolvedPlay, IndexedPlay>();
+  private previousPlays: readonly IndexedPlay[] = [];
 
   indexGame(id: string): IndexedRecord {
     let game = this.games.get(id);
@@ -58,23 +58,36 @@ class PlayIndexer {
     return seats;
   }
 
-  indexPlay(record: ResolvedPlay): IndexedPlay {
-    let play = this.plays.get(record);
-    if (!play) {
-      play = {
-        record,
-        playedAtMs: record.playedAtMs,
-        game: this.indexGame(record.gameId),
-        minutes: record.durationMin ?? 0,
-        kind: classifyPlay(record),
-        winChance: computeWinChance(record),
-        seats: record.participants.map(({ playerId, isWinner }) =>
-          playerId === null ? null : this.indexPlayer(playerId)[isWinner ? 'winning' : 'losing'],
-        ),
-      };
-      this.plays.set(record, play);
-    }
-    return play;
+  /** Walks `records` alongside the previous call's result, and reuses each unchanged play. */
+  indexPlays(records: readonly ResolvedPlay[]): readonly IndexedPlay[] {
+    const { previousPlays } = this;
+    let previousIndex = 0;
+    this.previousPlays = records.map((record) => {
+      let previous = previousPlays[previousIndex];
+      while (previous && previous.record !== record && comparePlays(previous.record, record) <= 0) {
+        previous = previousPlays[++previousIndex];
+      }
+      if (previous?.record !== record) return this.indexPlay(record);
+      previousIndex++;
+      return previous;
+    });
+    return this.previousPlays;
+  }
+
+  private indexPlay(record: ResolvedPlay): IndexedPlay {
+    return {
+      record,
+      playedAtMs: record.playedAtMs,
+      game: this.indexGame(record.gameId),
+      minutes: record.durationMin ?? 0,
+      kind: classifyPlay(record),
+      winChance: computeWinChance(record),
+      seats: record.participants.map(({ playerId, isWinner }) => {
+        if (playerId === null) return null;
+        const { winning, losing } = this.indexPlayer(playerId);
+        return isWinner ? winning : losing;
+      }),
+    };
   }
 }
 
@@ -83,12 +96,11 @@ function createIndexer(): PlayIndexer {
 }
 
 function getIndexer(view: LibraryView): PlayIndexer {
-  return view.derive(createIndexer);
+  return view.retain(createIndexer);
 }
 
-function indexPlays(view: LibraryView): IndexedPlay[] {
-  const indexer = getIndexer(view);
-  return view.plays.map((record) => indexer.indexPlay(record));
+function indexPlays(view: LibraryView): readonly IndexedPlay[] {
+  return getIndexer(view).indexPlays(view.plays);
 }
 
 /** Newest first. */

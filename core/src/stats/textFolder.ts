@@ -19,5 +19,5 @@ function createTextFolder(): TextFolder {
 
 /** Memoized, so that a keystroke in the search field does not normalize every note again. */
 export function getTextFolder(view: LibraryView): TextFolder {
-  return view.derive(createTextFolder);
+  return view.retain(createTextFolder);
 }
