@@ -31,8 +31,8 @@ export function createHttpSyncTransport({ baseUrl }: HttpClientOptions): SyncTra
       return requestJson({ method: 'GET', path: API_PATHS.sync + query, token }, pullReplySchema);
     },
 
-    push(token, changes) {
-      const body = { changes };
+    push(token, changes, since) {
+      const body = { changes, since };
       return requestJson({ method: 'POST', path: API_PATHS.sync, token, body }, pushReplySchema);
     },
 

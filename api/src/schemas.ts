@@ -40,7 +40,10 @@ export const pullReplySchema = z.object({
   digest: digestSchema.optional(),
 });
 
-export const pushRequestSchema = z.object({ changes: rawChangesSchema });
+export const pushRequestSchema = z.object({
+  changes: rawChangesSchema,
+  since: instantSchema.nullish(),
+});
 
 export const pushReplySchema = z.object({
   accepted: z.int().min(0),
@@ -48,4 +51,5 @@ export const pushReplySchema = z.object({
   rejected: z
     .array(z.object({ table: z.enum(UNIT_TABLES), id: z.string(), reason: z.string() }))
     .default([]),
+  serverTime: instantSchema.optional(),
 });

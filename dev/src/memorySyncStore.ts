@@ -1,4 +1,4 @@
-import { EMPTY_DIGEST, getUnitKey, getUnitRef } from '@tracker/core/model';
+import { EMPTY_DIGEST, flattenUnits, getUnitKey, getUnitRef } from '@tracker/core/model';
 import type {
   AccountReader,
   AccountState,
@@ -8,10 +8,10 @@ import type {
 } from '@tracker/server/sync';
 import pLimit from 'p-limit';
 
-/** Immutable, so that a reader or a snapshot never sees a later write. */
+/** A write changes a copy, so a reader or a snapshot never sees a later or failed write. */
 interface Account {
   state: AccountState;
-  unitsByKey: ReadonlyMap<string, StoredUnit>;
+  unitsByKey: Map<string, StoredUnit>;
 }
 
 export type MemorySnapshot = ReadonlyMap<string, Account>;
@@ -42,7 +42,7 @@ export function createMemorySyncStore(): MemorySyncStore {
       runExclusively(async () => {
         const account = accounts.get(userId);
         if (!account) return null;
-        const uncommitted = { ...account };
+        const uncommitted = { state: account.state, unitsByKey: new Map(account.unitsByKey) };
         const value = await write(createWriter(uncommitted));
         accounts.set(userId, uncommitted);
         return value;
@@ -75,27 +75,37 @@ function createReader({ state, unitsByKey }: Account): AccountReader {
   return {
     state,
     listMetadata: (afterStamp, limit) => Promise.resolve(listUnits(afterStamp).slice(0, limit)),
-    readUnits: ({ after, through }) =>
-      Promise.resolve(listUnits(after).filter(({ stamp }) => stamp <= through)),
+    readChanges({ after, through }) {
+      const storedUnits = listUnits(after).filter(({ stamp }) => stamp <= through);
+      return Promise.resolve(flattenUnits(storedUnits.map(({ unit }) => unit)));
+    },
   };
 }
 
-function createWriter(uncommitted: Account): AccountWriter {
+function createWriter(account: Account): AccountWriter {
+  const { state, unitsByKey } = account;
   return {
-    state: uncommitted.state,
+    state,
 
     readVersions(refs) {
-      const units = refs.flatMap((ref) => uncommitted.unitsByKey.get(getUnitKey(ref)) ?? []);
+      const units = refs.flatMap((ref) => unitsByKey.get(getUnitKey(ref))?.unit ?? []);
       return Promise.resolve(
         units.map((unit) => ({ ...getUnitRef(unit), updatedAt: unit.record.updatedAt })),
       );
     },
 
-    writeUnits(units, state) {
-      const unitsByKey = new Map(uncommitted.unitsByKey);
-      for (const unit of units) unitsByKey.set(getUnitKey(getUnitRef(unit)), unit);
-      uncommitted.unitsByKey = unitsByKey;
-      uncommitted.state = state;
+    deleteUnits(refs) {
+      for (const ref of refs) unitsByKey.delete(getUnitKey(ref));
+      return Promise.resolve();
+    },
+
+    insertUnits(storedUnits) {
+      for (const stored of storedUnits) unitsByKey.set(getUnitKey(getUnitRef(stored.unit)), stored);
+      return Promise.resolve();
+    },
+
+    writeState(nextState) {
+      account.state = nextState;
       return Promise.resolve();
     },
   };

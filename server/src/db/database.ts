@@ -14,7 +14,7 @@ import { createPool } from './pool';
 /** Written as a `Date`, read as an ISO string. */
 type Timestamp = ColumnType<string, Date, Date>;
 
-export interface UnitColumns extends UnitMetadata {
+interface UnitColumns extends UnitMetadata {
   userId: string;
 }
 
@@ -23,6 +23,9 @@ interface PlayChildColumns {
   /** The row's index among the play's rows in the same table. */
   position: number;
 }
+
+export const PLAY_CHILD_TABLES = ['participants', 'playExpansions'] as const;
+export type PlayChildTable = (typeof PLAY_CHILD_TABLES)[number];
 
 export interface RecordTables {
   games: Game & UnitColumns;

@@ -1,9 +1,9 @@
 import { UNIT_TABLES } from '@tracker/core/model';
 
 import type { AccountState, SyncStore } from '../sync/syncStore';
-import type { Database } from './database';
-import { listMetadata, readUnits, readVersions } from './readUnits';
-import { PLAY_CHILD_TABLES, writeUnits } from './writeUnits';
+import { type Database, PLAY_CHILD_TABLES } from './database';
+import { listMetadata, readChanges, readVersions } from './readUnits';
+import { deleteUnits, insertUnits } from './writeUnits';
 
 export function createPostgresSyncStore(database: Database): SyncStore {
   return {
@@ -18,7 +18,7 @@ export function createPostgresSyncStore(database: Database): SyncStore {
           return read({
             state,
             listMetadata: (after, limit) => listMetadata(transaction, userId, after, limit),
-            readUnits: (range) => readUnits(transaction, userId, range),
+            readChanges: (range) => readChanges(transaction, userId, range),
           });
         }),
 
@@ -29,10 +29,9 @@ export function createPostgresSyncStore(database: Database): SyncStore {
         return write({
           state,
           readVersions: (refs) => readVersions(transaction, userId, refs),
-          async writeUnits(units, nextState) {
-            await writeUnits(transaction, userId, units);
-            await writeState(transaction, userId, nextState);
-          },
+          deleteUnits: (refs) => deleteUnits(transaction, userId, refs),
+          insertUnits: (units) => insertUnits(transaction, userId, units),
+          writeState: (nextState) => writeState(transaction, userId, nextState),
         });
       }),
 

@@ -1,20 +1,21 @@
 import {
   type Changes,
-  createUnit,
   groupBy,
-  type Play,
-  type PlayRow,
-  type Unit,
   UNIT_TABLES,
   type UnitRef,
   type UnitTable,
   type UnitVersion,
 } from '@tracker/core/model';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { StampRange, UnitMetadata } from '../sync/syncStore';
-import type { Database } from './database';
+import type { Database, PlayChildTable } from './database';
 import { RECORD_COLUMNS } from './recordColumns';
+
+type Row<Table extends keyof Changes> = Changes[Table][number];
+
+// A lateral subquery with `limit` or `order by` runs once for each outer row. That keeps the cost
+// of these queries in proportion to the batch or page, whatever the account's size.
 
 export async function readVersions(
   transaction: Database,
@@ -23,12 +24,13 @@ export async function readVersions(
 ): Promise<(UnitRef & UnitVersion)[]> {
   const versions: (UnitRef & UnitVersion)[] = [];
   for (const [table, tableRefs] of groupBy(refs, (ref) => ref.table)) {
-    const rows = await transaction
-      .selectFrom(table)
-      .select(['id', 'updatedAt'])
-      .where('userId', '=', userId)
-      .where('id', '=', sql<string>`any(${tableRefs.map(({ id }) => id)})`)
-      .execute();
+    const { rows } = await sql<UnitVersion>`
+      select stored.*
+      from unnest(${tableRefs.map(({ id }) => id)}::uuid[]) as requested (id), lateral (
+        select id, "updatedAt" from ${sql.table(table)}
+        where "userId" = ${userId} and id = requested.id limit 1
+      ) as stored
+    `.execute(transaction);
     for (const row of rows) versions.push({ table, ...row });
   }
   return versions;
@@ -53,65 +55,42 @@ export async function listMetadata(
   return rows;
 }
 
-export async function readUnits(
+export async function readChanges(
   transaction: Database,
-  userId: string,
-  range: StampRange,
-): Promise<Unit[]> {
-  const units: Unit[] = [];
-  for (const table of ['games', 'expansions', 'players'] as const) {
-    const records = await readRecords(transaction, table, userId, range);
-    for (const record of records) units.push(createUnit(table, record));
-  }
-
-  const playRows = await readRecords(transaction, 'plays', userId, range);
-  const plays = await attachPlayChildren(transaction, userId, playRows);
-  return units.concat(plays.map((play) => createUnit('plays', play)));
-}
-
-async function readRecords<Table extends UnitTable>(
-  transaction: Database,
-  table: Table,
   userId: string,
   { after, through }: StampRange,
-): Promise<Changes[Table][number][]> {
-  const { rows } = await sql<Changes[Table][number]>`
-    select ${sql.join(RECORD_COLUMNS[table].map((column) => sql.ref(column)))}
-    from ${sql.table(table)}
-    where "userId" = ${userId} and stamp > ${after} and stamp <= ${through}
-    order by stamp
-  `.execute(transaction);
-  return rows;
+): Promise<Changes> {
+  const isInRange = sql`"userId" = ${userId} and stamp > ${after} and stamp <= ${through}`;
+
+  async function readUnitRows<Table extends UnitTable>(table: Table): Promise<Row<Table>[]> {
+    const { rows } = await sql<Row<Table>>`
+      select ${joinColumns(table)} from ${sql.table(table)} where ${isInRange} order by stamp
+    `.execute(transaction);
+    return rows;
+  }
+
+  async function readChildRows<Table extends PlayChildTable>(table: Table): Promise<Row<Table>[]> {
+    const { rows } = await sql<Row<Table>>`
+      select ${joinColumns(table)}
+      from (select id as "parentId", stamp from plays where ${isInRange}) as parent, lateral (
+        select * from ${sql.table(table)}
+        where "userId" = ${userId} and "playId" = "parentId" order by position
+      ) as child
+      order by stamp, position
+    `.execute(transaction);
+    return rows;
+  }
+
+  return {
+    games: await readUnitRows('games'),
+    expansions: await readUnitRows('expansions'),
+    players: await readUnitRows('players'),
+    plays: await readUnitRows('plays'),
+    playExpansions: await readChildRows('playExpansions'),
+    participants: await readChildRows('participants'),
+  };
 }
 
-async function attachPlayChildren(
-  transaction: Database,
-  userId: string,
-  playRows: PlayRow[],
-): Promise<Play[]> {
-  if (playRows.length === 0) return [];
-  const anyPlayId = sql<string>`any(${playRows.map(({ id }) => id)})`;
-
-  const participants = await transaction
-    .selectFrom('participants')
-    .select(['playId', ...RECORD_COLUMNS.participants])
-    .where('userId', '=', userId)
-    .where('playId', '=', anyPlayId)
-    .orderBy('position')
-    .execute();
-  const links = await transaction
-    .selectFrom('playExpansions')
-    .select(['playId', 'expansionId'])
-    .where('userId', '=', userId)
-    .where('playId', '=', anyPlayId)
-    .orderBy('position')
-    .execute();
-
-  const participantsByPlayId = groupBy(participants, ({ playId }) => playId);
-  const linksByPlayId = groupBy(links, ({ playId }) => playId);
-  return playRows.map((row) => ({
-    ...row,
-    participants: participantsByPlayId.get(row.id) ?? [],
-    expansionIds: linksByPlayId.get(row.id)?.map(({ expansionId }) => expansionId) ?? [],
-  }));
+function joinColumns(table: keyof Changes): RawBuilder<unknown> {
+  return sql.join(RECORD_COLUMNS[table].map((column) => sql.ref(column)));
 }

@@ -1,8 +1,15 @@
-import type { Expansion, Game, Participant, Player, PlayRow } from '@tracker/core/model';
+import type {
+  Expansion,
+  Game,
+  ParticipantRow,
+  Player,
+  PlayExpansionRow,
+  PlayRow,
+} from '@tracker/core/model';
 
 /** Takes an object, so that a field added to the model without a column is a type error. */
-function listColumns<Row>(columns: Record<keyof Row, true>): (keyof Row)[] {
-  return Object.keys(columns) as (keyof Row)[];
+function listColumns<Row>(columns: Record<keyof Row, true>): string[] {
+  return Object.keys(columns);
 }
 
 const UNIT_FIELDS = {
@@ -59,7 +66,14 @@ export const RECORD_COLUMNS = {
     resultIgnored: true,
     scoreSheet: true,
   }),
-  participants: listColumns<Participant>({
+  playExpansions: listColumns<PlayExpansionRow>({
+    playId: true,
+    updatedAt: true,
+    expansionId: true,
+  }),
+  participants: listColumns<ParticipantRow>({
+    playId: true,
+    updatedAt: true,
     id: true,
     playerId: true,
     score: true,

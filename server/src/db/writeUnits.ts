@@ -1,64 +1,55 @@
-import { groupBy, type Play, type UnitTable } from '@tracker/core/model';
+import { groupBy, type Play, type UnitRef, type UnitTable } from '@tracker/core/model';
 import { sql } from 'kysely';
 
 import type { StoredUnit } from '../sync/syncStore';
-import type { Database, RecordTables } from './database';
+import { type Database, PLAY_CHILD_TABLES, type RecordTables } from './database';
 
-export const PLAY_CHILD_TABLES = ['participants', 'playExpansions'] as const;
-
-/** Runs one delete and one insert for each affected table, however many units there are. */
-export async function writeUnits(
+export async function deleteUnits(
   transaction: Database,
   userId: string,
-  units: StoredUnit[],
+  refs: UnitRef[],
 ): Promise<void> {
-  for (const [table, tableUnits] of groupBy(units, (unit) => unit.table)) {
-    await deleteUnits(
-      transaction,
-      table,
-      userId,
-      tableUnits.map(({ record }) => record.id),
-    );
-    await insertRows(
-      transaction,
-      table,
-      tableUnits.map((unit) => createUnitRow(userId, unit)),
-    );
+  for (const [table, tableRefs] of groupBy(refs, (ref) => ref.table)) {
+    const anyId = sql<string>`any(${tableRefs.map(({ id }) => id)})`;
+    await transaction
+      .deleteFrom(table)
+      .where('userId', '=', userId)
+      .where('id', '=', anyId)
+      .execute();
+
+    for (const childTable of table === 'plays' ? PLAY_CHILD_TABLES : []) {
+      await transaction
+        .deleteFrom(childTable)
+        .where('userId', '=', userId)
+        .where('playId', '=', anyId)
+        .execute();
+    }
+  }
+}
+
+/** Runs one statement for each affected table, however many units there are. */
+export async function insertUnits(
+  transaction: Database,
+  userId: string,
+  storedUnits: StoredUnit[],
+): Promise<void> {
+  for (const [table, tableUnits] of groupBy(storedUnits, ({ unit }) => unit.table)) {
+    const rows = tableUnits.map((storedUnit) => createUnitRow(userId, storedUnit));
+    await insertRows(transaction, table, rows);
   }
 
-  const plays = units.flatMap((unit) => (unit.table === 'plays' ? [unit.record] : []));
+  const plays = storedUnits.flatMap(({ unit }) => (unit.table === 'plays' ? [unit.record] : []));
   await insertPlayChildren(transaction, userId, plays);
 }
 
-function createUnitRow(userId: string, unit: StoredUnit): RecordTables[UnitTable] {
-  const { stamp, byteCount } = unit;
+function createUnitRow(
+  userId: string,
+  { unit, stamp, byteCount }: StoredUnit,
+): RecordTables[UnitTable] {
   if (unit.table !== 'plays') return { userId, stamp, byteCount, ...unit.record };
 
   const { participants, expansionIds, ...playRow } = unit.record;
   return { userId, stamp, byteCount, ...playRow };
-}
-
-async function deleteUnits(
-  transaction: Database,
-  table: UnitTable,
-  userId: string,
-  ids: string[],
-): Promise<void> {
-  const anyId = sql<string>`any(${ids})`;
-  await transaction
-    .deleteFrom(table)
-    .where('userId', '=', userId)
-    .where('id', '=', anyId)
-    .execute();
-  if (table !== 'plays') return;
-
-  for (const childTable of PLAY_CHILD_TABLES) {
-    await transaction
-      .deleteFrom(childTable)
-      .where('userId', '=', userId)
-      .where('playId', '=', anyId)
-      .execute();
-  }
 }
 
 async function insertPlayChildren(

@@ -26,9 +26,10 @@ export async function readPage(
   const candidates =
     after < lastStamp ? await account.listMetadata(after, limits.maxUnitCount) : [];
   const through = findPageEnd(candidates, limits.maxByteCount) ?? lastStamp;
-  const units = candidates.length > 0 ? await account.readUnits({ after, through }) : [];
+  const changes =
+    candidates.length > 0 ? await account.readChanges({ after, through }) : flattenUnits([]);
 
-  const page = { changes: flattenUnits(units), serverTime: new Date(through).toISOString() };
+  const page = { changes, serverTime: new Date(through).toISOString() };
   return through < lastStamp ? { ...page, hasMore: true } : { ...page, hasMore: false, digest };
 }
 

@@ -4,21 +4,23 @@ import {
   isNewerVersion,
   stripPlayContent,
   type Unit,
+  type UnitRef,
   updateDigest,
 } from '@tracker/core/model';
 
 import type { AccountWriter, StoredUnit } from './syncStore';
 
-/** Stores each of `units` that is new or strictly later, under a stamp of its own. */
+/** Stores each of `units` that is new or strictly later. Resolves to the account's last stamp. */
 export async function storeNewerUnits(
   account: AccountWriter,
   units: Unit[],
   nowMs: number,
-): Promise<void> {
+): Promise<number> {
   const versions = await account.readVersions(units.map(getUnitRef));
   const versionsByKey = new Map(versions.map((version) => [getUnitKey(version), version]));
 
   let { lastStamp, digest } = account.state;
+  const replacedRefs: UnitRef[] = [];
   const storedUnits: StoredUnit[] = [];
   for (const unit of units.map(stripDeletedPlay)) {
     const current = versionsByKey.get(getUnitKey(getUnitRef(unit))) ?? null;
@@ -27,10 +29,16 @@ export async function storeNewerUnits(
     lastStamp = Math.max(lastStamp + 1, nowMs);
     digest = updateDigest(digest, current, unit.record);
     const byteCount = Buffer.byteLength(JSON.stringify(unit.record));
-    storedUnits.push({ ...unit, stamp: lastStamp, byteCount });
+    storedUnits.push({ unit, stamp: lastStamp, byteCount });
+    if (current) replacedRefs.push(current);
   }
 
-  if (storedUnits.length > 0) await account.writeUnits(storedUnits, { lastStamp, digest });
+  if (storedUnits.length > 0) {
+    await account.deleteUnits(replacedRefs);
+    await account.insertUnits(storedUnits);
+    await account.writeState({ lastStamp, digest });
+  }
+  return lastStamp;
 }
 
 function stripDeletedPlay(unit: Unit): Unit {

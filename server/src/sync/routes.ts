@@ -41,11 +41,11 @@ export function registerSyncRoutes(
   });
 
   server.post(API_PATHS.sync, options, async (request) => {
-    const { changes } = parseInput(pushRequestSchema, request.body);
+    const { changes, since = null } = parseInput(pushRequestSchema, request.body);
     assertRowLimit(changes);
-    const receipt = await sync.push(request.userId, changes);
+    const receipt = await sync.push(request.userId, changes, since);
     if (!receipt) throw new UnauthorizedError();
-    return receipt.rejected.length > 0 ? receipt : { accepted: receipt.accepted };
+    return receipt.rejected.length > 0 ? receipt : { ...receipt, rejected: undefined };
   });
 
   server.delete(API_PATHS.account, options, async (request, reply) => {

@@ -11,7 +11,7 @@ const DEFAULT_PAGE_LIMITS: PageLimits = { maxUnitCount: 1000, maxByteCount: 1024
 /** `pull` and `push` resolve to null if the account does not exist. */
 export interface SyncService {
   pull(userId: string, since: string | null): Promise<PullReply | null>;
-  push(userId: string, changes: RawChanges): Promise<PushReceipt | null>;
+  push(userId: string, changes: RawChanges, since: string | null): Promise<PushReceipt | null>;
   deleteAccount(userId: string): Promise<void>;
 }
 
@@ -31,12 +31,16 @@ export function createSyncService({
       return store.readAccount(userId, (account) => readPage(account, since, pageLimits));
     },
 
-    push(userId, changes) {
+    push(userId, changes, since) {
       const { units, rejected } = parseUnits(changes);
       const accepted = units.reduce((rowCount, unit) => rowCount + countUnitRows(unit), 0);
       return store.writeAccount(userId, async (account) => {
-        await storeNewerUnits(account, units, clock.now());
-        return { accepted, rejected };
+        const wasUpToDate = since !== null && Date.parse(since) === account.state.lastStamp;
+        const lastStamp = await storeNewerUnits(account, units, clock.now());
+        // Every stamp after such a device's cursor is from this push, so it need not pull them.
+        return wasUpToDate
+          ? { accepted, rejected, serverTime: new Date(lastStamp).toISOString() }
+          : { accepted, rejected };
       });
     },
 

@@ -1,4 +1,4 @@
-import type { Digest, Unit, UnitRef, UnitVersion } from '@tracker/core/model';
+import type { Changes, Digest, Unit, UnitRef, UnitVersion } from '@tracker/core/model';
 
 export interface AccountState {
   /** The highest stamp of the account's units, in epoch milliseconds; 0 if it has none. */
@@ -13,7 +13,9 @@ export interface UnitMetadata {
   byteCount: number;
 }
 
-export type StoredUnit = Unit & UnitMetadata;
+export interface StoredUnit extends UnitMetadata {
+  unit: Unit;
+}
 
 /** The stamps that are greater than `after` and at most `through`. */
 export interface StampRange {
@@ -25,16 +27,17 @@ export interface AccountReader {
   state: AccountState;
   /** The first `limit` units whose stamp is greater than `afterStamp`, in stamp order. */
   listMetadata(afterStamp: number, limit: number): Promise<UnitMetadata[]>;
-  /** The units of each table are in stamp order. */
-  readUnits(range: StampRange): Promise<Unit[]>;
+  /** Each array is in stamp order, and a play's children are in the order stored. */
+  readChanges(range: StampRange): Promise<Changes>;
 }
 
 export interface AccountWriter {
   state: AccountState;
   /** Omits the units that are not stored. */
   readVersions(refs: UnitRef[]): Promise<(UnitRef & UnitVersion)[]>;
-  /** Inserts or replaces `units`, children included, and replaces the account's state. */
-  writeUnits(units: StoredUnit[], state: AccountState): Promise<void>;
+  deleteUnits(refs: UnitRef[]): Promise<void>;
+  insertUnits(units: StoredUnit[]): Promise<void>;
+  writeState(state: AccountState): Promise<void>;
 }
 
 /** Storage only; `createSyncService` holds the protocol. Null means that there is no account. */

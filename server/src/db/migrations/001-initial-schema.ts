@@ -127,5 +127,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       "expansionId" uuid not null,
       primary key ("userId", "playId", position)
     );
+
+    -- Statistics on userId say that a new account has no rows. The planner would then scan the
+    -- whole account for each lookup by id, which makes a first backup quadratic.
+    alter table games alter "userId" set statistics 0;
+    alter table expansions alter "userId" set statistics 0;
+    alter table players alter "userId" set statistics 0;
+    alter table plays alter "userId" set statistics 0;
+    alter table participants alter "userId" set statistics 0;
+    alter table "playExpansions" alter "userId" set statistics 0;
   `.execute(database);
 }
