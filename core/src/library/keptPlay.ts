@@ -44,3 +44,10 @@ export function createKeptPlay(
 export function isKeptPlayExpired({ keptAtMs }: KeptPlay, nowMs: number): boolean {
   return nowMs - keptAtMs > KEPT_PLAY_RETENTION_DAYS * millisecondsInDay;
 }
+
+/** The unexpired kept plays, most recently kept first. */
+export function listKeptPlays(keptPlays: Iterable<KeptPlay>, nowMs: number): KeptPlay[] {
+  return [...keptPlays]
+    .filter((keptPlay) => !isKeptPlayExpired(keptPlay, nowMs))
+    .sort((left, right) => right.keptAtMs - left.keptAtMs);
+}

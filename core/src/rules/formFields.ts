@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
+import { calendarDateSchema } from '../model';
 import { parseDecimal } from './decimal';
+import { type DateRange, isRangeOrdered } from './period';
 import { SCORE_ERROR_MESSAGES } from './score';
 
 // These adapt typed text to the model's field schemas, so a form and the server share each rule.
@@ -43,3 +45,11 @@ export function createDecimalInputSchema(
     })
     .pipe(schema.nullable());
 }
+
+export const dateRangeInputSchema = z
+  .object({
+    from: createTextInputSchema(calendarDateSchema),
+    to: createTextInputSchema(calendarDateSchema),
+  })
+  .transform(({ from, to }): DateRange => ({ from: from ?? undefined, to: to ?? undefined }))
+  .refine(isRangeOrdered, { path: ['to'], error: "The end date can't be before the start date" });

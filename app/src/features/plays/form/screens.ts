@@ -1,0 +1,3 @@
+import type { ScreenDefinitions } from '../../../navigation/screenDefinition';
+
+export const playFormScreens = {} satisfies ScreenDefinitions;

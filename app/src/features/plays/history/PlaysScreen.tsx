@@ -1,0 +1,56 @@
+import type { PlayFilter } from '@tracker/core/stats';
+import { type ReactNode, useState } from 'react';
+
+import { useOpenScreen } from '../../../navigation/hooks';
+import { useLibraryView } from '../../../state/library';
+import { AddButton } from '../../../ui/controls/AddButton';
+import { Button } from '../../../ui/controls/Button';
+import { Chip } from '../../../ui/controls/Chip';
+import { formatCount } from '../../../ui/format';
+import { EmptyState } from '../../../ui/layout/EmptyState';
+import { Screen } from '../../../ui/layout/Screen';
+import { Text } from '../../../ui/Text';
+import { HistoryFilters } from './HistoryFilters';
+import { NoPlaysYet } from './NoPlaysYet';
+import { PlayList } from './PlayList';
+import { useFilteredPlays } from './useFilteredPlays';
+
+export function PlaysScreen(): ReactNode {
+  const view = useLibraryView();
+  const openScreen = useOpenScreen();
+  const [filter, setFilter] = useState<PlayFilter>({});
+  const plays = useFilteredPlays(filter);
+  const [newestPlay] = view.plays;
+  const isFiltered = Object.values(filter).some(Boolean);
+
+  return (
+    <Screen title="Plays" layout="fill">
+      {newestPlay && <HistoryFilters filter={filter} onChange={setFilter} />}
+      <PlayList
+        plays={plays}
+        scrollResetKey={filter}
+        firstPlayAction={
+          isFiltered ? (
+            <Text color="onSurfaceVariant">{formatCount(plays.length, 'play')} found</Text>
+          ) : (
+            <Chip
+              label="Play again"
+              icon="repeat"
+              onPress={() => openScreen('LogPlay', { repeatPlayId: newestPlay?.id })}
+            />
+          )
+        }
+        ListEmptyComponent={
+          newestPlay ? (
+            <EmptyState title="No plays match">
+              <Button mode="outlined" label="Clear filters" onPress={() => setFilter({})} />
+            </EmptyState>
+          ) : (
+            <NoPlaysYet />
+          )
+        }
+      />
+      {newestPlay && <AddButton label="Log play" onPress={() => openScreen('LogPlay')} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { playFilterSchema } from '@tracker/core/stats';
+
+import { createJsonCodec, type ScreenDefinitions } from '../../navigation/screenDefinition';
+import { PlayDetailScreen } from './detail/PlayDetailScreen';
+import { FilteredPlaysScreen } from './history/FilteredPlaysScreen';
+import { PlaysScreen } from './history/PlaysScreen';
+
+export const playScreens = {
+  Plays: { path: '', component: PlaysScreen },
+  FilteredPlays: {
+    path: 'history',
+    component: FilteredPlaysScreen,
+    codecs: { filter: createJsonCodec(playFilterSchema, {}) },
+  },
+  PlayDetail: { path: 'play/:playId', component: PlayDetailScreen },
+} satisfies ScreenDefinitions;

@@ -1,0 +1,45 @@
+import { clearLibrary } from '@tracker/core/library';
+import type { ReactNode } from 'react';
+
+import { useLibraryState } from '../../state/library';
+import { useCommand } from '../../state/useCommand';
+import { formatCount } from '../../ui/format';
+import { Notice } from '../../ui/layout/Notice';
+import { ConfirmDialog } from '../../ui/overlays/ConfirmDialog';
+import { useSnackbar } from '../../ui/overlays/Snackbar';
+import { Text } from '../../ui/Text';
+
+export function DeleteAllDataDialog({ onDismiss }: { onDismiss: () => void }): ReactNode {
+  const hasAccount = useLibraryState((state) => state.syncState.userId !== null);
+  const pendingCount = useLibraryState((state) => state.pending.size);
+  const runCommand = useCommand();
+  const showSnackbar = useSnackbar();
+
+  async function deleteAllData(): Promise<void> {
+    if (await runCommand(clearLibrary)) showSnackbar('All data deleted from this device');
+    onDismiss();
+  }
+
+  return (
+    <ConfirmDialog
+      title="Delete all data?"
+      message="Every play, game, player, cover and draft on this device will be deleted. This can't be undone."
+      confirmLabel="Delete all data"
+      isDestructive
+      onConfirm={deleteAllData}
+      onDismiss={onDismiss}
+    >
+      {hasAccount && (
+        <Text variant="bodyLarge">
+          You will be signed out. Your account keeps its copy until you choose Delete account.
+        </Text>
+      )}
+      {pendingCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`${formatCount(pendingCount, 'change has', 'changes have')} not been backed up to an account.`}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}

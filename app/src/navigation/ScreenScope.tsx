@@ -1,0 +1,47 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { coveredScreen } from '../platform/coveredScreen';
+import { ScreenErrorBoundary } from '../shell/ScreenErrorBoundary';
+import { LibraryViewProvider } from '../state/library';
+import { ScreenFrameContext } from '../ui/layout/screenFrame';
+import { useStackNavigation } from './hooks';
+
+interface ScreenScopeProps {
+  isVisible: boolean;
+  canGoBack: boolean;
+  hasTabBarBelow: boolean;
+  isListPane?: boolean;
+  children: ReactNode;
+}
+
+/** Gives one screen its frame, its view of the library and its error boundary. */
+export function ScreenScope({
+  isVisible,
+  canGoBack,
+  hasTabBarBelow,
+  isListPane = false,
+  children,
+}: ScreenScopeProps): ReactNode {
+  const navigation = useStackNavigation();
+  const frame = useMemo(
+    () => ({
+      onBack: canGoBack ? (): void => navigation.goBack() : undefined,
+      hasTabBarBelow,
+      isListPane,
+    }),
+    [navigation, canGoBack, hasTabBarBelow, isListPane],
+  );
+
+  return (
+    <View style={[styles.fill, !isVisible && coveredScreen.style]}>
+      <ScreenFrameContext value={frame}>
+        <LibraryViewProvider isActive={isVisible}>
+          <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+        </LibraryViewProvider>
+      </ScreenFrameContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

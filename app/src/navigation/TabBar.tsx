@@ -1,0 +1,103 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '../ui/controls/Touchable';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { radius, spacing, useAppTheme } from '../ui/theme';
+import { useIsWide } from '../ui/useIsWide';
+import type { ScreenName } from './params';
+import { getScreenDefinition, type TabDefinition, TABS } from './tabs';
+
+const RAIL_WIDTH = 84;
+/** Five labels have to fit across a phone, so they scale less than other text. */
+const MAX_LABEL_SCALE = 1.2;
+
+const TAB_COLORS = {
+  bar: { indicator: 'primaryContainer', active: 'primary', inactive: 'onSurfaceVariant' },
+  rail: { indicator: 'feltHighlight', active: 'onFelt', inactive: 'onFeltVariant' },
+} as const;
+
+/** A bottom bar on a phone, a rail in a wide window. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { colors } = useAppTheme();
+  const isRail = useIsWide();
+  const activeRoute = state.routes[state.index];
+  const topScreenName = activeRoute && getFocusedRouteNameFromRoute(activeRoute);
+  if (!isRail && topScreenName && getScreenDefinition(topScreenName as ScreenName).hidesTabBar) {
+    return null;
+  }
+
+  function selectTab(route: Route<string>): void {
+    // The active tab's stack listens for this event and pops to its root.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (route !== activeRoute) navigation.navigate(route.name, route.params);
+  }
+
+  const frameStyle = isRail
+    ? { backgroundColor: colors.felt, paddingTop: insets.top, paddingLeft: insets.left }
+    : { backgroundColor: colors.surface, borderColor: colors.outlineVariant, borderTopWidth: 1 };
+
+  return (
+    <View role="navigation" style={[frameStyle, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={isRail ? styles.rail : styles.bar}>
+        {TABS.map((tab, index) => {
+          const route = state.routes[index];
+          return (
+            <TabButton
+              key={tab.name}
+              tab={tab}
+              variant={isRail ? 'rail' : 'bar'}
+              isActive={route === activeRoute}
+              onPress={() => route && selectTab(route)}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+interface TabButtonProps {
+  tab: TabDefinition;
+  variant: keyof typeof TAB_COLORS;
+  isActive: boolean;
+  onPress: () => unknown;
+}
+
+function TabButton({ tab, variant, isActive, onPress }: TabButtonProps): ReactNode {
+  const { colors } = useAppTheme();
+  const { indicator, active, inactive } = TAB_COLORS[variant];
+  const color = isActive ? active : inactive;
+  return (
+    <Touchable
+      role="tab"
+      aria-label={tab.name}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={[styles.tab, variant === 'bar' && styles.barTab]}
+    >
+      <View style={[styles.indicator, isActive && { backgroundColor: colors[indicator] }]}>
+        <Icon name={tab.icon} size={22} color={colors[color]} />
+      </View>
+      <Text variant="labelMedium" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        {tab.name}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row' },
+  rail: { flex: 1, width: RAIL_WIDTH, justifyContent: 'center', gap: spacing.sm },
+  tab: { alignItems: 'center', gap: 2, paddingVertical: 6 },
+  barTab: { flex: 1 },
+  indicator: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
+});

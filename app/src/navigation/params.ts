@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { PlayFilter } from '@tracker/core/stats';
+
+/** Every tab's stack has the same screens, so following a link never switches tabs. */
+export type StackParams = {
+  Plays: undefined;
+  /** The plays behind a figure; `title` names the figure. */
+  FilteredPlays: { title: string; filter: PlayFilter };
+  PlayDetail: { playId: string };
+  LogPlay: { gameId?: string; playerIds?: string[]; repeatPlayId?: string } | undefined;
+  EditPlay: { playId: string };
+
+  Collection: undefined;
+  GameDetail: { gameId: string };
+  AddGame: { next?: 'log-play' } | undefined;
+  EditGame: { gameId: string };
+  AddExpansion: { gameId: string };
+  EditExpansion: { expansionId: string };
+  MergeGame: { gameId: string };
+
+  Players: undefined;
+  PlayerDetail: { playerId: string };
+  AddPlayer: undefined;
+  EditPlayer: { playerId: string };
+  MergePlayer: { playerId: string };
+
+  Stats: undefined;
+  YearInReview: { year: number };
+
+  Settings: undefined;
+  SignIn: undefined;
+  Import: undefined;
+  Duplicates: undefined;
+  KeptPlays: undefined;
+};
+
+export type ScreenName = keyof StackParams;
+export type RootScreenName = 'Plays' | 'Collection' | 'Players' | 'Stats' | 'Settings';
+export type TabParams = Record<`${RootScreenName}Tab`, NavigatorScreenParams<StackParams>>;

@@ -1,0 +1,3 @@
+import type { CoveredScreenBehavior } from './coveredScreen.types';
+
+export const coveredScreen: CoveredScreenBehavior = { presentation: 'card' };

@@ -1,0 +1,5 @@
+import { type ReactNode, Suspense } from 'react';
+
+export function ScreenErrorBoundary({ children }: { children: ReactNode }): ReactNode {
+  return <Suspense>{children}</Suspense>;
+}

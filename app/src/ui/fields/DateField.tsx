@@ -1,0 +1,46 @@
+import { getCalendarDate, parseCalendarDate } from '@tracker/core/rules';
+import { lazy, type ReactNode, Suspense, useState } from 'react';
+
+import { formatDateText, getDatePattern, isCalendarDate, parseDateText } from './dateText';
+import { ParsedTextField } from './ParsedTextField';
+import type { TextFieldProps } from './TextField';
+
+const CalendarModal = lazy(async () => ({
+  default: (await import('./pickerModals')).CalendarModal,
+}));
+
+/** A date, typed or picked. `value` is `YYYY-MM-DD`, or the text as typed while that is invalid. */
+export function DateField(props: TextFieldProps): ReactNode {
+  const { label, value, onChange } = props;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const pattern = getDatePattern();
+  const isValid = isCalendarDate(value);
+
+  return (
+    <>
+      <ParsedTextField
+        {...props}
+        placeholder={pattern}
+        displayText={isValid ? formatDateText(value, pattern) : value}
+        parseText={(text) => parseDateText(text, pattern)}
+        action={{
+          icon: 'calendar',
+          label: `Calendar for ${label}`,
+          onPress: () => setIsPickerOpen(true),
+        }}
+      />
+      {isPickerOpen && (
+        <Suspense>
+          <CalendarModal
+            value={isValid ? parseCalendarDate(value) : null}
+            onDismiss={() => setIsPickerOpen(false)}
+            onConfirm={(date) => {
+              setIsPickerOpen(false);
+              onChange(getCalendarDate(date));
+            }}
+          />
+        </Suspense>
+      )}
+    </>
+  );
+}

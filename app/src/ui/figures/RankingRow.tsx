@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '../controls/Touchable';
+import { Row } from '../layout/Row';
+import { Text } from '../Text';
+import { spacing, useAppTheme } from '../theme';
+
+const BAR_HEIGHT = 6;
+
+interface RankingRowProps {
+  name: string;
+  value: string;
+  detail?: string;
+  /** The bar's length, from 0 to 1. */
+  fraction: number;
+  barColor?: string;
+  leading?: ReactNode;
+  /** Opens the plays behind the figure. */
+  onPress: () => void;
+}
+
+/** One entry of a ranking, as a bar with its number. Stack them in a `Card`. */
+export function RankingRow({
+  name,
+  value,
+  detail,
+  fraction,
+  barColor,
+  leading,
+  onPress,
+}: RankingRowProps): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <Touchable
+      aria-label={detail ? `${name}: ${value}, ${detail}` : `${name}: ${value}`}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {leading}
+      <View style={styles.body}>
+        <Row>
+          <Text variant="titleSmall" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          <Text variant="titleSmall">{value}</Text>
+        </Row>
+        <View style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}>
+          <View
+            style={[
+              styles.bar,
+              { width: `${fraction * 100}%`, backgroundColor: barColor ?? colors.primary },
+            ]}
+          />
+        </View>
+        {Boolean(detail) && (
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  body: { flex: 1, gap: spacing.xs },
+  name: { flex: 1 },
+  bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
+});

@@ -1,0 +1,37 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ADD_BUTTON_CLEARANCE } from '../controls/AddButton';
+
+// With FlashList's default, a row inserted at the top lands out of view.
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+interface ListProps<Item> extends FlashListProps<Item> {
+  /** The list scrolls to the top when this changes; pass the search, filter or sort. */
+  scrollResetKey?: unknown;
+}
+
+/** A FlashList with the app's defaults. */
+export function List<Item>({ scrollResetKey, ...props }: ListProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: ADD_BUTTON_CLEARANCE },
+});

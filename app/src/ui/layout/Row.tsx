@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { spacing } from '../theme';
+
+interface RowProps extends ViewProps {
+  gap?: keyof typeof spacing;
+  isWrapping?: boolean;
+}
+
+/** Lays out its children horizontally, centered on the cross axis. */
+export function Row({ gap = 'sm', isWrapping = false, style, ...props }: RowProps): ReactNode {
+  return (
+    <View
+      style={[styles.row, isWrapping && styles.wrapping, { gap: spacing[gap] }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+});

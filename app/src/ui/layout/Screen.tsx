@@ -1,0 +1,94 @@
+import { type ReactNode, type Ref, use, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing, useAppTheme } from '../theme';
+import { ScreenFrameContext } from './screenFrame';
+import { type HeaderAction, ScreenHeader } from './ScreenHeader';
+
+const CONTENT_MAX_WIDTHS = { column: 680, wide: 1200 };
+
+export interface ScreenProps {
+  title: string;
+  actions?: readonly HeaderAction[];
+  /** `column` and `wide` scroll, with margins. `fill` leaves scrolling to a list inside it. */
+  layout?: 'column' | 'wide' | 'fill';
+  /** Pinned to the bottom, above the keyboard. */
+  footer?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  children: ReactNode;
+}
+
+/** The frame of every screen. It owns the header, safe areas, keyboard avoidance and scrolling. */
+export function Screen({
+  title,
+  actions = [],
+  layout = 'column',
+  footer,
+  scrollRef,
+  children,
+}: ScreenProps): ReactNode {
+  const { colors } = useAppTheme();
+  const { hasTabBarBelow, isListPane } = use(ScreenFrameContext);
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = hasTabBarBelow ? 0 : insets.bottom;
+  const paddingRight = isListPane ? 0 : insets.right;
+
+  return (
+    <View
+      style={[styles.fill, { backgroundColor: colors.background, paddingBottom, paddingRight }]}
+    >
+      <ScreenHeader title={title} actions={actions} />
+      {layout === 'fill' ? (
+        <View style={styles.fill}>{children}</View>
+      ) : (
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          bottomOffset={footerHeight + spacing.xxl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { maxWidth: CONTENT_MAX_WIDTHS[layout] }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      )}
+      {Boolean(footer) && (
+        <KeyboardStickyView
+          offset={{ opened: hasTabBarBelow ? 0 : insets.bottom }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[
+            styles.footer,
+            { backgroundColor: colors.background, borderColor: colors.outlineVariant },
+          ]}
+        >
+          <View style={styles.footerContent}>{footer}</View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    alignSelf: 'center',
+    padding: spacing.lg,
+    gap: spacing.lg,
+  },
+  footer: { borderTopWidth: 1 },
+  footerContent: {
+    width: '100%',
+    maxWidth: CONTENT_MAX_WIDTHS.column,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,92 @@
+import { type ReactNode, useState } from 'react';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Dialog as PaperDialog } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Row } from '../layout/Row';
+import { Text } from '../Text';
+import { radius, spacing } from '../theme';
+
+interface DialogProps {
+  title: string;
+  onDismiss: () => void;
+  /** Buttons, the confirming one last. */
+  actions: ReactNode;
+  /** `column` scrolls, with margins. `fill` takes the available height, for a list. */
+  layout?: 'column' | 'fill';
+  children: ReactNode;
+}
+
+/**
+ * Open while mounted. It sits in a native `Modal` rather than Paper's `Portal`, which would neither
+ * trap focus nor pass the screen's contexts through.
+ */
+export function Dialog({
+  title,
+  onDismiss,
+  actions,
+  layout = 'column',
+  children,
+}: DialogProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [availableHeight, setAvailableHeight] = useState(useWindowDimensions().height);
+  const maxHeight = availableHeight - insets.top - insets.bottom - 2 * spacing.lg;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          style={styles.fill}
+          onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
+        >
+          <PaperDialog
+            visible
+            onDismiss={onDismiss}
+            style={[styles.dialog, layout === 'fill' && styles.tallDialog, { maxHeight }]}
+          >
+            <Text variant="headlineSmall" headingLevel={2} numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            {layout === 'fill' ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            <Row isWrapping style={styles.actions}>
+              {actions}
+            </Row>
+          </PaperDialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: {
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: 480,
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: radius.card,
+  },
+  tallDialog: { height: 640 },
+  title: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, gap: spacing.md },
+  actions: { justifyContent: 'flex-end', padding: spacing.md },
+});
