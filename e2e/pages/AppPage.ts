@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+import type { TestRecords } from '@tracker/core/testing';
+
+import { seedLibrary } from '../support/seedLibrary';
+
+/** What every screen has in common. The page object of a screen extends it. */
+export class AppPage {
+  constructor(readonly page: Page) {}
+
+  /** Opens the app at `path`, on a device that already holds `records` if they are given. */
+  async open(path: string, records?: TestRecords) {
+    if (records) await seedLibrary(this.page, records);
+    await this.page.goto(path);
+  }
+
+  async selectTab(name: 'Plays' | 'Collection' | 'Players' | 'Stats' | 'Settings') {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getHeading(name: string | RegExp) {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
+
+  getTextbox(name: string | RegExp) {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  getSection(name: string) {
+    return this.page.getByRole('group', { name, exact: true });
+  }
+
+  /** Text on the screen in view; covered screens stay in the DOM. */
+  getText(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  getDialogButton(name: string | RegExp) {
+    return this.page.getByRole('dialog').getByRole('button', { name, exact: true });
+  }
+}

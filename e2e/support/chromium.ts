@@ -1,0 +1,16 @@
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+
+export function findChromium() {
+  const { CHROMIUM_PATH } = process.env;
+  const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : EXECUTABLE_NAMES)
+    .map((name) => which.sync(name, { nothrow: true }))
+    .find(Boolean);
+  if (!executablePath) throw new Error('Chromium not found: add it to PATH or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+export function getChromiumLaunchOptions() {
+  return { executablePath: findChromium(), args: ['--disable-quic'] };
+}
