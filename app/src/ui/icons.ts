@@ -92,6 +92,8 @@ export const ICONS = {
   'clock-outline': Clock,
   close: X,
   'keyboard-outline': Keyboard,
+  'menu-down': ChevronDown,
+  'menu-up': ChevronUp,
   'pencil-outline': Pencil,
 } as const;
 
