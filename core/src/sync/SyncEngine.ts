@@ -14,7 +14,14 @@ import { RetryTimer, type Timers } from './RetryTimer';
 import { discardSession, loadSession, type SessionStore } from './sessionStore';
 import { computeSyncStatus, type SyncStatus } from './status';
 import { syncLibrary } from './syncLibrary';
-import { type SyncFailure, type SyncProgress, SyncRun, type SyncTask } from './SyncRun';
+import {
+  CANCELED,
+  type SyncFailure,
+  type SyncProgress,
+  type SyncResult,
+  SyncRun,
+  type SyncTask,
+} from './SyncRun';
 import type { SyncTransport } from './transport';
 
 export interface AccountServices {
@@ -131,19 +138,19 @@ export class SyncEngine {
     });
   }
 
-  mergeWithAccount(): Promise<Result<void, SyncFailure>> {
+  mergeWithAccount(): Promise<SyncResult> {
     return this.runUserTask(mergeWithAccount);
   }
 
-  replaceDevice(): Promise<Result<void, SyncFailure>> {
+  replaceDevice(): Promise<SyncResult> {
     return this.runUserTask(replaceDevice);
   }
 
-  retryRejectedUnits(): Promise<Result<void, SyncFailure>> {
+  retryRejectedUnits(): Promise<SyncResult> {
     return this.runUserTask((run) => run.transact(enqueueRejectedUnits));
   }
 
-  deleteAccount(): Promise<Result<void, SyncFailure>> {
+  deleteAccount(): Promise<SyncResult> {
     this.activeRun?.cancel();
     return this.runUserTask(deleteAccount);
   }
@@ -162,19 +169,16 @@ export class SyncEngine {
   }
 
   /** The failure of a task that the user asked for goes to the caller, and is not retried. */
-  private async runUserTask(task: SyncTask): Promise<Result<void, SyncFailure>> {
+  private async runUserTask(task: SyncTask): Promise<SyncResult> {
     const requestingSession = this.session;
     const result = await this.runExclusively(() => this.runTask(task, requestingSession));
     void this.sync();
     return result;
   }
 
-  private async runTask(
-    task: SyncTask,
-    session = this.session,
-  ): Promise<Result<void, SyncFailure>> {
+  private async runTask(task: SyncTask, session = this.session): Promise<SyncResult> {
     const { library, transport } = this.services;
-    if (!session || !this.canRun(session)) return { ok: false, error: { kind: 'canceled' } };
+    if (!session || !this.canRun(session)) return CANCELED;
 
     this.activeRun = new SyncRun(library, transport, session, (progress) => {
       this.progress = progress;

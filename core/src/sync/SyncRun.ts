@@ -1,7 +1,7 @@
 import { type Library, type LibraryState, StorageWriteError, type Transaction } from '../library';
-import { type Digest, flattenUnits, parseUnits, type Result, type Unit } from '../model';
+import { flattenUnits, type Result, type Unit } from '../model';
 import type { Session } from './authClient';
-import type { PushReceipt, SyncTransport, TransportFailure } from './transport';
+import type { PullPage, PushReceipt, SyncTransport, TransportFailure } from './transport';
 
 export type SyncFailure =
   | TransportFailure
@@ -9,25 +9,25 @@ export type SyncFailure =
   /** The run was overtaken by a sign-out, a suspension, or an edit during Replace. */
   | { kind: 'canceled' };
 
-export interface SyncProgress {
-  direction: 'upload' | 'download';
-  unitCount: number;
-  /** Null for a download, whose size is unknown until its last page. */
-  totalUnitCount: number | null;
-}
+export type SyncResult<Value = void> = Result<Value, SyncFailure>;
 
-export interface UnitPage {
-  units: Unit[];
-  cursor: string;
-  hasMore: boolean;
-  digest: Digest | undefined;
-}
+export const CANCELED = { ok: false, error: { kind: 'canceled' } } as const;
+
+/** A download has no total, because its size is unknown until its last page. */
+export type SyncProgress =
+  | { direction: 'upload'; unitCount: number; totalUnitCount: number }
+  | { direction: 'download'; unitCount: number };
 
 /** Ends a run early. `SyncRun.execute` turns it into a `Result`. */
 export class SyncError extends Error {
   constructor(readonly failure: SyncFailure) {
     super(`Sync failed: ${failure.kind}`);
   }
+}
+
+export function unwrapResult<Value>(result: SyncResult<Value>): Value {
+  if (!result.ok) throw new SyncError(result.error);
+  return result.value;
 }
 
 /**
@@ -56,7 +56,7 @@ export class SyncRun {
     this.isCanceled = true;
   }
 
-  async execute(task: SyncTask): Promise<Result<void, SyncFailure>> {
+  async execute(task: SyncTask): Promise<SyncResult> {
     try {
       await task(this);
       return { ok: true, value: undefined };
@@ -71,43 +71,31 @@ export class SyncRun {
   transact<Value>(command: (transaction: Transaction) => Value): Promise<Value> {
     return this.library.transact((transaction) => {
       // Checked here because the transaction may have waited behind the one that canceled the run.
-      this.throwIfCanceled();
+      if (this.isCanceled) throw new SyncError(CANCELED.error);
       return command(transaction);
     });
   }
 
-  pushUnits(units: readonly Unit[]): Promise<Result<PushReceipt, TransportFailure>> {
+  pushUnits(units: readonly Unit[]): Promise<SyncResult<PushReceipt>> {
     const { lastPulledAt } = this.state.syncState;
     return this.sendRequest((token) =>
       this.transport.push(token, flattenUnits(units), lastPulledAt),
     );
   }
 
-  async pullPage(since: string | null): Promise<UnitPage> {
-    const result = await this.sendRequest((token) => this.transport.pull(token, since));
-    if (!result.ok) throw new SyncError(result.error);
-
-    const { changes, serverTime, hasMore, digest } = result.value;
-    const { units, rejected } = parseUnits(changes);
-    // Skipping an unreadable unit would move the cursor past it permanently.
-    if (rejected.length > 0) throw new SyncError({ kind: 'invalid-response' });
-    return { units, cursor: serverTime, hasMore, digest };
+  pullPage(since: string | null): Promise<SyncResult<PullPage>> {
+    return this.sendRequest((token) => this.transport.pull(token, since));
   }
 
-  async requestAccountDeletion(): Promise<void> {
-    const result = await this.sendRequest((token) => this.transport.deleteAccount(token));
-    if (!result.ok) throw new SyncError(result.error);
+  requestAccountDeletion(): Promise<SyncResult> {
+    return this.sendRequest((token) => this.transport.deleteAccount(token));
   }
 
-  private async sendRequest<Reply>(request: (token: string) => Promise<Reply>): Promise<Reply> {
-    this.throwIfCanceled();
-    const reply = await request(this.session.token);
-    this.throwIfCanceled();
-    return reply;
-  }
-
-  private throwIfCanceled(): void {
-    if (this.isCanceled) throw new SyncError({ kind: 'canceled' });
+  private async sendRequest<Value>(
+    request: (token: string) => Promise<SyncResult<Value>>,
+  ): Promise<SyncResult<Value>> {
+    if (this.isCanceled) return CANCELED;
+    return request(this.session.token).then((result) => (this.isCanceled ? CANCELED : result));
   }
 }
 

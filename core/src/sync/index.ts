@@ -3,5 +3,5 @@ export type { Timers } from './RetryTimer';
 export type { SessionStore } from './sessionStore';
 export type { SyncStatus } from './status';
 export * from './SyncEngine';
-export type { SyncFailure, SyncProgress } from './SyncRun';
+export type { SyncFailure, SyncProgress, SyncResult } from './SyncRun';
 export * from './transport';

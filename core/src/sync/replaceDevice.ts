@@ -1,7 +1,7 @@
 import { listUnits, putUnit, removeUnit, type Transaction } from '../library';
 import { getUnitKey, getUnitRef, type Unit } from '../model';
 import { dispatchAccountEvent } from './accountEvents';
-import { downloadPages } from './phases/pull';
+import { downloadPages, parsePage } from './phases/pull';
 import { SyncError, type SyncRun } from './SyncRun';
 
 /** Downloads the whole account, and only then swaps it for the local data in one transaction. */
@@ -11,8 +11,8 @@ export async function replaceDevice(run: SyncRun): Promise<void> {
 
   // Keyed, because a unit that another device edits during the download appears on two pages.
   const unitsByKey = new Map<string, Unit>();
-  const { cursor } = await downloadPages(run, null, ({ units }) => {
-    for (const unit of units) unitsByKey.set(getUnitKey(getUnitRef(unit)), unit);
+  const { serverTime: cursor } = await downloadPages(run, null, (page) => {
+    for (const unit of parsePage(page)) unitsByKey.set(getUnitKey(getUnitRef(unit)), unit);
   });
 
   await run.transact((transaction) => {

@@ -2,7 +2,8 @@ import type { LibraryState, Transaction } from '../../library';
 import { UNIT_TABLES } from '../../model';
 import { dispatchAccountEvent } from '../accountEvents';
 import { enqueueAllUnits } from '../queue';
-import type { SyncRun } from '../SyncRun';
+import { type SyncRun, unwrapResult } from '../SyncRun';
+import { countPageUnits } from './pull';
 
 /** Links the local data to the signed-in account, unless the user must choose Merge or Replace. */
 export async function linkAccount(run: SyncRun): Promise<'linked' | 'choice-required'> {
@@ -16,9 +17,9 @@ export async function linkAccount(run: SyncRun): Promise<'linked' | 'choice-requ
   }
 
   if (linkedUserId === null) {
-    const { units, cursor } = await run.pullPage(null);
-    if (units.length === 0) {
-      await run.transact((transaction) => linkAllUnits(transaction, run.userId, cursor));
+    const page = unwrapResult(await run.pullPage(null));
+    if (countPageUnits(page) === 0) {
+      await run.transact((transaction) => linkAllUnits(transaction, run.userId, page.serverTime));
       return 'linked';
     }
   }

@@ -1,15 +1,24 @@
 import { putUnit, type Transaction } from '../../library';
-import { type Digest, getUnitKey, getUnitRef, isNewerVersion, type Unit } from '../../model';
+import {
+  type Digest,
+  getUnitKey,
+  getUnitRef,
+  isNewerVersion,
+  parseUnits,
+  type Unit,
+  UNIT_TABLES,
+} from '../../model';
 import { dispatchAccountEvent } from '../accountEvents';
 import { enqueueUnit } from '../queue';
-import type { SyncRun, UnitPage } from '../SyncRun';
+import { SyncError, type SyncRun, unwrapResult } from '../SyncRun';
+import type { PullPage } from '../transport';
 
 /** Applies everything after the cursor, and returns the account's digest as of the last page. */
 export async function pullChanges(run: SyncRun): Promise<Digest | undefined> {
   const lastPage = await downloadPages(run, run.state.syncState.lastPulledAt, (page) =>
     run.transact((transaction) => {
-      for (const unit of page.units) applyUnit(transaction, unit);
-      dispatchAccountEvent(transaction, { type: 'cursor-advanced', cursor: page.cursor });
+      for (const unit of parsePage(page)) applyUnit(transaction, unit);
+      dispatchAccountEvent(transaction, { type: 'cursor-advanced', cursor: page.serverTime });
     }),
   );
   return lastPage.digest;
@@ -19,21 +28,33 @@ export async function pullChanges(run: SyncRun): Promise<Digest | undefined> {
 export async function downloadPages(
   run: SyncRun,
   since: string | null,
-  handlePage: (page: UnitPage) => Promise<void> | void,
-): Promise<UnitPage> {
-  let cursor = since;
+  handlePage: (page: PullPage) => Promise<void> | void,
+): Promise<PullPage> {
   let unitCount = 0;
-  for (;;) {
-    const isLongDownload = since === null || unitCount > 0;
-    if (isLongDownload)
-      run.reportProgress({ direction: 'download', unitCount, totalUnitCount: null });
+  if (since === null) run.reportProgress({ direction: 'download', unitCount });
 
-    const page = await run.pullPage(cursor);
+  let page = unwrapResult(await run.pullPage(since));
+  while (page.hasMore) {
+    // The next page downloads while this one is handled.
+    const nextPageRequest = run.pullPage(page.serverTime);
     await handlePage(page);
-    if (!page.hasMore) return page;
-    cursor = page.cursor;
-    unitCount += page.units.length;
+    unitCount += countPageUnits(page);
+    run.reportProgress({ direction: 'download', unitCount });
+    page = unwrapResult(await nextPageRequest);
   }
+  await handlePage(page);
+  return page;
+}
+
+export function parsePage({ changes }: PullPage): Unit[] {
+  const { units, rejected } = parseUnits(changes);
+  // Skipping an unreadable unit would move the cursor past it permanently.
+  if (rejected.length > 0) throw new SyncError({ kind: 'invalid-response' });
+  return units;
+}
+
+export function countPageUnits({ changes }: PullPage): number {
+  return UNIT_TABLES.reduce((unitCount, table) => unitCount + changes[table].length, 0);
 }
 
 function applyUnit(transaction: Transaction, unit: Unit): void {
