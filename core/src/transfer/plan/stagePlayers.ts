@@ -14,7 +14,7 @@ export function stagePlayers(
   source: ImportSource,
   newPlays: readonly SourcePlay[],
 ): Map<string, string> {
-  const allEntities = collectEntities(listMentions(source, source.plays));
+  const allEntities = collectEntities(listMentions(staging, source, source.plays));
   const aliases = findAliases(allEntities);
   const entities = allEntities.filter(({ key }) => !aliases.has(key));
 
@@ -25,7 +25,7 @@ export function stagePlayers(
   const playerIds = matchEntities(entities, activeFirst, computeRedirects(players), getCreatedId);
 
   const usedKeys = new Set(
-    listMentions(source, newPlays)
+    listMentions(staging, source, newPlays)
       .map(getEntityKey)
       .map((key) => aliases.get(key) ?? key),
   );
@@ -53,14 +53,18 @@ function getCreatedId(entity: Entity): string {
   return findOwnId(entity) ?? deriveId('players', entity.key);
 }
 
-/** A play without participants mentions the file's owner, to whom it may be given. */
-function listMentions(source: ImportSource, plays: readonly SourcePlay[]): SourceEntity[] {
-  const participating = plays.flatMap(({ participants }) =>
-    participants.length > 0
-      ? participants.flatMap(({ player }) => player ?? [])
-      : (source.owner ?? []),
+/** While there is no Me, a play without participants mentions the file's owner. */
+function listMentions(
+  { view }: Staging,
+  { players = [], owner }: ImportSource,
+  plays: readonly SourcePlay[],
+): SourceEntity[] {
+  const defaultPlayers = owner && !view.me ? [owner] : [];
+  return players.concat(
+    plays.flatMap(({ participants }) =>
+      participants.length > 0 ? participants.flatMap(({ player }) => player ?? []) : defaultPlayers,
+    ),
   );
-  return (source.players ?? []).concat(participating);
 }
 
 /** A bare name joins the only identified player who has it. Maps its key to that player's key. */
