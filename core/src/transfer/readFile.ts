@@ -1,13 +1,19 @@
-import { MAX_TEXT_LENGTH, type Unit } from '../model';
+import type { Unit } from '../model';
 import { ImportError } from './ImportError';
 import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from './limits';
-import { mapWithProgress, type ProgressReporter, scaleProgress } from './progress';
+import type { ProgressReporter } from './progress';
 import { readBackup } from './readers/backup';
-import { readBggCollectionXml } from './readers/bggCollection';
-import { type BggPlaysPage, readBggPlaysPage } from './readers/bggPlays';
+import { readBggCollectionGrid } from './readers/bggCollection';
+import { type BggXmlContent, readBggXml } from './readers/bggXml';
 import { isBgStatsDocument, readBgStats } from './readers/bgStats';
-import { findChild, parseXml, type XmlElement } from './readers/xml';
 import type { ImportSource } from './source';
+import {
+  type Grid,
+  guessSheetMapping,
+  parseDelimitedText,
+  readWorkbook,
+  type SheetMapping,
+} from './spreadsheet';
 
 /** A global in browsers and Node; Expo installs it on Hermes. */
 declare const TextDecoder: new (
@@ -21,12 +27,21 @@ export interface ImportFile {
   readBytes: () => Promise<Uint8Array>;
 }
 
+/** A spreadsheet stays a grid until planning, because the user can change its mapping. */
+export interface ImportSheet {
+  name: string;
+  grid: Grid;
+  mapping: SheetMapping;
+}
+
 export type FileContent =
   | { format: 'backup'; units: Unit[] }
   | { format: 'bg-stats' | 'bgg-collection'; source: ImportSource }
-  | { format: 'bgg-plays'; page: BggPlaysPage };
+  | BggXmlContent
+  | { format: 'spreadsheet'; sheets: ImportSheet[]; skippedNames: string[] };
 
 const SIGNATURE_LENGTH = 12;
+const ZIP_SIGNATURE = 'PK\x03\x04';
 /** PNG, JPEG, GIF, WebP and HEIC. */
 const IMAGE_SIGNATURE = /^(\x89PNG|\xff\xd8\xff|GIF8|RIFF[^]{4}WEBP|[^]{4}ftyp)/;
 /** Text copied from a browser's XML view starts with the browser's own sentence. */
@@ -49,6 +64,7 @@ export async function readFile(
   if (IMAGE_SIGNATURE.test(signature)) {
     throw new ImportError('This is a picture, not a file of plays or games.');
   }
+  if (signature.startsWith(ZIP_SIGNATURE)) return [await readXlsx(bytes)];
 
   const text = decodeText(bytes);
   if (!/\S/.test(text)) throw new ImportError('This file is empty.');
@@ -56,8 +72,29 @@ export async function readFile(
   if (HTML_START_PATTERN.test(text)) {
     throw new ImportError("This is a web page, not BoardGameGeek's plays or collection XML.");
   }
-  if (XML_START_PATTERN.test(text)) return readXml(text, reportProgress);
-  throw new ImportError("This file isn't in a format that can be imported.");
+  if (XML_START_PATTERN.test(text)) return readBggXml(text, reportProgress);
+  return [readDelimitedText(file.name, text)];
+}
+
+async function readXlsx(bytes: Uint8Array): Promise<FileContent> {
+  const { worksheets, skippedNames } = await readWorkbook(bytes);
+  const sheets = worksheets.map(({ name, grid }) => ({
+    name,
+    grid,
+    mapping: guessSheetMapping(grid, name),
+  }));
+  return { format: 'spreadsheet', sheets, skippedNames };
+}
+
+function readDelimitedText(name: string, text: string): FileContent {
+  const grid = parseDelimitedText(text);
+  const source = readBggCollectionGrid(grid);
+  if (source) return { format: 'bgg-collection', source };
+  return {
+    format: 'spreadsheet',
+    sheets: [{ name, grid, mapping: guessSheetMapping(grid) }],
+    skippedNames: [],
+  };
 }
 
 function decodeText(bytes: Uint8Array): string {
@@ -90,37 +127,4 @@ function parseJson(text: string): Record<string, unknown> {
   } catch (cause) {
     throw new ImportError("This file is cut off or damaged: it isn't valid JSON.", { cause });
   }
-}
-
-async function readXml(text: string, reportProgress: ProgressReporter): Promise<FileContent[]> {
-  const roots = await parseXml(text, scaleProgress(reportProgress, 0, 0.8));
-  return mapWithProgress(roots, scaleProgress(reportProgress, 0.8, 1), readXmlRoot);
-}
-
-async function readXmlRoot(
-  root: XmlElement,
-  reportProgress: ProgressReporter,
-): Promise<FileContent> {
-  if (root.name === 'plays') {
-    return { format: 'bgg-plays', page: await readBggPlaysPage(root, reportProgress) };
-  }
-  if (root.name === 'items')
-    return { format: 'bgg-collection', source: readBggCollectionXml(root) };
-
-  const reply = findBggReply(root);
-  if (reply !== null) {
-    throw new ImportError(
-      `This is a message from BoardGameGeek, not your data: “${reply}” Save the page again later.`,
-    );
-  }
-  throw new ImportError("This XML isn't BoardGameGeek's plays or collection.");
-}
-
-/** The text of an error or a "try again later" reply, or null if `root` is neither. */
-function findBggReply(root: XmlElement): string | null {
-  const isReply = /^(errors?|message)$/.test(root.name) || root.attributes.class?.includes('error');
-  if (!isReply) return null;
-  const error = findChild(root, 'error') ?? root;
-  const message = error.attributes.message ?? (findChild(error, 'message') ?? error).text;
-  return message.trim().slice(0, MAX_TEXT_LENGTH).replace(/\s+/g, ' ');
 }

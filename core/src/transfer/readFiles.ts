@@ -2,7 +2,7 @@ import type { Unit } from '../model';
 import { ImportError } from './ImportError';
 import { mapWithProgress, type ProgressReporter } from './progress';
 import { combineBggPlaysPages } from './readers/bggPlays';
-import { type FileContent, type ImportFile, readFile } from './readFile';
+import { type FileContent, type ImportFile, type ImportSheet, readFile } from './readFile';
 import type { ImportSource } from './source';
 
 export type FileFormat = FileContent['format'];
@@ -18,6 +18,8 @@ export interface ImportInput {
   refusedFiles: RefusedFile[];
   backupUnits: Unit[];
   sources: ImportSource[];
+  sheets: ImportSheet[];
+  skippedWorksheetNames: string[];
 }
 
 /** A refused file is listed and does not stop the others. */
@@ -47,10 +49,13 @@ export async function readFiles(
   const parts = partsByFile.flat();
   const pages = parts.flatMap((part) => ('page' in part ? part.page : []));
   const sources = parts.flatMap((part) => ('source' in part ? part.source : []));
+  const spreadsheets = parts.filter((part) => part.format === 'spreadsheet');
   return {
     acceptedFiles,
     refusedFiles,
     backupUnits: parts.flatMap((part) => ('units' in part ? part.units : [])),
     sources: [...sources, ...combineBggPlaysPages(pages)],
+    sheets: spreadsheets.flatMap(({ sheets }) => sheets),
+    skippedWorksheetNames: spreadsheets.flatMap(({ skippedNames }) => skippedNames),
   };
 }

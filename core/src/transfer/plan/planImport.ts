@@ -1,15 +1,15 @@
-import { LibraryView } from '../../library';
-import type { Unit, UnitTable } from '../../model';
+import type { LibraryView } from '../../library';
 import { ImportError } from '../ImportError';
 import { MAX_IMPORTED_PLAYS, MAX_QUANTITY } from '../limits';
-import type { ImportNotice } from '../notices';
 import {
   forEachInBatches,
   mapWithProgress,
   type ProgressReporter,
   scaleProgress,
 } from '../progress';
+import type { ImportInput } from '../readFiles';
 import type { ImportSource } from '../source';
+import { findMappingProblem, readSheet } from '../spreadsheet';
 import { completePlays } from './completePlays';
 import { convertSource } from './convertSource';
 import { type MeChoice, stageMe } from './me';
@@ -17,58 +17,51 @@ import type { ImportOptions } from './options';
 import { getQuantity } from './selectNewPlays';
 import { stageBackupUnit } from './stageBackup';
 import { Staging } from './Staging';
+import { type ImportSummary, summarizeStaging } from './summary';
 
-const SAMPLE_PLAY_COUNT = 3;
-
-export interface ImportRequest {
-  backupUnits: readonly Unit[];
-  sources: readonly ImportSource[];
+export interface ImportRequest extends ImportInput {
   options: ImportOptions;
   nowMs: number;
 }
 
-export interface ImportCount {
-  /** New here, or brought back after a deletion. */
-  added: number;
-  updated: number;
-  unchanged: number;
-}
-
-export interface ImportPlan extends MeChoice {
-  /** The library that the plan was made for. */
-  baseView: LibraryView;
-  /** Everything that the import writes; each unit has passed its schema. */
-  units: Unit[];
-  counts: Record<UnitTable, ImportCount>;
-  /** The files' plays that the user deleted here. */
-  deletedPlayCount: number;
-  undatedPlayCount: number;
-  hasRemoteCovers: boolean;
-  notices: ImportNotice[];
-  /** All games and players as they will be, with only the first few imported plays. */
-  sampleView: LibraryView;
+export interface ImportPlan extends ImportSummary, MeChoice {
+  /** What the user must answer about a spreadsheet before the plan can be trusted. */
+  openQuestions: string[];
 }
 
 /** Works out what an import would change, without writing anything. */
 export async function planImport(
   view: LibraryView,
-  { backupUnits, sources, options, nowMs }: ImportRequest,
+  request: ImportRequest,
   reportProgress: ProgressReporter,
 ): Promise<ImportPlan> {
+  const { backupUnits, sheets, skippedWorksheetNames, options, nowMs } = request;
+  const sheetSources = await mapWithProgress(
+    sheets,
+    scaleProgress(reportProgress, 0, 0.15),
+    ({ grid, mapping }, reportSheetProgress) => readSheet(grid, mapping, reportSheetProgress),
+  );
+  const sources = [...request.sources, ...sheetSources];
   checkPlayCount(sources);
+
   const staging = new Staging(view, nowMs);
-  await forEachInBatches(backupUnits, scaleProgress(reportProgress, 0, 0.1), (unit) => {
+  for (const name of skippedWorksheetNames) staging.addNotice('skipped-worksheet', name);
+  await forEachInBatches(backupUnits, scaleProgress(reportProgress, 0.15, 0.2), (unit) => {
     stageBackupUnit(staging, unit);
   });
 
   const converted = await mapWithProgress(
     sortByDetail(sources),
-    scaleProgress(reportProgress, 0.1, 0.7),
+    scaleProgress(reportProgress, 0.2, 0.75),
     (source, reportSourceProgress) => convertSource(staging, source, options, reportSourceProgress),
   );
   const me = stageMe(staging, converted, options.meId);
-  await completePlays(staging, converted, me.meId, scaleProgress(reportProgress, 0.7, 1));
-  return summarizeStaging(staging, me);
+  await completePlays(staging, converted, me.meId, scaleProgress(reportProgress, 0.75, 1));
+
+  const openQuestions = sheets.flatMap(
+    ({ grid, mapping }) => findMappingProblem(grid, mapping) ?? [],
+  );
+  return { ...summarizeStaging(staging), ...me, openQuestions };
 }
 
 function checkPlayCount(sources: readonly ImportSource[]): void {
@@ -91,41 +84,4 @@ function sortByDetail(sources: readonly ImportSource[]): ImportSource[] {
   const getDetailLevel = ({ plays, games }: ImportSource): number =>
     plays.length === 0 ? 0 : 1 + Number(games !== undefined);
   return [...sources].sort((left, right) => getDetailLevel(right) - getDetailLevel(left));
-}
-
-function summarizeStaging(staging: Staging, me: MeChoice): ImportPlan {
-  const units = staging.listStagedUnits();
-  const samplePlays = units
-    .filter((unit) => unit.table === 'plays')
-    .slice(0, SAMPLE_PLAY_COUNT)
-    .map(({ record }) => [record.id, record] as const);
-  return {
-    ...me,
-    baseView: staging.view,
-    units,
-    counts: {
-      plays: countChanges(staging, 'plays'),
-      games: countChanges(staging, 'games'),
-      expansions: countChanges(staging, 'expansions'),
-      players: countChanges(staging, 'players'),
-    },
-    deletedPlayCount: staging.deletedPlayIds.size,
-    undatedPlayCount: staging.undatedPlayCount,
-    hasRemoteCovers: units.some(({ table, record }) => table === 'games' && record.coverUrl),
-    notices: staging.notices,
-    sampleView: LibraryView.create({ ...staging.records, plays: new Map(samplePlays) }),
-  };
-}
-
-function countChanges({ mentionedIds, view, records }: Staging, table: UnitTable): ImportCount {
-  const count: ImportCount = { added: 0, updated: 0, unchanged: 0 };
-  for (const id of mentionedIds[table]) {
-    const before = view.stored[table].get(id);
-    const after = records[table].get(id);
-    if (after?.deletedAt !== null) continue;
-    if (before === after) count.unchanged++;
-    else if (before?.deletedAt === null) count.updated++;
-    else count.added++;
-  }
-  return count;
 }
