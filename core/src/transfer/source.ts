@@ -11,7 +11,7 @@ export interface SourceRecord {
   sourceIds?: string[];
 }
 
-/** Two objects are the same game or player if their first source ids, else their names, match. */
+/** A game or player is identified by its first source id, else its `id`, else its name. */
 export interface SourceEntity extends SourceRecord {
   name: string;
   /** Used if `name` is blank wherever the source mentions this entity. */

@@ -141,6 +141,17 @@ describe('collection', () => {
     },
   );
 
+  test('collection.csv is read by column name', async () => {
+    const file = [
+      'own,ObjectName,objectid,itemtype,numplays',
+      '1,Azul,1,standalone,12',
+      '1,Azul: Mosaic,2,expansion,0',
+    ].join('\n');
+    const { view } = await importIntoEmptyLibrary(file);
+    expect([...view.games.values()]).toMatchObject([{ name: 'Azul', status: 'owned' }]);
+    expect(listNames(view.stored.expansions)).toEqual(['Azul: Mosaic']);
+  });
+
   test('an item with no status and no plays is skipped and listed', async () => {
     const file = buildBggCollectionFile([{ name: 'Azul', id: 1, status: { own: 0 } }]);
     const { view, plan } = await importIntoEmptyLibrary(file);

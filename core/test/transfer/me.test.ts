@@ -52,3 +52,9 @@ test('a Me is created for a play without players', async () => {
   const { view } = await importIntoEmptyLibrary(buildBggPlaysFile([{ players: [] }], {}));
   expect(view.me?.name).toBe('Me');
 });
+
+test('a player called "Me" is the existing Me', async () => {
+  const { library } = await openTestLibrary({ players: [zoe] });
+  const { view } = await importFiles(library, ['Date,Game,Me,Bo\n2023-05-06,Azul,50,40\n']);
+  expect(view.getPlayerPlays(zoe.id)).toHaveLength(1);
+});

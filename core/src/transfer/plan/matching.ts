@@ -3,7 +3,7 @@ import { appendToGroup, groupBy } from '../../model';
 import { getNameKey } from '../../rules';
 import type { SourceEntity } from '../source';
 import { areSourceIdsConflicting } from '../sourceIds';
-import { fitSourceIds } from './recordIds';
+import { findOwnId, fitSourceIds } from './recordIds';
 import { cleanText } from './values';
 
 /** One game or player of a source, gathered from every mention of it. */
@@ -22,8 +22,15 @@ interface MatchableRecord {
   deletedAt: string | null;
 }
 
-export function getEntityKey({ sourceIds, name }: SourceEntity): string {
-  return sourceIds?.[0] ?? `name:${getNameKey(name)}`;
+const NAME_KEY_PREFIX = 'name:';
+
+export function getEntityKey(entity: SourceEntity): string {
+  return entity.sourceIds?.[0] ?? findOwnId(entity) ?? NAME_KEY_PREFIX + getNameKey(entity.name);
+}
+
+/** True if the source gives the entity no id of any kind. */
+export function isBareName({ key }: Entity): boolean {
+  return key.startsWith(NAME_KEY_PREFIX);
 }
 
 /** Groups mentions into entities, dropping those that have no name. */
@@ -65,7 +72,7 @@ export function matchEntities(
   function addMatch(entity: Entity, recordId: string): void {
     matches.set(entity.key, recordId);
     // Two bare names reach one record only if the user merged them, so a bare name claims nothing.
-    if (entity.sourceIds.length > 0) claimedIds.add(recordId);
+    if (!isBareName(entity)) claimedIds.add(recordId);
   }
 
   function matchUnclaimed(listCandidates: (entity: Entity) => MatchableRecord[]): void {

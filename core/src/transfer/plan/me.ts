@@ -2,14 +2,9 @@ import { LibraryView } from '../../library';
 import { getDefaultPlayerColor, type Play } from '../../model';
 import { getNameKey } from '../../rules';
 import type { ConvertedSource } from './convertSource';
-import { getEntityKey } from './matching';
-import { deriveId } from './recordIds';
+import { NEW_ME_ID, NEW_ME_NAME } from './options';
 import type { Staging } from './Staging';
 import { findMostFrequent } from './values';
-
-export const NEW_ME_NAME = 'Me';
-/** As `ImportOptions.meId`, says that the user is none of the players, and adds one. */
-export const NEW_ME_ID = deriveId('players', getEntityKey({ name: NEW_ME_NAME }));
 
 const MIN_ME_SHARE = 0.1;
 

@@ -3,7 +3,8 @@ import { getDefaultPlayerColor, groupBy, MAX_PLAYER_NAME_LENGTH } from '../../mo
 import { getNameKey } from '../../rules';
 import type { ImportSource, SourceEntity, SourcePlay } from '../source';
 import { createOccurrenceCounter } from '../sourceIds';
-import { collectEntities, type Entity, getEntityKey, matchEntities } from './matching';
+import { collectEntities, type Entity, getEntityKey, isBareName, matchEntities } from './matching';
+import { NEW_ME_KEY } from './options';
 import { deriveId, findOwnId, fitSourceIds } from './recordIds';
 import type { Staging } from './Staging';
 import { fitText, truncateText } from './values';
@@ -23,6 +24,9 @@ export function stagePlayers(
     (left, right) => Number(left.archived) - Number(right.archived),
   );
   const playerIds = matchEntities(entities, activeFirst, computeRedirects(players), getCreatedId);
+  // A log that calls a player "Me" means the user.
+  const { me } = staging.view;
+  if (me && !playerIds.has(NEW_ME_KEY)) playerIds.set(NEW_ME_KEY, me.id);
 
   const usedKeys = new Set(
     listMentions(staging, source, newPlays)
@@ -70,7 +74,7 @@ function listMentions(
 /** A bare name joins the only identified player who has it. Maps its key to that player's key. */
 function findAliases(entities: readonly Entity[]): Map<string, string> {
   const names = entities
-    .filter(({ sourceIds }) => sourceIds.length > 0)
+    .filter((entity) => !isBareName(entity))
     .flatMap(({ key, name, mentions }) => {
       const allNames = [name, ...mentions.map((mention) => mention.name)];
       const aliasKeys = new Set(allNames.map((other) => getEntityKey({ name: other })));
