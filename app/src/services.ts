@@ -1,4 +1,5 @@
 import type { Clock, KeyValueStorage } from '@tracker/core/library';
+import type { AccountServices } from '@tracker/core/sync';
 
 /** What the device provides, the same under every entry point. */
 export interface DeviceServices {
@@ -9,4 +10,7 @@ export interface DeviceServices {
 }
 
 /** Everything that an entry point hands to `createApp`. */
-export type AppServices = DeviceServices;
+export interface AppServices extends DeviceServices {
+  /** Null in a build that has no server address. */
+  account: AccountServices | null;
+}

@@ -5,6 +5,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { SyncProvider } from '../features/settings/account/SyncProvider';
 import { AppNavigator } from '../navigation/AppNavigator';
 import type { AppServices } from '../services';
 import { ServicesContext } from '../state/services';
@@ -24,7 +25,9 @@ export function createApp(services: AppServices): ComponentType {
               <StatusBar style="light" />
               <SnackbarProvider>
                 <LibraryLoader>
-                  <AppNavigator />
+                  <SyncProvider>
+                    <AppNavigator />
+                  </SyncProvider>
                 </LibraryLoader>
               </SnackbarProvider>
             </ThemeProvider>

@@ -16,11 +16,13 @@ export async function loadSession(
   sessionStore: SessionStore,
   { signIn }: SyncState,
 ): Promise<Session | null> {
+  if (signIn === null) {
+    void discardSession(sessionStore);
+    return null;
+  }
   // An unreadable session is reported as an expired one; it must not stop the app from opening.
   const session = await sessionStore.read().catch(() => null);
-  if (session === null || session.userId === signIn?.userId) return session;
-  await discardSession(sessionStore);
-  return null;
+  return session?.userId === signIn.userId ? session : null;
 }
 
 /** Never rejects: a session left in the store is revoked, or is refused by `loadSession`. */
