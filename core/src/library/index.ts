@@ -8,6 +8,7 @@ export * from './keptPlay';
 export * from './LibraryView';
 export * from './openLibrary';
 export * from './playDraft';
+export * from './playerForm';
 export * from './preferences';
 export * from './redirects';
 export * from './resolvedPlays';
