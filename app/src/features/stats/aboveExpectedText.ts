@@ -1,4 +1,9 @@
-import { type LuckVerdict, MIN_CONCLUSIVE_PLAY_COUNT, type PlayerRecord, roundToTenth } from '@tracker/core/stats';
+import {
+  type LuckVerdict,
+  MIN_CONCLUSIVE_PLAY_COUNT,
+  type PlayerRecord,
+  roundToTenth,
+} from '@tracker/core/stats';
 
 import { formatCount, formatNumber, joinDetails } from '../../ui/format';
 

@@ -17,9 +17,21 @@ export function YearStepper({ years, year, onChange }: YearStepperProps): ReactN
   const laterYears = years.filter((other) => other > year);
   return (
     <Row style={styles.stepper}>
-      <IconButton icon="chevron-left" label="Previous year" isDisabled={earlierYears.length === 0} onPress={() => onChange(Math.max(...earlierYears))} />
-      <Text variant="titleLarge" aria-live="polite">{year}</Text>
-      <IconButton icon="chevron-right" label="Next year" isDisabled={laterYears.length === 0} onPress={() => onChange(Math.min(...laterYears))} />
+      <IconButton
+        icon="chevron-left"
+        label="Previous year"
+        isDisabled={earlierYears.length === 0}
+        onPress={() => onChange(Math.max(...earlierYears))}
+      />
+      <Text variant="titleLarge" aria-live="polite">
+        {year}
+      </Text>
+      <IconButton
+        icon="chevron-right"
+        label="Next year"
+        isDisabled={laterYears.length === 0}
+        onPress={() => onChange(Math.min(...laterYears))}
+      />
     </Row>
   );
 }

@@ -24,7 +24,10 @@ export function MonthColumn({ count, barHeight, isLabeled, onPress }: MonthColum
       accessible={false}
       tabIndex={-1}
       onPress={onPress}
-      style={({ pressed }) => [styles.column, pressed && { backgroundColor: colors.surfaceVariant }]}
+      style={({ pressed }) => [
+        styles.column,
+        pressed && { backgroundColor: colors.surfaceVariant },
+      ]}
     >
       <View style={[styles.bar, { height: barHeight, backgroundColor: colors.primaryContainer }]} />
       {isLabeled && (
@@ -40,6 +43,11 @@ export function MonthColumn({ count, barHeight, isLabeled, onPress }: MonthColum
 const styles = StyleSheet.create({
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   bar: { width: '70%', maxWidth: spacing.xxl },
-  value: { position: 'absolute', width: VALUE_LABEL_WIDTH, alignItems: 'center', pointerEvents: 'none' },
+  value: {
+    position: 'absolute',
+    width: VALUE_LABEL_WIDTH,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: MARKER_SIZE / 2 },
 });

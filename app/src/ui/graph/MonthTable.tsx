@@ -34,7 +34,9 @@ export function MonthTable({ months, unit, onOpenMonth }: MonthTableProps): Reac
             onPress={() => onOpenMonth(month)}
             style={styles.cell}
           >
-            <Text variant="labelMedium" color="onSurfaceVariant">{formatShortMonth(month.startMs)}</Text>
+            <Text variant="labelMedium" color="onSurfaceVariant">
+              {formatShortMonth(month.startMs)}
+            </Text>
             <Text variant="titleMedium">{formatNumber(month.count)}</Text>
           </Touchable>
         ))}
@@ -45,5 +47,10 @@ export function MonthTable({ months, unit, onOpenMonth }: MonthTableProps): Reac
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { width: '25%', minHeight: MIN_TOUCH_SIZE, alignItems: 'center', paddingVertical: spacing.xs },
+  cell: {
+    width: '25%',
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+  },
 });

@@ -1,4 +1,9 @@
-import { getMonthFilter, type MonthCount, type MonthlySeries, type PlayFilter } from '@tracker/core/stats';
+import {
+  getMonthFilter,
+  type MonthCount,
+  type MonthlySeries,
+  type PlayFilter,
+} from '@tracker/core/stats';
 import { monthsInYear } from 'date-fns/constants';
 import { type ReactNode, Suspense, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -41,7 +46,9 @@ export function MonthlyGraph({ series, unit, onOpenPlays }: MonthlyGraphProps): 
     <Card style={styles.card}>
       <Plot months={plottedMonths} unit={unit} onOpenMonth={openMonth} />
       {plottedMonths.length < months.length && (
-        <Text variant="bodySmall" color="onSurfaceVariant">The graph shows the last {MAX_PLOTTED_YEARS} years.</Text>
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          The graph shows the last {MAX_PLOTTED_YEARS} years.
+        </Text>
       )}
       <Disclosure label="Month by month" isExpanded={isTableShown} onChange={setIsTableShown}>
         <MonthTable months={months} unit={unit} onOpenMonth={openMonth} />
@@ -90,7 +97,13 @@ function Plot({ months, unit, onOpenMonth }: PlotProps): ReactNode {
           {months.length > 1 && width > 0 && (
             <ErrorBoundary fallback={null}>
               <Suspense>
-                <GraphLine values={counts} maxValue={maxValue} width={width} height={PLOT_HEIGHT} color={colors.primary} />
+                <GraphLine
+                  values={counts}
+                  maxValue={maxValue}
+                  width={width}
+                  height={PLOT_HEIGHT}
+                  color={colors.primary}
+                />
               </Suspense>
             </ErrorBoundary>
           )}

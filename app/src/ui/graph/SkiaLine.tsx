@@ -20,7 +20,10 @@ export function SkiaLine({ values, maxValue, width, height, color }: GraphLinePr
     () => ({
       // The dates only space the samples. Starting at 1 keeps each clear of a rounding boundary.
       points: sampleLine(values, lineWidth).map((value, x) => ({ value, date: new Date(x + 1) })),
-      range: { x: { min: new Date(0), max: new Date(lineWidth + 1) }, y: { min: 0, max: maxValue } },
+      range: {
+        x: { min: new Date(0), max: new Date(lineWidth + 1) },
+        y: { min: 0, max: maxValue },
+      },
     }),
     [values, lineWidth, maxValue],
   );
@@ -37,7 +40,15 @@ export function SkiaLine({ values, maxValue, width, height, color }: GraphLinePr
   };
 
   return (
-    <LineGraph animated={false} points={points} range={range} color={color} lineThickness={thickness} aria-hidden style={[styles.canvas, frame]} />
+    <LineGraph
+      animated={false}
+      points={points}
+      range={range}
+      color={color}
+      lineThickness={thickness}
+      aria-hidden
+      style={[styles.canvas, frame]}
+    />
   );
 }
 

@@ -34,7 +34,13 @@ export function GridLines({ ticks }: { ticks: readonly number[] }): ReactNode {
   return (
     <View style={[StyleSheet.absoluteFill, styles.grid]}>
       {ticks.map((tick) => (
-        <View key={tick} style={[styles.gridLine, { backgroundColor: tick === 0 ? colors.outline : colors.outlineVariant }]} />
+        <View
+          key={tick}
+          style={[
+            styles.gridLine,
+            { backgroundColor: tick === 0 ? colors.outline : colors.outlineVariant },
+          ]}
+        />
       ))}
     </View>
   );
@@ -55,7 +61,9 @@ export function MonthAxis({ months, monthWidth }: MonthAxisProps): ReactNode {
     <View aria-hidden style={styles.monthAxis}>
       {labels.map(({ date, center }, index) => (
         <View key={center} style={[styles.monthLabel, { left: center - MONTH_LABEL_WIDTH / 2 }]}>
-          {step < monthsInYear && <GraphLabel numberOfLines={1}>{formatShortMonth(date)}</GraphLabel>}
+          {step < monthsInYear && (
+            <GraphLabel numberOfLines={1}>{formatShortMonth(date)}</GraphLabel>
+          )}
           {(index === 0 || date.getMonth() === 0) && <GraphLabel>{date.getFullYear()}</GraphLabel>}
         </View>
       ))}

@@ -11,7 +11,8 @@ const PLATEAU_RADIUS = 2;
 export function computeAxisTicks(maxValue: number): number[] {
   const minStep = Math.max(maxValue / MAX_TICK_INTERVAL_COUNT, 1);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
-  const step = (TICK_STEP_FACTORS.find((factor) => factor * magnitude >= minStep) ?? 10) * magnitude;
+  const step =
+    (TICK_STEP_FACTORS.find((factor) => factor * magnitude >= minStep) ?? 10) * magnitude;
   const intervalCount = Math.max(Math.ceil(maxValue / step), 1);
   return Array.from({ length: intervalCount + 1 }, (_, index) => index * step);
 }
