@@ -1,5 +1,5 @@
 import type { Clock } from '@tracker/core/library';
-import { createUnit, rawChangesSchema, type Unit } from '@tracker/core/model';
+import { rawChangesSchema, type Unit } from '@tracker/core/model';
 import type { AuthClient, SyncTransport } from '@tracker/core/sync';
 import { createSyncService, type SyncService } from '@tracker/server/sync';
 
@@ -64,7 +64,7 @@ export class SimulatedServer {
   /** What the store holds for the account, by unit key. */
   getUnits(userId: string): Map<string, Unit> {
     const storedUnits = [...(this.store.createSnapshot().get(userId)?.unitsByKey ?? [])];
-    return new Map(storedUnits.map(([key, { table, record }]) => [key, createUnit(table, record)]));
+    return new Map(storedUnits.map(([key, { unit }]) => [key, unit]));
   }
 
   private async pullPage(userId: string, since: string | null) {
