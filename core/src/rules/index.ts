@@ -1,5 +1,6 @@
 export * from './decimal';
 export * from './formFields';
+export * from './gameForm';
 export * from './period';
 export * from './playerCount';
 export * from './ranking';

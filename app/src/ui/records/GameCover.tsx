@@ -1,6 +1,10 @@
 import type { Game } from '@tracker/core/model';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { coverStore } from '../../platform/coverStore';
+import { useLibraryState } from '../../state/library';
 import { radius } from '../theme';
 import { InitialsTile } from './InitialsTile';
 
@@ -17,12 +21,48 @@ const TILE_COLORS = [
 ] as const;
 
 interface GameCoverProps {
-  game: Game;
+  game: Pick<Game, 'id' | 'name' | 'coverUrl'>;
   size?: number;
 }
 
-export function GameCover({ game, size = 48 }: GameCoverProps): ReactNode {
+/** The URI of the photo that the user chose for the game, if any. */
+export function useCoverPhotoUri(gameId: string): string | null {
+  const key = useLibraryState((state) => state.covers.get(gameId));
+  return key === undefined ? null : coverStore.getPhotoUri(key);
+}
+
+export function GameCover(props: GameCoverProps): ReactNode {
+  return <CoverImage {...props} photoUri={useCoverPhotoUri(props.game.id)} />;
+}
+
+/** Shows `photoUri`, else the remote cover if those are enabled, else the game's initials. */
+export function CoverImage({
+  game,
+  photoUri,
+  size = 48,
+}: GameCoverProps & { photoUri: string | null }): ReactNode {
+  const isRemoteEnabled = useLibraryState((state) => state.preferences.areRemoteCoversEnabled);
+  const uri = photoUri ?? (isRemoteEnabled ? game.coverUrl : null);
   const colorIndex = Number.parseInt(game.id.slice(-4), 16) % TILE_COLORS.length;
   const color = TILE_COLORS[colorIndex] ?? TILE_COLORS[0];
-  return <InitialsTile name={game.name} color={color} size={size} borderRadius={radius.control} />;
+
+  // The tile stays underneath, so it shows while the image loads and if it fails.
+  return (
+    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+      <InitialsTile name={game.name} color={color} size={size} borderRadius={radius.control} />
+      {uri !== null && (
+        <Image
+          source={uri}
+          recyclingKey={uri}
+          accessibilityLabel=""
+          cachePolicy={photoUri === null ? 'memory-disk' : 'memory'}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radius.control, overflow: 'hidden' },
+});
