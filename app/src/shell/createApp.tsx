@@ -5,6 +5,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CoverCleanup } from '../features/collection/covers/CoverCleanup';
 import { SyncProvider } from '../features/settings/account/SyncProvider';
 import { AppNavigator } from '../navigation/AppNavigator';
 import type { AppServices } from '../services';
@@ -25,6 +26,7 @@ export function createApp(services: AppServices): ComponentType {
               <StatusBar style="light" />
               <SnackbarProvider>
                 <LibraryLoader>
+                  <CoverCleanup />
                   <SyncProvider>
                     <AppNavigator />
                   </SyncProvider>
