@@ -20,6 +20,7 @@ export type StackParams = {
 
   Players: undefined;
   PlayerDetail: { playerId: string };
+  PlayerGames: { playerId: string };
   AddPlayer: undefined;
   EditPlayer: { playerId: string };
   MergePlayer: { playerId: string };

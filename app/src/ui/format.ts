@@ -1,4 +1,5 @@
 import { computeWinPercent, type DateRange, parseCalendarDate } from '@tracker/core/rules';
+import type { WinRecord } from '@tracker/core/stats';
 import { minutesInHour } from 'date-fns/constants';
 
 export const NO_VALUE = '—';
@@ -66,6 +67,11 @@ export function formatHours(totalMinutes: number): string {
 export function formatWinRate(winCount: number, playCount: number): string {
   const percent = computeWinPercent(winCount, playCount);
   return percent === null ? NO_VALUE : `${percent}%`;
+}
+
+/** "19 wins in 23 plays". */
+export function formatWinRecord({ wins, plays }: WinRecord): string {
+  return `${formatCount(wins.count, 'win')} in ${formatCount(plays.count, 'play')}`;
 }
 
 /** Joins the parts that are present with a middle dot. */

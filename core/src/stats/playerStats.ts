@@ -18,6 +18,7 @@ import { type PlaySelection, selectPlays } from './selection';
 import { computeStreaks, type Streaks } from './streaks';
 
 export interface RosterEntry {
+  name: string;
   player: Player;
   record: PlayerRecord;
 }
@@ -42,7 +43,7 @@ export interface PlayerStats extends PlayerRecord {
   opponents: Opponent[];
 }
 
-/** Every player, archived ones included, by name. */
+/** Me, then active players, then archived ones; each group by plays, then by name. */
 export function listRoster(view: LibraryView): readonly RosterEntry[] {
   return view.derive(buildRoster);
 }
@@ -50,10 +51,17 @@ export function listRoster(view: LibraryView): readonly RosterEntry[] {
 function buildRoster(view: LibraryView): RosterEntry[] {
   const records = listPlayerRecords(selectPlays(view, {}));
   const recordsById = new Map(records.map((record) => [record.playerId, record]));
-  return sortByName(view.players.values()).map((player) => ({
+  const entries = sortByName(view.players.values()).map((player) => ({
+    name: player.name,
     player,
     record: recordsById.get(player.id) ?? createPlayerRecord(createPlayerTally(player.id), {}),
   }));
+  return entries.sort(
+    (left, right) =>
+      Number(left.player.archived) - Number(right.player.archived) ||
+      Number(right.player.isMe) - Number(left.player.isMe) ||
+      right.record.plays.count - left.record.plays.count,
+  );
 }
 
 /** `playerId` is the id of a player in `view.players`. */

@@ -1,5 +1,5 @@
 import type { LibraryView } from '@tracker/core/library';
-import { listFilterLabels, type PlayFilter } from '@tracker/core/stats';
+import { filterPlays, listFilterLabels, type PlayFilter } from '@tracker/core/stats';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,7 @@ import { Screen } from '../../../ui/layout/Screen';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { PlayList } from './PlayList';
-import { useFilteredPlays } from './useFilteredPlays';
+import { useViewQuery } from '../../../state/useViewQuery';
 
 const DEFAULT_PARAMS = { title: 'Plays', filter: {} };
 
@@ -23,7 +23,7 @@ export function FilteredPlaysScreen({ route }: RouteProps<'FilteredPlays'>): Rea
   const { title, filter } = { ...DEFAULT_PARAMS, ...route.params };
   const view = useLibraryView();
   const navigation = useStackNavigation();
-  const plays = useFilteredPlays(filter);
+  const plays = useViewQuery(filterPlays, filter);
 
   return (
     <Screen title={title} layout="fill">

@@ -1,4 +1,4 @@
-import type { PlayFilter } from '@tracker/core/stats';
+import { filterPlays, type PlayFilter } from '@tracker/core/stats';
 import { type ReactNode, useState } from 'react';
 
 import { useOpenScreen } from '../../../navigation/hooks';
@@ -13,13 +13,13 @@ import { Text } from '../../../ui/Text';
 import { HistoryFilters } from './HistoryFilters';
 import { NoPlaysYet } from './NoPlaysYet';
 import { PlayList } from './PlayList';
-import { useFilteredPlays } from './useFilteredPlays';
+import { useViewQuery } from '../../../state/useViewQuery';
 
 export function PlaysScreen(): ReactNode {
   const view = useLibraryView();
   const openScreen = useOpenScreen();
   const [filter, setFilter] = useState<PlayFilter>({});
-  const plays = useFilteredPlays(filter);
+  const plays = useViewQuery(filterPlays, filter);
   const [newestPlay] = view.plays;
   const isFiltered = Object.values(filter).some(Boolean);
 

@@ -1,0 +1,111 @@
+import type { Player } from '@tracker/core/model';
+import { computePlayerStats } from '@tracker/core/stats';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useOpenScreen } from '../../../navigation/hooks';
+import type { RouteProps } from '../../../navigation/screenDefinition';
+import { useOpenPlays } from '../../../navigation/useOpenPlays';
+import { useLibraryView } from '../../../state/library';
+import { useViewQuery } from '../../../state/useViewQuery';
+import { Button } from '../../../ui/controls/Button';
+import { StatGrid, StatTile } from '../../../ui/figures/StatTile';
+import { formatCount, formatNumber, formatWinRate, joinDetails } from '../../../ui/format';
+import { MonthlyGraph } from '../../../ui/graph/MonthlyGraph';
+import { EmptyState } from '../../../ui/layout/EmptyState';
+import { NotFoundScreen } from '../../../ui/layout/NotFoundScreen';
+import { Row } from '../../../ui/layout/Row';
+import { Screen } from '../../../ui/layout/Screen';
+import { Section } from '../../../ui/layout/Section';
+import { PlayerAvatar } from '../../../ui/records/PlayerAvatar';
+import { Text } from '../../../ui/Text';
+import { CompanySection } from './CompanySection';
+import { GamesSection, TopGamesCard } from './GamesSection';
+import { HeadToHeadSection } from './HeadToHeadSection';
+import { PlayerActions } from './PlayerActions';
+import { RecordSection } from './RecordSection';
+
+export function PlayerDetailScreen({ route }: RouteProps<'PlayerDetail'>): ReactNode {
+  const player = useLibraryView().findPlayer(route.params.playerId);
+  return player ? <PlayerDetail player={player} /> : <NotFoundScreen recordName="player" />;
+}
+
+function PlayerDetail({ player }: { player: Player }): ReactNode {
+  const playerId = player.id;
+  const openScreen = useOpenScreen();
+  const openPlays = useOpenPlays();
+  const stats = useViewQuery(computePlayerStats, playerId);
+  const { plays, overall } = stats;
+
+  return (
+    <Screen
+      title="Player"
+      actions={[
+        { icon: 'pencil', label: 'Edit', onPress: () => openScreen('EditPlayer', { playerId }) },
+      ]}
+    >
+      <Row gap="md">
+        <PlayerAvatar player={player} size={64} />
+        <View style={styles.name}>
+          <Text variant="headlineSmall" headingLevel={2}>
+            {player.name}
+          </Text>
+          <Text color="onSurfaceVariant">
+            {joinDetails(
+              player.isMe && 'Me',
+              player.archived && 'Archived',
+              `${formatCount(stats.games.length, 'game')} played`,
+            )}
+          </Text>
+        </View>
+      </Row>
+      <StatGrid>
+        <StatTile
+          label="Plays"
+          value={formatNumber(plays.count)}
+          onPress={() => openPlays('Plays', plays.filter)}
+        />
+        <StatTile
+          label="Wins"
+          value={formatNumber(overall.wins.count)}
+          onPress={() => openPlays('Wins', overall.wins.filter)}
+        />
+        <StatTile
+          label="Win rate"
+          value={formatWinRate(overall.wins.count, overall.plays.count)}
+          onPress={() => openPlays('Win rate', overall.plays.filter)}
+        />
+      </StatGrid>
+
+      {plays.count === 0 ? (
+        <EmptyState title="No plays yet">
+          {!player.archived && (
+            <Button
+              mode="contained"
+              label="Log play"
+              onPress={() => openScreen('LogPlay', { playerIds: [playerId] })}
+            />
+          )}
+        </EmptyState>
+      ) : (
+        <>
+          <TopGamesCard stats={stats} />
+          <Section title="Wins over time">
+            <MonthlyGraph
+              series={stats.winsPerMonth}
+              unit="win"
+              onOpenPlays={(filter) => openPlays('Wins', filter)}
+            />
+          </Section>
+          <HeadToHeadSection player={player} opponents={stats.opponents} />
+          <RecordSection stats={stats} />
+          <CompanySection stats={stats} />
+          <GamesSection stats={stats} />
+        </>
+      )}
+      <PlayerActions player={player} hasPlays={plays.count > 0} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flex: 1 } });
