@@ -105,11 +105,13 @@ export function parseUnits(changes: RawChanges): ParsedUnits {
 function attachPlayChildren({ plays, participants, playExpansions }: RawChanges): RawRow[] {
   const participantsByPlayId = groupBy(participants, (row) => readId(row.playId));
   const linksByPlayId = groupBy(playExpansions, (row) => readId(row.playId));
-  return plays.map((play) => ({
-    ...play,
-    participants: participantsByPlayId.get(readId(play.id)) ?? [],
-    expansionIds: linksByPlayId.get(readId(play.id))?.map((link) => link.expansionId) ?? [],
-  }));
+  // A spread followed by new keys would give every object its own hidden class in V8.
+  return plays.map((play) =>
+    Object.assign({}, play, {
+      participants: participantsByPlayId.get(readId(play.id)) ?? [],
+      expansionIds: linksByPlayId.get(readId(play.id))?.map((link) => link.expansionId) ?? [],
+    }),
+  );
 }
 
 function readId(value: unknown): string {

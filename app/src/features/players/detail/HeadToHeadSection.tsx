@@ -49,7 +49,11 @@ export function HeadToHeadSection({ player, opponents }: HeadToHeadSectionProps)
           <CountChip label="Co-op" plays={headToHead.coop.plays} />
         </ChipRow>
         {opponents.length > 1 && (
-          <Button mode="contained-tonal" label="Choose opponent" onPress={() => setIsPicking(true)} />
+          <Button
+            mode="contained-tonal"
+            label="Choose opponent"
+            onPress={() => setIsPicking(true)}
+          />
         )}
       </Card>
       {isPicking && (

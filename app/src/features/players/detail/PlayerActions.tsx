@@ -28,7 +28,9 @@ export function PlayerActions({ player, hasPlays }: PlayerActionsProps): ReactNo
       setOpenDialog('rename');
       return;
     }
-    await runCommand((transaction) => savePlayer(transaction, { id: playerId, archived: !archived }));
+    await runCommand((transaction) =>
+      savePlayer(transaction, { id: playerId, archived: !archived }),
+    );
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -58,7 +60,12 @@ export function PlayerActions({ player, hasPlays }: PlayerActionsProps): ReactNo
         />
       )}
       {!hasPlays && (
-        <ListRow icon="trash" title="Delete" isDestructive onPress={() => setOpenDialog('delete')} />
+        <ListRow
+          icon="trash"
+          title="Delete"
+          isDestructive
+          onPress={() => setOpenDialog('delete')}
+        />
       )}
 
       {openDialog === 'delete' && (

@@ -6,7 +6,11 @@ import { FigureRow } from '../../../ui/figures/FigureRow';
 import { formatNumber, formatWinRate, formatWinRecord } from '../../../ui/format';
 import { Card } from '../../../ui/layout/Card';
 import { Section } from '../../../ui/layout/Section';
-import { describeAboveExpected, explainLuck, formatDifference } from '../../stats/aboveExpectedText';
+import {
+  describeAboveExpected,
+  explainLuck,
+  formatDifference,
+} from '../../stats/aboveExpectedText';
 
 export function RecordSection({ stats }: { stats: PlayerStats }): ReactNode {
   const openPlays = useOpenPlays();
@@ -16,7 +20,11 @@ export function RecordSection({ stats }: { stats: PlayerStats }): ReactNode {
   return (
     <Section title="Record" explanation={DEFINITIONS.winRate}>
       <Card>
-        <WinRecordRow label="Competitive" record={competitive} explanation={DEFINITIONS.competitive} />
+        <WinRecordRow
+          label="Competitive"
+          record={competitive}
+          explanation={DEFINITIONS.competitive}
+        />
         <WinRecordRow label="Cooperative" record={coop} explanation={DEFINITIONS.coop} />
         <WinRecordRow label="Solo" record={solo} explanation={DEFINITIONS.solo} />
         {aboveExpected && (

@@ -83,7 +83,11 @@ function PlayerFields({ initialValues, otherMeName }: PlayerFieldsProps): ReactN
         {...useFieldBinding<boolean>('isMe')}
       />
       {initialValues.archived && (
-        <SwitchRow label="Archived" description="Hidden when you log a play." {...archivedBinding} />
+        <SwitchRow
+          label="Archived"
+          description="Hidden when you log a play."
+          {...archivedBinding}
+        />
       )}
     </>
   );
