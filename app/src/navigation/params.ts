@@ -6,7 +6,7 @@ export type StackParams = {
   Plays: undefined;
   /** The plays behind a figure; `title` names the figure. */
   FilteredPlays: { title: string; filter: PlayFilter };
-  PlayDetail: { playId: string };
+  PlayDetail: { playId: string; isJustSaved?: boolean };
   LogPlay: { gameId?: string; playerIds?: string[]; repeatPlayId?: string } | undefined;
   EditPlay: { playId: string };
 

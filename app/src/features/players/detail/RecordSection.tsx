@@ -30,7 +30,7 @@ export function RecordSection({ stats }: { stats: PlayerStats }): ReactNode {
         {aboveExpected && (
           <FigureRow
             label="Wins above expected"
-            value={formatDifference(aboveExpected)}
+            value={formatDifference(aboveExpected.difference)}
             description={describeAboveExpected(stats)}
             explanation={`${explainLuck(stats)}\n\n${DEFINITIONS.aboveExpected}`}
             onPress={() => openPlays('Wins above expected', competitive.plays.filter)}

@@ -11,17 +11,29 @@ import { Screen } from '../../../ui/layout/Screen';
 import { Section } from '../../../ui/layout/Section';
 import { Text } from '../../../ui/Text';
 import { DeletePlayDialog } from './DeletePlayDialog';
+import { Milestones } from './Milestones';
 import { PlayFacts } from './PlayFacts';
 import { PlayHeading } from './PlayHeading';
 import { ScoreSheetTable } from './ScoreSheetTable';
 import { Standings } from './Standings';
 
 export function PlayDetailScreen({ route }: RouteProps<'PlayDetail'>): ReactNode {
-  const play = useLibraryView().findPlay(route.params.playId);
-  return play ? <PlayDetail play={play} /> : <NotFoundScreen recordName="play" />;
+  const { playId, isJustSaved = false } = route.params;
+  const play = useLibraryView().findPlay(playId);
+  return play ? (
+    <PlayDetail play={play} isJustSaved={isJustSaved} />
+  ) : (
+    <NotFoundScreen recordName="play" />
+  );
 }
 
-function PlayDetail({ play }: { play: ResolvedPlay }): ReactNode {
+function PlayDetail({
+  play,
+  isJustSaved,
+}: {
+  play: ResolvedPlay;
+  isJustSaved: boolean;
+}): ReactNode {
   const openScreen = useOpenScreen();
   const [isDeleting, setIsDeleting] = useState(false);
   const playId = play.id;
@@ -33,17 +45,17 @@ function PlayDetail({ play }: { play: ResolvedPlay }): ReactNode {
         { icon: 'pencil', label: 'Edit', onPress: () => openScreen('EditPlay', { playId }) },
         { icon: 'trash', label: 'Delete', onPress: () => setIsDeleting(true) },
       ]}
-      footer={
-        <Button
-          mode="contained"
-          icon="repeat"
-          label="Play again"
-          onPress={() => openScreen('LogPlay', { repeatPlayId: playId })}
-        />
-      }
     >
       <PlayHeading play={play} />
+      {isJustSaved && <Milestones playId={playId} />}
       <Standings play={play} />
+      {/* Not in a footer, where a second tap on the form's Save would land on it. */}
+      <Button
+        mode="contained"
+        icon="repeat"
+        label="Play again"
+        onPress={() => openScreen('LogPlay', { repeatPlayId: playId })}
+      />
       {play.scoreSheet && (
         <ScoreSheetTable rows={play.scoreSheet} participants={play.participants} />
       )}
