@@ -1,3 +1,6 @@
+// Compiles each schema on first use. It must run before the modules that define them.
+import 'zod/compile';
+
 import { fileURLToPath } from 'node:url';
 
 import type { FastifyInstance } from 'fastify';

@@ -20,23 +20,20 @@ interface UnitColumns extends UnitMetadata {
 
 interface PlayChildColumns {
   userId: string;
-  /** The row's index among the play's rows in the same table. */
+  /** Orders the rows of one play. */
   position: number;
 }
 
 export const PLAY_CHILD_TABLES = ['participants', 'playExpansions'] as const;
 export type PlayChildTable = (typeof PLAY_CHILD_TABLES)[number];
 
-export interface RecordTables {
+interface Tables {
   games: Game & UnitColumns;
   expansions: Expansion & UnitColumns;
   players: Player & UnitColumns;
   plays: PlayRow & UnitColumns;
   participants: ParticipantRow & PlayChildColumns;
   playExpansions: PlayExpansionRow & PlayChildColumns;
-}
-
-interface Tables extends RecordTables {
   accounts: {
     userId: string;
     email: string;

@@ -10,9 +10,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { StampRange, UnitMetadata } from '../sync/syncStore';
 import type { Database, PlayChildTable } from './database';
-import { RECORD_COLUMNS } from './recordColumns';
-
-type Row<Table extends keyof Changes> = Changes[Table][number];
+import { RECORD_COLUMNS, type RecordRow } from './recordColumns';
 
 // A lateral subquery with `limit` or `order by` runs once for each outer row. That keeps the cost
 // of these queries in proportion to the batch or page, whatever the account's size.
@@ -62,15 +60,17 @@ export async function readChanges(
 ): Promise<Changes> {
   const isInRange = sql`"userId" = ${userId} and stamp > ${after} and stamp <= ${through}`;
 
-  async function readUnitRows<Table extends UnitTable>(table: Table): Promise<Row<Table>[]> {
-    const { rows } = await sql<Row<Table>>`
+  async function readUnitRows<Table extends UnitTable>(table: Table): Promise<RecordRow<Table>[]> {
+    const { rows } = await sql<RecordRow<Table>>`
       select ${joinColumns(table)} from ${sql.table(table)} where ${isInRange} order by stamp
     `.execute(transaction);
     return rows;
   }
 
-  async function readChildRows<Table extends PlayChildTable>(table: Table): Promise<Row<Table>[]> {
-    const { rows } = await sql<Row<Table>>`
+  async function readChildRows<Table extends PlayChildTable>(
+    table: Table,
+  ): Promise<RecordRow<Table>[]> {
+    const { rows } = await sql<RecordRow<Table>>`
       select ${joinColumns(table)}
       from (select id as "parentId", stamp from plays where ${isInRange}) as parent, lateral (
         select * from ${sql.table(table)}
@@ -91,6 +91,13 @@ export async function readChanges(
   };
 }
 
+/** Formats instants in SQL, which costs less than a `Date` for each of them. */
 function joinColumns(table: keyof Changes): RawBuilder<unknown> {
-  return sql.join(RECORD_COLUMNS[table].map((column) => sql.ref(column)));
+  const columns = Object.entries(RECORD_COLUMNS[table]).map(([name, type]) => {
+    const column = sql.id(name);
+    return type === 'timestamptz'
+      ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${column}`
+      : column;
+  });
+  return sql.join(columns);
 }

@@ -1,88 +1,78 @@
-import type {
-  Expansion,
-  Game,
-  ParticipantRow,
-  Player,
-  PlayExpansionRow,
-  PlayRow,
-} from '@tracker/core/model';
+import type { Changes } from '@tracker/core/model';
 
-/** Takes an object, so that a field added to the model without a column is a type error. */
-function listColumns<Row>(columns: Record<keyof Row, true>): string[] {
-  return Object.keys(columns);
-}
+export type SqlType =
+  'bigint' | 'boolean' | 'date' | 'integer' | 'jsonb' | 'text' | 'timestamptz' | 'uuid';
 
-const UNIT_FIELDS = {
-  id: true,
-  sourceIds: true,
-  createdAt: true,
-  updatedAt: true,
-  deletedAt: true,
+export type RecordRow<Table extends keyof Changes> = Changes[Table][number];
+
+const UNIT_COLUMNS = {
+  id: 'uuid',
+  sourceIds: 'jsonb',
+  createdAt: 'timestamptz',
+  updatedAt: 'timestamptz',
+  deletedAt: 'timestamptz',
 } as const;
 
-/** The columns that a pull returns. The others are internal to the server. */
-export const RECORD_COLUMNS = {
-  games: listColumns<Game>({
-    ...UNIT_FIELDS,
-    name: true,
-    minPlayers: true,
-    maxPlayers: true,
-    playTimeMin: true,
-    scoringMode: true,
-    status: true,
-    acquiredOn: true,
-    notes: true,
-    pricePaid: true,
-    coverUrl: true,
-    scoreSheetRows: true,
-    mergedInto: true,
-  }),
-  expansions: listColumns<Expansion>({
-    ...UNIT_FIELDS,
-    gameId: true,
-    name: true,
-    status: true,
-    acquiredOn: true,
-    notes: true,
-  }),
-  players: listColumns<Player>({
-    ...UNIT_FIELDS,
-    name: true,
-    color: true,
-    isMe: true,
-    archived: true,
-    mergedInto: true,
-  }),
-  plays: listColumns<PlayRow>({
-    ...UNIT_FIELDS,
-    gameId: true,
-    playedAt: true,
-    durationMin: true,
-    location: true,
-    notes: true,
-    scoringMode: true,
-    coopResult: true,
-    variant: true,
-    resultIgnored: true,
-    scoreSheet: true,
-  }),
-  playExpansions: listColumns<PlayExpansionRow>({
-    playId: true,
-    updatedAt: true,
-    expansionId: true,
-  }),
-  participants: listColumns<ParticipantRow>({
-    playId: true,
-    updatedAt: true,
-    id: true,
-    playerId: true,
-    score: true,
-    isWinner: true,
-    team: true,
-    firstPlay: true,
-    rank: true,
-    place: true,
-    role: true,
-    startPlayer: true,
-  }),
-};
+/** The column of each field in the API. A field added to the model without one is a type error. */
+export const RECORD_COLUMNS: { [Table in keyof Changes]: Record<keyof RecordRow<Table>, SqlType> } =
+  {
+    games: {
+      ...UNIT_COLUMNS,
+      name: 'text',
+      minPlayers: 'integer',
+      maxPlayers: 'integer',
+      playTimeMin: 'integer',
+      scoringMode: 'text',
+      status: 'text',
+      acquiredOn: 'date',
+      notes: 'text',
+      pricePaid: 'text',
+      coverUrl: 'text',
+      scoreSheetRows: 'jsonb',
+      mergedInto: 'uuid',
+    },
+    expansions: {
+      ...UNIT_COLUMNS,
+      gameId: 'uuid',
+      name: 'text',
+      status: 'text',
+      acquiredOn: 'date',
+      notes: 'text',
+    },
+    players: {
+      ...UNIT_COLUMNS,
+      name: 'text',
+      color: 'text',
+      isMe: 'boolean',
+      archived: 'boolean',
+      mergedInto: 'uuid',
+    },
+    plays: {
+      ...UNIT_COLUMNS,
+      gameId: 'uuid',
+      playedAt: 'timestamptz',
+      durationMin: 'integer',
+      location: 'text',
+      notes: 'text',
+      scoringMode: 'text',
+      coopResult: 'text',
+      variant: 'text',
+      resultIgnored: 'boolean',
+      scoreSheet: 'jsonb',
+    },
+    playExpansions: { playId: 'uuid', updatedAt: 'timestamptz', expansionId: 'uuid' },
+    participants: {
+      playId: 'uuid',
+      updatedAt: 'timestamptz',
+      id: 'uuid',
+      playerId: 'uuid',
+      score: 'text',
+      isWinner: 'boolean',
+      team: 'text',
+      firstPlay: 'boolean',
+      rank: 'integer',
+      place: 'integer',
+      role: 'text',
+      startPlayer: 'boolean',
+    },
+  };

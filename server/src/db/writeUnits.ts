@@ -1,8 +1,16 @@
-import { groupBy, type Play, type UnitRef, type UnitTable } from '@tracker/core/model';
+import { type Changes, flattenUnits, groupBy, type UnitRef } from '@tracker/core/model';
 import { sql } from 'kysely';
 
 import type { StoredUnit } from '../sync/syncStore';
-import { type Database, PLAY_CHILD_TABLES, type RecordTables } from './database';
+import { type Database, PLAY_CHILD_TABLES } from './database';
+import { RECORD_COLUMNS, type SqlType } from './recordColumns';
+
+/** One column's value in each row of an insert. */
+interface ColumnValues {
+  name: string;
+  type: SqlType;
+  values: unknown[];
+}
 
 export async function deleteUnits(
   transaction: Database,
@@ -33,55 +41,47 @@ export async function insertUnits(
   userId: string,
   storedUnits: StoredUnit[],
 ): Promise<void> {
+  const changes = flattenUnits(storedUnits.map(({ unit }) => unit));
+
   for (const [table, tableUnits] of groupBy(storedUnits, ({ unit }) => unit.table)) {
-    const rows = tableUnits.map((storedUnit) => createUnitRow(userId, storedUnit));
-    await insertRows(transaction, table, rows);
+    await insertRows(transaction, table, userId, [
+      { name: 'stamp', type: 'bigint', values: tableUnits.map(({ stamp }) => stamp) },
+      { name: 'byteCount', type: 'integer', values: tableUnits.map(({ byteCount }) => byteCount) },
+      ...transposeRows(table, changes[table]),
+    ]);
   }
 
-  const plays = storedUnits.flatMap(({ unit }) => (unit.table === 'plays' ? [unit.record] : []));
-  await insertPlayChildren(transaction, userId, plays);
+  for (const table of PLAY_CHILD_TABLES) {
+    if (changes[table].length === 0) continue;
+    await insertRows(transaction, table, userId, [
+      { name: 'position', type: 'integer', values: [...changes[table].keys()] },
+      ...transposeRows(table, changes[table]),
+    ]);
+  }
 }
 
-function createUnitRow(
-  userId: string,
-  { unit, stamp, byteCount }: StoredUnit,
-): RecordTables[UnitTable] {
-  if (unit.table !== 'plays') return { userId, stamp, byteCount, ...unit.record };
-
-  const { participants, expansionIds, ...playRow } = unit.record;
-  return { userId, stamp, byteCount, ...playRow };
+function transposeRows(table: keyof Changes, rows: object[]): ColumnValues[] {
+  return Object.entries(RECORD_COLUMNS[table]).map(([name, type]) => {
+    const values = rows.map((row) => (row as Record<string, unknown>)[name]);
+    return { name, type, values: type === 'jsonb' ? values.map(serializeJson) : values };
+  });
 }
 
-async function insertPlayChildren(
+function serializeJson(value: unknown): string | null {
+  return value === null ? null : JSON.stringify(value);
+}
+
+/** Sends one array parameter for each column, because a statement takes at most 65,535. */
+async function insertRows(
   transaction: Database,
+  table: keyof Changes,
   userId: string,
-  plays: Play[],
+  columns: ColumnValues[],
 ): Promise<void> {
-  const participantRows = plays.flatMap(({ id: playId, updatedAt, participants }) =>
-    participants.map((fields, position) => ({ userId, playId, position, updatedAt, ...fields })),
-  );
-  const linkRows = plays.flatMap(({ id: playId, updatedAt, expansionIds }) =>
-    expansionIds.map((expansionId, position) => ({
-      userId,
-      playId,
-      position,
-      updatedAt,
-      expansionId,
-    })),
-  );
-  await insertRows(transaction, 'participants', participantRows);
-  await insertRows(transaction, 'playExpansions', linkRows);
-}
-
-/** Sends `rows` as one JSON parameter, because a statement takes at most 65,535 parameters. */
-async function insertRows<Table extends keyof RecordTables>(
-  transaction: Database,
-  table: Table,
-  rows: RecordTables[Table][],
-): Promise<void> {
-  if (rows.length === 0) return;
+  const names = columns.map(({ name }) => sql.id(name));
+  const arrays = columns.map(({ type, values }) => sql`${values}::${sql.raw(type)}[]`);
   await sql`
-    insert into ${sql.table(table)}
-    select * from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})
+    insert into ${sql.table(table)} ("userId", ${sql.join(names)})
+    select ${userId}, * from unnest(${sql.join(arrays)})
   `.execute(transaction);
 }

@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { HttpError, UnauthorizedError } from '../http/errors';
 import { parseInput, readBearerToken } from '../http/request';
+import { createUploadLimiter } from '../http/uploadLimiter';
 import type { SyncService } from './syncService';
 
 /** Bounds the validation work and the `rejected` list that a body of tiny rows could cause. */
@@ -40,7 +41,8 @@ export function registerSyncRoutes(
     return page;
   });
 
-  server.post(API_PATHS.sync, options, async (request) => {
+  const pushOptions = { onRequest: [authenticateRequest, createUploadLimiter()] };
+  server.post(API_PATHS.sync, pushOptions, async (request) => {
     const { changes, since = null } = parseInput(pushRequestSchema, request.body);
     assertRowLimit(changes);
     const receipt = await sync.push(request.userId, changes, since);
