@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NewPlayOptions } from '@tracker/core/playForm';
 import type { PlayFilter } from '@tracker/core/stats';
 
 /** Every tab's stack has the same screens, so following a link never switches tabs. */
@@ -7,7 +8,7 @@ export type StackParams = {
   /** The plays behind a figure; `title` names the figure. */
   FilteredPlays: { title: string; filter: PlayFilter };
   PlayDetail: { playId: string; isJustSaved?: boolean };
-  LogPlay: { gameId?: string; playerIds?: string[]; repeatPlayId?: string } | undefined;
+  LogPlay: (NewPlayOptions & { draftId?: string }) | undefined;
   EditPlay: { playId: string };
 
   Collection: undefined;

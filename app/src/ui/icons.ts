@@ -13,6 +13,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Crown from 'lucide-react-native/icons/crown';
+import Delete from 'lucide-react-native/icons/delete';
 import Dices from 'lucide-react-native/icons/dices';
 import Download from 'lucide-react-native/icons/download';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -20,12 +21,16 @@ import Flag from 'lucide-react-native/icons/flag';
 import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import List from 'lucide-react-native/icons/list';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Merge from 'lucide-react-native/icons/merge';
+import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -35,11 +40,15 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Square from 'lucide-react-native/icons/square';
+import Table from 'lucide-react-native/icons/table';
+import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Upload from 'lucide-react-native/icons/upload';
 import User from 'lucide-react-native/icons/user';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 
@@ -58,6 +67,7 @@ export const ICONS = {
   'circle-alert': CircleAlert,
   clock: Clock,
   crown: Crown,
+  delete: Delete,
   dices: Dices,
   download: Download,
   'ellipsis-vertical': EllipsisVertical,
@@ -65,12 +75,16 @@ export const ICONS = {
   image: Image,
   info: Info,
   keyboard: Keyboard,
+  'keyboard-off': KeyboardOff,
   'layout-grid': LayoutGrid,
   'library-big': LibraryBig,
   list: List,
+  'list-ordered': ListOrdered,
   'map-pin': MapPin,
   merge: Merge,
+  pause: Pause,
   pencil: Pencil,
+  play: Play,
   plus: Plus,
   puzzle: Puzzle,
   'refresh-cw': RefreshCw,
@@ -80,11 +94,15 @@ export const ICONS = {
   settings: Settings,
   'share-2': Share2,
   sparkles: Sparkles,
+  square: Square,
+  table: Table,
+  timer: Timer,
   trash: Trash,
   'triangle-alert': TriangleAlert,
   trophy: Trophy,
   upload: Upload,
   user: User,
+  'user-plus': UserPlus,
   users: Users,
   x: X,
   // The names by which the date and time pickers request their icons.

@@ -26,12 +26,13 @@ function normalizePlay(fields: Partial<Play>): Play {
   return applyScoringMode(playSchema.parse(fields));
 }
 
-/** Leaves a tombstone; the play's content moves to the kept plays. */
+/** Leaves a tombstone and drops any unsaved edit; the play's content moves to the kept plays. */
 export function deletePlay(transaction: Transaction, playId: string): void {
   const play = transaction.state.plays.get(playId);
   if (play?.deletedAt !== null) return;
   const deletedAt = getTimestamp(transaction);
   editUnit(transaction, 'plays', { ...stripPlayContent(play), deletedAt });
+  transaction.draft.drafts.delete(playId);
 }
 
 /** Restores a kept version as a new local edit. A live version that it replaces is kept in turn. */

@@ -10,6 +10,7 @@ import { formatCount } from '../../../ui/format';
 import { EmptyState } from '../../../ui/layout/EmptyState';
 import { Screen } from '../../../ui/layout/Screen';
 import { Text } from '../../../ui/Text';
+import { DraftList } from '../form/drafts/DraftList';
 import { HistoryFilters } from './HistoryFilters';
 import { NoPlaysYet } from './NoPlaysYet';
 import { PlayList } from './PlayList';
@@ -25,6 +26,7 @@ export function PlaysScreen(): ReactNode {
 
   return (
     <Screen title="Plays" layout="fill">
+      <DraftList />
       {newestPlay && <HistoryFilters filter={filter} onChange={setFilter} />}
       <PlayList
         plays={plays}

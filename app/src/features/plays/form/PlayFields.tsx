@@ -1,0 +1,62 @@
+import type { PlayFormValues } from '@tracker/core/library';
+import { hasScore, listTeamNames } from '@tracker/core/playForm';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GameField } from './fields/GameField';
+import { MoreDetails } from './fields/MoreDetails';
+import { PlayedAtFields } from './fields/PlayedAtFields';
+import { RecentLocations } from './fields/RecentLocations';
+import { TimerCard } from './fields/TimerCard';
+import { AddParticipants } from './participants/AddParticipants';
+import { FinishingOrderButton } from './participants/FinishingOrder';
+import { ParticipantList } from './participants/ParticipantList';
+import { ResultControls } from './participants/ResultControls';
+import { ScoreSheet } from './scores/ScoreSheet';
+
+interface PlayFieldsProps {
+  playId: string;
+  values: PlayFormValues;
+}
+
+/** What most plays need comes first; `MoreDetails` folds the rest. */
+export function PlayFields({ playId, values }: PlayFieldsProps): ReactNode {
+  const { participants, ...playValues } = values;
+  const { gameId, scoringMode, timer, sheetLabels } = values;
+  const hasParticipants = participants.length > 0;
+  const canSetFinishingOrder =
+    participants.length > 1 && scoringMode !== 'coop' && !participants.some(hasScore);
+  const finishingOrderButton = canSetFinishingOrder && <FinishingOrderButton values={values} />;
+
+  return (
+    <>
+      {timer && <TimerCard timer={timer} />}
+      <GameField gameId={gameId} scoringMode={scoringMode} expansionIds={values.expansionIds} />
+      <View role="group" aria-label="Players">
+        {hasParticipants && (
+          <>
+            <ParticipantList playId={playId} values={values} />
+            <ResultControls
+              scoringMode={scoringMode}
+              coopResult={values.coopResult}
+              hasTeams={listTeamNames(participants).length > 0}
+              areTeamResultsShared={values.areTeamResultsShared}
+            />
+          </>
+        )}
+        {scoringMode === 'none' && finishingOrderButton}
+        <AddParticipants gameId={gameId} group={participants.map(({ playerId }) => playerId)} />
+      </View>
+      {hasParticipants && sheetLabels.length > 0 && (
+        <ScoreSheet labels={sheetLabels} participants={participants} />
+      )}
+      <PlayedAtFields
+        initialPlayedAtMs={values.initialPlayedAtMs}
+        date={values.date}
+        time={values.time}
+      />
+      <RecentLocations location={values.location} />
+      <MoreDetails {...playValues}>{scoringMode !== 'none' && finishingOrderButton}</MoreDetails>
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { useFocusEffect } from '@react-navigation/native';
+import type { PlayFormValues } from '@tracker/core/library';
+import { evaluateSum, getCellText, type ScoreCell, validateScore } from '@tracker/core/playForm';
+import { type ReactNode, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLibraryView } from '../../../../state/library';
+import { interceptBackButton } from '../../../../ui/controls/backButton';
+import { IconButton } from '../../../../ui/controls/IconButton';
+import { formatNumber, joinDetails, NO_VALUE } from '../../../../ui/format';
+import { Row } from '../../../../ui/layout/Row';
+import { Text } from '../../../../ui/Text';
+import { spacing } from '../../../../ui/theme';
+import { getDistinctName } from '../participants/distinctName';
+import { usePlayFormContext } from '../state/contexts';
+import { KeypadKeys } from './KeypadKeys';
+
+interface ScoreKeypadProps {
+  values: PlayFormValues;
+  cell: ScoreCell;
+  saveButton: ReactNode;
+}
+
+/** Replaces the system's number pad, which has no minus. It shrinks the form, so it covers no row. */
+export function ScoreKeypad({ values, cell, saveButton }: ScoreKeypadProps): ReactNode {
+  const view = useLibraryView();
+  const { closeKeypad } = usePlayFormContext();
+  const participant = values.participants.find(({ id }) => id === cell.participantId);
+
+  // Android's Back closes the keypad first, as it does the system keyboard.
+  useFocusEffect(useCallback(() => interceptBackButton(closeKeypad), [closeKeypad]));
+
+  return (
+    <View role="group" aria-label="Score keypad" style={styles.keypad}>
+      <Row gap="xs">
+        <View style={styles.display}>
+          <Text variant="labelMedium" color="onSurfaceVariant" numberOfLines={1}>
+            {joinDetails(
+              participant && getDistinctName(view, participant, values.participants),
+              cell.rowIndex !== null && values.sheetLabels[cell.rowIndex],
+            )}
+          </Text>
+          <RunningSum text={getCellText(values, cell)} />
+        </View>
+        <IconButton icon="keyboard-off" label="Hide keypad" onPress={closeKeypad} />
+        {saveButton}
+      </Row>
+      <KeypadKeys cell={cell} />
+    </View>
+  );
+}
+
+function RunningSum({ text }: { text: string }): ReactNode {
+  // Text with no digit yet, such as a lone minus, is unfinished rather than wrong.
+  const error = /\d/.test(text) ? validateScore(text) : undefined;
+  if (error !== undefined) {
+    return (
+      <Text variant="bodySmall" color="error">
+        {error}
+      </Text>
+    );
+  }
+
+  const sum = evaluateSum(text);
+  return (
+    <Row gap="xs" role="status">
+      <Text variant="titleMedium" numberOfLines={1} ellipsizeMode="head" style={styles.expression}>
+        {text.replaceAll('-', '−') || NO_VALUE}
+      </Text>
+      {sum !== null && (
+        <Text variant="titleMedium" color="primary">{`= ${formatNumber(sum)}`}</Text>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  keypad: { gap: spacing.xs },
+  display: { flex: 1 },
+  expression: { flexShrink: 1 },
+});

@@ -1,0 +1,44 @@
+import type { PlayFormValues } from '@tracker/core/library';
+import type { PlayFormErrors, ScoreCell } from '@tracker/core/playForm';
+import { createContext } from 'react';
+import type { HostInstance } from 'react-native';
+
+import { useRequiredContext } from '../../../../state/useRequiredContext';
+
+// Neither context holds the form's values. They reach each memoized part as props, so that a score
+// key renders only the rows that it changes; Formik's own context would render every field.
+
+export type UpdateValues = (getNextValues: (values: PlayFormValues) => PlayFormValues) => void;
+
+/** A new object for each Save that validation rejected. */
+export interface RejectedSave {
+  firstFieldName: string;
+}
+
+export interface PlayFormContextValue {
+  isNewPlay: boolean;
+  updateValues: UpdateValues;
+  /** Empty until the first Save. */
+  errors: PlayFormErrors;
+  rejectedSave: RejectedSave | null;
+  scrollIntoView: (target: HostInstance) => void;
+  closeKeypad: () => void;
+}
+
+export interface ScoreFocus {
+  /** The cell that the keypad types into, or null while the keypad is closed. */
+  activeCell: ScoreCell | null;
+  setActiveCell: (cell: ScoreCell | null) => void;
+  focusNextCell: () => void;
+}
+
+export const PlayFormContext = createContext<PlayFormContextValue | null>(null);
+export const ScoreFocusContext = createContext<ScoreFocus | null>(null);
+
+export function usePlayFormContext(): PlayFormContextValue {
+  return useRequiredContext(PlayFormContext);
+}
+
+export function useScoreFocusContext(): ScoreFocus {
+  return useRequiredContext(ScoreFocusContext);
+}

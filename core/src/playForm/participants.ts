@@ -1,0 +1,93 @@
+import type { ParticipantValues, PlayFormValues } from '../library';
+import type { PlayerGroup } from './recents';
+import { updateAutomaticWinners } from './winners';
+
+export function createParticipant(id: string, playerId: string | null): ParticipantValues {
+  return {
+    id,
+    playerId,
+    score: '',
+    sheetScores: [],
+    isWinner: false,
+    team: '',
+    firstPlay: null,
+    place: '',
+    role: '',
+    startPlayer: false,
+  };
+}
+
+/** `playerId` is null for a guest. */
+export function addParticipant(
+  values: PlayFormValues,
+  participantId: string,
+  playerId: string | null,
+): PlayFormValues {
+  const participant = createParticipant(participantId, playerId);
+  return { ...values, participants: [...values.participants, participant] };
+}
+
+export function removeParticipant(values: PlayFormValues, participantId: string): PlayFormValues {
+  const participants = values.participants.filter(({ id }) => id !== participantId);
+  return updateAutomaticWinners({ ...values, participants });
+}
+
+export function updateParticipant(
+  values: PlayFormValues,
+  participantId: string,
+  fields: Partial<ParticipantValues>,
+): PlayFormValues {
+  const participants = values.participants.map((participant) =>
+    participant.id === participantId ? { ...participant, ...fields } : participant,
+  );
+  return updateAutomaticWinners({ ...values, participants });
+}
+
+export function togglePlayer(
+  values: PlayFormValues,
+  playerId: string,
+  createId: () => string,
+): PlayFormValues {
+  const existing = values.participants.find((participant) => participant.playerId === playerId);
+  return existing
+    ? removeParticipant(values, existing.id)
+    : addParticipant(values, createId(), playerId);
+}
+
+/** The row keeps its results; its first-time flag described the previous player, so it resets. */
+export function changePlayer(
+  values: PlayFormValues,
+  participant: ParticipantValues,
+  playerId: string | null,
+): PlayFormValues {
+  if (participant.playerId === playerId) return values;
+  return updateParticipant(values, participant.id, { playerId, firstPlay: null });
+}
+
+/** Replaces the participants with `group`, except that a row with a score is never dropped. */
+export function applyPlayerGroup(
+  values: PlayFormValues,
+  group: PlayerGroup,
+  createId: () => string,
+): PlayFormValues {
+  const unmatched = new Set(values.participants);
+  const members = group.map((playerId) => {
+    const existing = [...unmatched].find((participant) => participant.playerId === playerId);
+    if (existing) unmatched.delete(existing);
+    return existing ?? createParticipant(createId(), playerId);
+  });
+  const participants = [...members, ...[...unmatched].filter(hasScore)];
+  return updateAutomaticWinners({ ...values, participants });
+}
+
+export function setStartPlayer(values: PlayFormValues, participantId: string): PlayFormValues {
+  const participants = values.participants.map((participant) => ({
+    ...participant,
+    startPlayer: participant.id === participantId,
+  }));
+  return { ...values, participants };
+}
+
+export function hasScore({ score }: ParticipantValues): boolean {
+  return score.trim() !== '';
+}

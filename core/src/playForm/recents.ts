@@ -1,0 +1,76 @@
+import type { LibraryView } from '../library';
+import type { Game, Play, Player } from '../model';
+import { getNameKey, sortByName } from '../rules';
+
+const RECENT_GAME_COUNT = 6;
+const RECENT_GROUP_COUNT = 3;
+const RECENT_LOCATION_COUNT = 5;
+
+/** Player ids in seating order; null is a guest. */
+export type PlayerGroup = readonly (string | null)[];
+
+/** Equal for two groups of the same players in any order. */
+export function getGroupKey(group: PlayerGroup): string {
+  return group.map(String).sort().join();
+}
+
+export function listRecentGames(view: LibraryView): Game[] {
+  return listRecentValues(
+    view,
+    RECENT_GAME_COUNT,
+    ({ gameId }) => view.findGame(gameId),
+    ({ id }) => id,
+  );
+}
+
+/** Groups of two or more, without their archived players. */
+export function listRecentGroups(view: LibraryView): PlayerGroup[] {
+  function getGroup({ participants }: Play): PlayerGroup | undefined {
+    const group = participants
+      .map(({ playerId }) => playerId)
+      .filter((playerId) => playerId === null || !view.getPlayer(playerId).archived);
+    return group.length > 1 ? group : undefined;
+  }
+  return listRecentValues(view, RECENT_GROUP_COUNT, getGroup, getGroupKey);
+}
+
+export function listRecentLocations(view: LibraryView): string[] {
+  return listRecentValues(
+    view,
+    RECENT_LOCATION_COUNT,
+    ({ location }) => location?.trim() || undefined,
+    getNameKey,
+  );
+}
+
+/** The recent games, then the others by name. */
+export function listGameChoices(view: LibraryView): Game[] {
+  return [...new Set([...view.derive(listRecentGames), ...sortByName(view.games.values())])];
+}
+
+/** The active players: Me, then the members of the recent groups, then the others by name. */
+export function listPlayerChoices(view: LibraryView): Player[] {
+  const leadingPlayers = [view.me?.id, ...view.derive(listRecentGroups).flat()].flatMap((id) =>
+    id ? view.getPlayer(id) : [],
+  );
+  const players = new Set([...leadingPlayers, ...sortByName(view.players.values())]);
+  return [...players].filter(({ archived }) => !archived);
+}
+
+/** The first `maxCount` values with distinct keys, from the newest play back. */
+function listRecentValues<Value>(
+  view: LibraryView,
+  maxCount: number,
+  getValue: (play: Play) => Value | undefined,
+  getKey: (value: Value) => string,
+): Value[] {
+  const valuesByKey = new Map<string, Value>();
+  for (const play of view.plays) {
+    const value = getValue(play);
+    if (value === undefined) continue;
+    const key = getKey(value);
+    if (!valuesByKey.has(key)) valuesByKey.set(key, value);
+    if (valuesByKey.size === maxCount) break;
+  }
+  return [...valuesByKey.values()];
+}
