@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-import type { PickFiles } from './fileTypes';
+import type { PickFiles } from './pickFiles.types';
 
 // No type filter: `.bgsplay` has no registered type, and the format is told from the content.
 export const pickFiles: PickFiles = async () => {

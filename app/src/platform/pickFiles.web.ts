@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { PickFiles } from './fileTypes';
+import type { PickFiles } from './pickFiles.types';
 
 export const pickFiles: PickFiles = async () => {
   const { assets } = await getDocumentAsync({ multiple: true, base64: false });

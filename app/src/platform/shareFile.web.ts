@@ -1,4 +1,4 @@
-import type { ShareFile } from './fileTypes';
+import type { ShareFile } from './shareFile.types';
 
 /** Safari reads the URL only after the user confirms the download. */
 const OBJECT_URL_LIFETIME_MS = 60_000;

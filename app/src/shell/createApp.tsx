@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { CoverCleanup } from '../features/collection/covers/CoverCleanup';
 import { SyncProvider } from '../features/settings/account/SyncProvider';
+import { PickedFilesProvider } from '../features/settings/transfer/pickedFiles';
 import { AppNavigator } from '../navigation/AppNavigator';
 import type { AppServices } from '../services';
 import { ServicesContext } from '../state/services';
@@ -28,7 +29,9 @@ export function createApp(services: AppServices): ComponentType {
                 <LibraryLoader>
                   <CoverCleanup />
                   <SyncProvider>
-                    <AppNavigator />
+                    <PickedFilesProvider>
+                      <AppNavigator />
+                    </PickedFilesProvider>
                   </SyncProvider>
                 </LibraryLoader>
               </SnackbarProvider>

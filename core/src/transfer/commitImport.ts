@@ -10,6 +10,7 @@ import {
   type Transaction,
 } from '../library';
 import { getUnitKey, getUnitRef, type UnitRef } from '../model';
+import { ImportError } from './ImportError';
 import type { ImportPlan } from './plan/planImport';
 
 /** What `undoImport` needs to put the library back. */
@@ -19,20 +20,22 @@ export interface ImportReceipt {
   resultView: LibraryView;
 }
 
-/** Writes `plan` in one transaction. Returns null, writing nothing, if the plan is out of date. */
+/** Writes `plan` in one transaction. A plan made before the library changed is refused. */
 export async function commitImport(
   library: Library,
   plan: ImportPlan,
   preferences: Partial<Preferences>,
   onProgress?: ProgressListener,
-): Promise<ImportReceipt | null> {
+): Promise<ImportReceipt> {
   const previousState = await library.transact((transaction) => {
-    if (transaction.view !== plan.baseView) return null;
+    if (transaction.view !== plan.baseView) {
+      throw new ImportError('Your library has just changed. Check the preview and confirm again.');
+    }
     for (const unit of plan.units) putUnit(transaction, unit, 'device');
     Object.assign(transaction.draft.preferences, preferences);
     return transaction.state;
   }, onProgress);
-  return previousState && { plan, previousState, resultView: library.getView() };
+  return { plan, previousState, resultView: library.getView() };
 }
 
 /**
@@ -42,16 +45,17 @@ export async function commitImport(
 export function undoImport(
   transaction: Transaction,
   { plan, previousState, resultView }: ImportReceipt,
-): 'undone' | 'library-changed' {
+): void {
   const { state, view, draft } = transaction;
-  if (view !== resultView) return 'library-changed';
+  if (view !== resultView) {
+    throw new ImportError("The import can't be undone, because your library has changed since.");
+  }
 
   for (const unit of plan.units) revertUnit(transaction, getUnitRef(unit), previousState);
   for (const id of state.keptPlays.keys()) {
     if (!previousState.keptPlays.has(id)) draft.keptPlays.delete(id);
   }
   Object.assign(draft.preferences, previousState.preferences);
-  return 'undone';
 }
 
 /** Bypasses `putUnit`, which would keep the imported version of a play as an overwritten one. */

@@ -1,4 +1,5 @@
 export * from './builders';
+export * from './importFiles';
 export * from './memoryStorage';
 export * from './syncStandIns';
 export * from './testLibrary';

@@ -62,7 +62,7 @@ test('a plan made before the library changed is not committed', async () => {
   const { library } = await openTestLibrary();
   const plan = await planFiles(library, [file]);
   await library.transact((transaction) => saveGame(transaction, azul));
-  expect(await commitImport(library, plan, {})).toBeNull();
+  await expect(commitImport(library, plan, {})).rejects.toThrow('has just changed');
   expect(library.getView().plays).toEqual([]);
 });
 
@@ -79,7 +79,7 @@ test('undo restores the earlier state, including sync marks and overwritten play
 
   const plan = await planFiles(library, [backup, file]);
   const receipt = await commitImport(library, plan, { areRemoteCoversEnabled: true });
-  await library.transact((transaction) => undoImport(transaction, receipt!));
+  await library.transact((transaction) => undoImport(transaction, receipt));
 
   expect(library.getState()).toEqual(expectedState);
 });
@@ -88,8 +88,8 @@ test('undo is refused once the library has changed again', async () => {
   const { library } = await openTestLibrary();
   const { receipt } = await importFiles(library, [file]);
   await library.transact((transaction) => saveGame(transaction, buildGame('Hive')));
-  expect(await library.transact((transaction) => undoImport(transaction, receipt))).toBe(
-    'library-changed',
+  await expect(library.transact((transaction) => undoImport(transaction, receipt))).rejects.toThrow(
+    'has changed since',
   );
   expect(library.getView().plays).toHaveLength(1);
 });

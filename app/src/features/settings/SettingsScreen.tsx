@@ -8,6 +8,7 @@ import { Screen } from '../../ui/layout/Screen';
 import { Section } from '../../ui/layout/Section';
 import { DeleteAllDataDialog } from './DeleteAllDataDialog';
 import { RemoteCoversSwitch } from './RemoteCoversSwitch';
+import { TransferSection } from './transfer/TransferSection';
 
 export function SettingsScreen(): ReactNode {
   const openScreen = useOpenScreen();
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <Screen title="Settings">
+      <TransferSection />
       <Section title="This device">
         <Card>
           <ListRow

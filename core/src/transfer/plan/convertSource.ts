@@ -36,13 +36,16 @@ export async function convertSource(
   const { isVerbatim = false } = source;
 
   const playerIds = stagePlayers(staging, source, newSourcePlays);
-  await reportProgress(0.25);
-  const games = stageGames(staging, source, newSourcePlays);
-  await reportProgress(0.3);
+  const games = await stageGames(
+    staging,
+    source,
+    newSourcePlays,
+    scaleProgress(reportProgress, 0.2, 0.4),
+  );
 
   const areWinnersRecorded = hasAnyMark(source, 'isWinner');
   const context: PlayContext = { staging, playerIds, isVerbatim, areWinnersRecorded, ...games };
-  const plays = await convertPlays(context, newPlays, scaleProgress(reportProgress, 0.3, 1));
+  const plays = await convertPlays(context, newPlays, scaleProgress(reportProgress, 0.4, 1));
   stageScoreSheetRows(staging, plays);
   return {
     plays,

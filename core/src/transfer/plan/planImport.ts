@@ -1,4 +1,5 @@
 import type { LibraryView } from '../../library';
+import { MIN_PLAY_YEAR } from '../../model';
 import { ImportError } from '../ImportError';
 import { MAX_IMPORTED_PLAYS, MAX_QUANTITY } from '../limits';
 import {
@@ -18,6 +19,7 @@ import { getQuantity } from './selectNewPlays';
 import { stageBackupUnit } from './stageBackup';
 import { Staging } from './Staging';
 import { type ImportSummary, summarizeStaging } from './summary';
+import { parsePlayedAt } from './values';
 
 export interface ImportRequest extends ImportInput {
   options: ImportOptions;
@@ -25,7 +27,7 @@ export interface ImportRequest extends ImportInput {
 }
 
 export interface ImportPlan extends ImportSummary, MeChoice {
-  /** What the user must answer about a spreadsheet before the plan can be trusted. */
+  /** What the user must answer before the plan may be committed. */
   openQuestions: string[];
 }
 
@@ -57,11 +59,15 @@ export async function planImport(
   );
   const me = stageMe(staging, converted, options.meId);
   await completePlays(staging, converted, me.meId, scaleProgress(reportProgress, 0.75, 1));
+  return { ...summarizeStaging(staging), ...me, openQuestions: listOpenQuestions(request) };
+}
 
-  const openQuestions = sheets.flatMap(
-    ({ grid, mapping }) => findMappingProblem(grid, mapping) ?? [],
-  );
-  return { ...summarizeStaging(staging), ...me, openQuestions };
+function listOpenQuestions({ sheets, options: { fallbackDay } }: ImportRequest): string[] {
+  const questions = sheets.flatMap(({ grid, mapping }) => findMappingProblem(grid, mapping) ?? []);
+  if (fallbackDay && parsePlayedAt(fallbackDay) === null) {
+    questions.push(`Give the undated plays a valid date from ${MIN_PLAY_YEAR} on, or none.`);
+  }
+  return questions;
 }
 
 function checkPlayCount(sources: readonly ImportSource[]): void {

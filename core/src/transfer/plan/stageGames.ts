@@ -1,5 +1,6 @@
 import { computeRedirects } from '../../library';
 import { type Game, groupBy, type ScoringMode } from '../../model';
+import { forEachInBatches, type ProgressReporter } from '../progress';
 import type { ImportSource, SourceGame, SourcePlay } from '../source';
 import { classifyGames } from './classifyGames';
 import { acceptsDetails, findMainCurrency, type GameEntity, mergeGameDetails } from './gameDetails';
@@ -25,11 +26,12 @@ export interface StagedGames {
 const DEFAULT_SCORING_MODE: ScoringMode = 'highest';
 
 /** Stages the games and expansions that `source` lists or `newPlays` use. */
-export function stageGames(
+export async function stageGames(
   staging: Staging,
   source: ImportSource,
   newPlays: readonly SourcePlay[],
-): StagedGames {
+  reportProgress: ProgressReporter,
+): Promise<StagedGames> {
   const records = staging.records.games;
   const entities = collectEntities(listMentions(source, source.plays));
   const matches = matchEntities(
@@ -49,12 +51,12 @@ export function stageGames(
   const mainCurrency = findMainCurrency(source);
   const games = new Map<string, StagedGame>();
 
-  for (const entity of usedEntities) {
+  await forEachInBatches(usedEntities, reportProgress, (entity) => {
     const id = gameIds.get(entity.key);
-    if (id === undefined || !gameKeys.has(entity.key)) continue;
+    if (id === undefined || !gameKeys.has(entity.key)) return;
     const plays = playsByKey.get(entity.key) ?? [];
     games.set(entity.key, stageGame(staging, id, entity, plays, mainCurrency));
-  }
+  });
   return { games, expansionIds: stageExpansions(staging, usedEntities, baseGameIds) };
 }
 

@@ -4,6 +4,7 @@ import { useOpenScreen } from '../../../navigation/hooks';
 import { useLibraryView } from '../../../state/library';
 import { Button } from '../../../ui/controls/Button';
 import { EmptyState } from '../../../ui/layout/EmptyState';
+import { ImportButton } from '../../settings/transfer/ImportButton';
 
 export function NoPlaysYet(): ReactNode {
   const view = useLibraryView();
@@ -20,6 +21,7 @@ export function NoPlaysYet(): ReactNode {
       message="Log tonight's game, or bring your history from BG Stats, BoardGameGeek or a spreadsheet."
     >
       <Button mode="contained" icon="plus" label="Log first play" onPress={logFirstPlay} />
+      <ImportButton />
     </EmptyState>
   );
 }

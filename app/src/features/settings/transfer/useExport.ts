@@ -1,0 +1,49 @@
+import type { LibraryView } from '@tracker/core/library';
+import { getCalendarDate } from '@tracker/core/rules';
+import { serializeBackup } from '@tracker/core/transfer/backup';
+
+import { shareFile } from '../../../platform/shareFile';
+import type { SharedFile } from '../../../platform/shareFile.types';
+import { useLibrary } from '../../../state/library';
+import { useServices } from '../../../state/services';
+import { useSnackbar } from '../../../ui/overlays/Snackbar';
+
+/** A failure is shown to the user and resolves to false. */
+type RunExport = () => Promise<boolean>;
+
+/** Needs neither navigation nor a lazy chunk, so it still works when a screen has crashed. */
+export function useExportBackup(): RunExport {
+  return useExport((view, nowMs) => ({
+    name: `board-game-backup-${getCalendarDate(nowMs)}.json`,
+    mimeType: 'application/json',
+    content: serializeBackup(view, nowMs),
+  }));
+}
+
+export function useExportCsv(): RunExport {
+  return useExport(async (view, nowMs) => {
+    const { exportPlaysCsv } = await import('./transferChunk');
+    return {
+      name: `board-game-plays-${getCalendarDate(nowMs)}.csv`,
+      mimeType: 'text/csv',
+      content: exportPlaysCsv(view),
+    };
+  });
+}
+
+function useExport(
+  createFile: (view: LibraryView, nowMs: number) => SharedFile | Promise<SharedFile>,
+): RunExport {
+  const library = useLibrary();
+  const { clock } = useServices();
+  const showSnackbar = useSnackbar();
+  return async () => {
+    try {
+      await shareFile(await createFile(library.getView(), clock.now()));
+      return true;
+    } catch (error) {
+      showSnackbar(`Couldn't export. ${String(error)}`);
+      return false;
+    }
+  };
+}
