@@ -1,13 +1,12 @@
 import { getCalendarDate, parseCalendarDate } from '@tracker/core/rules';
-import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { lazyComponent } from '../lazyComponent';
 import { formatDateText, getDatePattern, isCalendarDate, parseDateText } from './dateText';
 import { ParsedTextField } from './ParsedTextField';
 import type { TextFieldProps } from './TextField';
 
-const CalendarModal = lazy(async () => ({
-  default: (await import('./pickerModals')).CalendarModal,
-}));
+const CalendarModal = lazyComponent(async () => (await import('./pickerModals')).CalendarModal);
 
 /** A date, typed or picked. `value` is `YYYY-MM-DD`, or the text as typed while that is invalid. */
 export function DateField(props: TextFieldProps): ReactNode {
@@ -30,16 +29,14 @@ export function DateField(props: TextFieldProps): ReactNode {
         }}
       />
       {isPickerOpen && (
-        <Suspense>
-          <CalendarModal
-            value={isValid ? parseCalendarDate(value) : null}
-            onDismiss={() => setIsPickerOpen(false)}
-            onConfirm={(date) => {
-              setIsPickerOpen(false);
-              onChange(getCalendarDate(date));
-            }}
-          />
-        </Suspense>
+        <CalendarModal
+          value={isValid ? parseCalendarDate(value) : null}
+          onDismiss={() => setIsPickerOpen(false)}
+          onConfirm={(date) => {
+            setIsPickerOpen(false);
+            onChange(getCalendarDate(date));
+          }}
+        />
       )}
     </>
   );

@@ -1,10 +1,11 @@
-import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { lazyComponent } from '../lazyComponent';
 import { formatTimeText, getDeviceClock, parseTimeText } from './dateText';
 import { ParsedTextField } from './ParsedTextField';
 import type { TextFieldProps } from './TextField';
 
-const ClockModal = lazy(async () => ({ default: (await import('./pickerModals')).ClockModal }));
+const ClockModal = lazyComponent(async () => (await import('./pickerModals')).ClockModal);
 
 /** A time, typed or picked. `value` is `HH:mm`, or the text as typed while that is invalid. */
 export function TimeField(props: TextFieldProps): ReactNode {
@@ -25,16 +26,14 @@ export function TimeField(props: TextFieldProps): ReactNode {
         }}
       />
       {isPickerOpen && (
-        <Suspense>
-          <ClockModal
-            value={time}
-            onDismiss={() => setIsPickerOpen(false)}
-            onConfirm={(pickedTime) => {
-              setIsPickerOpen(false);
-              onChange(formatTimeText(pickedTime, '24h'));
-            }}
-          />
-        </Suspense>
+        <ClockModal
+          value={time}
+          onDismiss={() => setIsPickerOpen(false)}
+          onConfirm={(pickedTime) => {
+            setIsPickerOpen(false);
+            onChange(formatTimeText(pickedTime, '24h'));
+          }}
+        />
       )}
     </>
   );
