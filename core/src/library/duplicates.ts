@@ -1,5 +1,5 @@
 import { appendToGroup, type Game, groupBy, type Player } from '../model';
-import { foldText, sortByName, splitWords } from '../rules';
+import { areSourceIdsConflicting, foldText, sortByName, splitWords } from '../rules';
 import type { LibraryView } from './LibraryView';
 
 interface NamedRecord {
@@ -23,7 +23,6 @@ const MIN_TYPO_WORD_LENGTH = 6;
 /** Bounds the work for each record when very many names are alike. */
 const MAX_CANDIDATES_PER_KEY = 10;
 const IGNORED_GAME_WORDS = new Set(['the', 'and']);
-const BGG_ID_PREFIX = 'bgg:';
 
 /** Players and games that are probably recorded twice. Call it through `view.derive`. */
 export function findDuplicates(view: LibraryView): Duplicates {
@@ -35,9 +34,17 @@ export function countDuplicates(view: LibraryView): number {
   return players.length + games.length;
 }
 
+/** Two players who were in one play are probably different people. */
+export function countSharedPlays(view: LibraryView, playerId: string, otherId: string): number {
+  return view
+    .getPlayerPlays(playerId)
+    .filter((play) => play.participants.some((participant) => participant.playerId === otherId))
+    .length;
+}
+
 function findDuplicateGames(view: LibraryView): DuplicatePair<Game>[] {
   const games = sortByPlayCount(view.games.values(), (id) => view.getGamePlays(id).length);
-  return pairByKeys(games, listGameKeys, haveDifferentBggIds);
+  return pairByKeys(games, listGameKeys, (survivor, duplicate) => areSourceIdsConflicting(survivor.sourceIds, duplicate.sourceIds));
 }
 
 function findDuplicatePlayers(view: LibraryView): DuplicatePair<Player>[] {
@@ -50,10 +57,7 @@ function findDuplicatePlayers(view: LibraryView): DuplicatePair<Player>[] {
       // "Ada" suggests "Ada Lovelace" only if there is no "Ada Byron" as well.
       ...listShortNames(player).filter((shortName) => shortNameUses.get(shortName)?.length === 1),
     ],
-    (survivor, duplicate) =>
-      view
-        .getPlayerPlays(duplicate.id)
-        .some(({ participants }) => participants.some(({ playerId }) => playerId === survivor.id)),
+    (survivor, duplicate) => countSharedPlays(view, duplicate.id, survivor.id) > 0,
   );
 }
 
@@ -111,15 +115,4 @@ function listShortNames({ name }: Player): string[] {
   if (firstName === undefined || lastName === undefined) return [];
   const hasInitial = lastName.length > 1 && !/\d/.test(lastName);
   return hasInitial ? [firstName, firstName + lastName.charAt(0)] : [firstName];
-}
-
-/** BoardGameGeek gives different games of one name, and remakes, different ids. */
-function haveDifferentBggIds(left: Game, right: Game): boolean {
-  const leftIds = listBggIds(left);
-  const rightIds = listBggIds(right);
-  return leftIds.length > 0 && rightIds.length > 0 && !leftIds.some((id) => rightIds.includes(id));
-}
-
-function listBggIds({ sourceIds }: Game): string[] {
-  return sourceIds.filter((sourceId) => sourceId.startsWith(BGG_ID_PREFIX));
 }

@@ -5,5 +5,6 @@ export * from './period';
 export * from './playerCount';
 export * from './ranking';
 export * from './score';
+export * from './sourceIds';
 export * from './text';
 export * from './winRate';

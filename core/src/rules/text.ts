@@ -19,9 +19,9 @@ export function splitWords(text: string): string[] {
   return foldText(text).split(WORD_SEPARATORS).filter(Boolean);
 }
 
-/** The form in which two names count as the same name: case is ignored, accents are not. */
+/** The form in which two names count as the same name: case and spacing are ignored, accents are not. */
 export function getNameKey(name: string): string {
-  return name.trim().toLowerCase().normalize('NFC');
+  return name.trim().replace(/\s+/g, ' ').toLowerCase().normalize('NFC');
 }
 
 /** Code-unit order, which unlike `localeCompare` is the same on every device. */

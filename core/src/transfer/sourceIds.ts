@@ -2,7 +2,7 @@ import { getNameKey } from '../rules';
 
 // Source ids are stored and synced, and record ids derive from them: their form must never change.
 
-type SourceName = 'bgstats' | 'bgg' | 'bgg-collection' | 'bgg-play' | 'bgg-user';
+type SourceName = 'bgstats' | 'bgg' | 'bgg-collection' | 'bgg-play' | 'bgg-user' | 'csv';
 
 /** A one-element list, or an empty one if `value` is a source's way of writing "no id". */
 export function createSourceIds(source: SourceName, value: string): string[] {
@@ -12,18 +12,6 @@ export function createSourceIds(source: SourceName, value: string): string[] {
 /** Tells apart the plays that share `sourceId`, such as those of a quantity. */
 export function getCopySourceId(sourceId: string, copyIndex: number): string {
   return copyIndex === 0 ? sourceId : `${sourceId}#${copyIndex + 1}`;
-}
-
-/** BG Stats is absent: each of its libraries has its own UUID for the same game or person. */
-const GLOBAL_ID_PREFIXES = ['bgg:', 'bgg-user:'];
-
-/** True if the ids prove that two records differ, whatever their names. */
-export function areSourceIdsConflicting(left: string[], right: string[]): boolean {
-  return GLOBAL_ID_PREFIXES.some((prefix) => {
-    const leftIds = left.filter((id) => id.startsWith(prefix));
-    const rightIds = right.filter((id) => id.startsWith(prefix));
-    return leftIds.length > 0 && rightIds.length > 0 && !leftIds.some((id) => right.includes(id));
-  });
 }
 
 /** Returns a function that counts the earlier calls with the same key. */

@@ -1,8 +1,7 @@
 import { type Redirects, resolveId } from '../../library';
 import { appendToGroup, groupBy } from '../../model';
-import { getNameKey } from '../../rules';
+import { areSourceIdsConflicting, getNameKey } from '../../rules';
 import type { SourceEntity } from '../source';
-import { areSourceIdsConflicting } from '../sourceIds';
 import { findOwnId, fitSourceIds } from './recordIds';
 import { cleanText } from './values';
 

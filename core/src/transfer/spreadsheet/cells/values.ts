@@ -29,7 +29,6 @@ const NUMBER_PATTERN = /^[-+−–]?\d[\d.,+ ]*$/;
 const ZERO_FRACTION_PATTERN = /[.,]0{1,2}$/;
 /** `2`, `2nd`, `2.`, `#2`, tied as `T2` or `=2`, and `2f` for a first time. */
 const PLACE_PATTERN = /^[#t=]?(\d{1,3})(?:st|nd|rd|th|er|e|ème|[.º°=])? ?(f)?$/i;
-const QUANTITY_PATTERN = /^[x×]? ?(\d+) ?[x×]?$/i;
 
 export function parseKeyword(cell: string): Keyword | undefined {
   return KEYWORDS.get(cell.toLowerCase().replace(ZERO_FRACTION_PATTERN, ''));
@@ -56,9 +55,14 @@ export function parseStartPlayer(cell: string): boolean | undefined {
   return position ? position.place === 1 : parseFlag(cell);
 }
 
+export function parseWholeNumber(cell: string): number | undefined {
+  const digits = cell.replace(ZERO_FRACTION_PATTERN, '');
+  return /^\d+$/.test(digits) ? Number(digits) : undefined;
+}
+
+/** `3`, `x3` or `3×`. */
 export function parseQuantity(cell: string): number | undefined {
-  const [, digits] = QUANTITY_PATTERN.exec(cell.replace(ZERO_FRACTION_PATTERN, '')) ?? [];
-  return digits === undefined ? undefined : Number(digits);
+  return parseWholeNumber(cell.replace(/^[x×] ?| ?[x×]$/i, ''));
 }
 
 export function parseScoringMode(cell: string): ScoringMode | undefined {

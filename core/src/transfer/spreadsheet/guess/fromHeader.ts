@@ -36,7 +36,7 @@ const RULES: Partial<Record<HeaderTerm, MeaningRule>> = {
   day: ({ cells }) => (isMostly(cells, isDate) ? 'date' : undefined),
   duration: guessDurationUnit,
   expansions: (column) => (isMostly(column.cells, isFlag) ? 'labeledNote' : 'expansions'),
-  firstPlay: ({ cells }) => (isMostly(cells, isFlag) ? 'firstPlay' : 'labeledNote'),
+  firstPlay: (column) => (holdsText(column) ? 'labeledNote' : 'firstPlay'),
   game: (column) => (isNumbering(column) ? 'playId' : 'game'),
   loser: (column) => (holdsText(column) ? 'placedPlayers' : 'ignored'),
   mode: ({ cells }) =>
@@ -47,8 +47,8 @@ const RULES: Partial<Record<HeaderTerm, MeaningRule>> = {
   result: guessResult,
   startPlayer: guessStart,
   time: (column) => (holdsTimesOfDay(column) ? 'time' : guessDurationUnit(column)),
-  winner: guessWinner,
-  won: guessWinner,
+  winner: ({ cells }) => (isMostly(cells, isFlag) ? 'won' : 'winners'),
+  won: (column) => (holdsText(column) && !column.qualifier ? 'winners' : 'won'),
 };
 
 /** What the column's own header and cells say, without regard to the other columns. */
@@ -91,10 +91,6 @@ function guessPlayer(column: ColumnGuess): ColumnMeaning {
 function guessPlace(column: ColumnGuess): ColumnMeaning {
   if (isMostly(column.cells, (cell) => isPlace(cell) || isNumeric(cell))) return 'place';
   return /^\d+$/.test(column.qualifier) ? 'placedPlayers' : 'location';
-}
-
-function guessWinner({ cells }: ColumnGuess): ColumnMeaning {
-  return isMostly(cells, isFlag) ? 'won' : 'winners';
 }
 
 function guessResult(column: ColumnGuess): ColumnMeaning | undefined {

@@ -2,6 +2,7 @@ import type { Result } from '../../../model';
 import { ImportError } from '../../ImportError';
 import { isWrittenDate } from '../cells/dates';
 import { findHeaderTerm, getHeaderKey, parseHeader } from '../cells/headers';
+import { isSummaryRow } from '../cells/summaryRows';
 import { EXPORT_COLUMNS, type ExportHeader } from '../exportFormat';
 import { type Grid, isMostly, listFilledCells, SAMPLE_SIZE, sampleColumns } from '../grid';
 import { type Column, findColumn, hasDates, type SheetMapping } from '../mapping';
@@ -55,7 +56,7 @@ export function tryGuessSheetMapping(grid: Grid): Result<SheetMapping, string> {
   const { headers, firstRowIndex } = headerRow;
   if (headers.length > MAX_COLUMNS) return { ok: false, error: ERRORS.tooWide };
 
-  const rows = grid.slice(firstRowIndex).filter((row) => row.some(Boolean));
+  const rows = grid.slice(firstRowIndex).filter((row) => row.some(Boolean) && !isSummaryRow(row));
   if (rows.length === 0) return { ok: false, error: ERRORS.noRows };
 
   const headerKeys = headers.map(getHeaderKey);

@@ -33,7 +33,7 @@ export function guessNameColumn(columns: ColumnGuess[]): void {
   if (!nameColumn) return;
   const hasSeats = columns.some(({ meaning }) => isSeatMeaning(meaning));
   const hasDetails = columns.some(
-    ({ meaning, qualifier }) => isDetailMeaning(meaning) && !qualifier,
+    ({ meaning, term, qualifier }) => (isDetailMeaning(meaning) || term === 'total') && !qualifier,
   );
   const hasGame = findColumn(columns, 'game') !== undefined;
   if (!hasSeats && (hasGame || hasDetails)) nameColumn.meaning = 'player';

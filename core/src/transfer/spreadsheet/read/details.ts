@@ -1,4 +1,4 @@
-import type { SourceEntity, SourceParticipant } from '../../source';
+import type { SourceParticipant } from '../../source';
 import { isGuestName, splitValues } from '../cells/names';
 import { parseFlag, parsePlace, parseStartPlayer } from '../cells/values';
 import { parseExportedList } from '../exportFormat';
@@ -45,11 +45,17 @@ export function applyDetails(
   for (const column of details) {
     const cell = row.getCell(column);
     if (cell === '') continue;
-    const values = splitValues(cell, participants.length) ?? [];
+    const values = splitValues(cell, participants.length) ?? shareValue(cell, participants);
     const parsedValues = values.map((value) => DETAIL_PARSERS[column.meaning](value, column));
     if (values.length === 0 || parsedValues.includes(undefined)) row.reportCell(column);
     participants.forEach((participant, index) => addFields(participant, parsedValues[index] ?? {}));
   }
+}
+
+/** Teammates, and players who tied for a place, can share one value. */
+function shareValue(cell: string, participants: readonly SheetParticipant[]): string[] {
+  const sides = new Set(participants.map(({ team, place }) => team ?? place));
+  return sides.size === 1 && !sides.has(undefined) ? participants.map(() => cell) : [];
 }
 
 /** Roles and score parts accumulate, as several columns can hold them. */
@@ -74,14 +80,9 @@ function parseScorePart(text: string): ScorePart {
   return { label, score: score.trim() };
 }
 
-/** The exported id keeps apart two players, or two games, that have the same name. */
-export function createExportedEntity(name: string, exportedId: string): SourceEntity {
-  return { name, sourceIds: [`csv:${exportedId.toLowerCase()}`] };
-}
-
 export function convertParticipant(participant: SheetParticipant): SourceParticipant {
   const { name, username = '', exportedId, scoreParts, ...fields } = participant;
-  if (exportedId) return { ...fields, player: createExportedEntity(name, exportedId) };
+  if (exportedId) return { ...fields, player: { name, id: exportedId } };
   const playerName = name || username;
   return { ...fields, player: isGuestName(playerName) ? null : { name: playerName } };
 }

@@ -1,3 +1,4 @@
+import { NEW_ME_NAME } from '../../plan/options';
 import { parsePlayerList } from '../cells/names';
 import { isAbsenceMark, isFlag, isNumeric, parseFlag, parseKeyword } from '../cells/values';
 import { type Column, getColumnTitle } from '../mapping';
@@ -5,9 +6,6 @@ import { type DetailMeaning, isPlayerColumnMeaning, type PlayerColumnMeaning } f
 import { applyDetails, type SheetParticipant } from './details';
 import type { Seat, Seating } from './seats';
 import type { SheetRow } from './SheetRow';
-
-/** The name given to the sheet's author where the sheet has none. */
-export const AUTHOR_NAME = 'Me';
 
 const PLAYER_COLUMN_DETAILS: Record<PlayerColumnMeaning, DetailMeaning> = {
   playerScore: 'score',
@@ -17,13 +15,21 @@ const PLAYER_COLUMN_DETAILS: Record<PlayerColumnMeaning, DetailMeaning> = {
 };
 
 export function readParticipants(row: SheetRow, seating: Seating): SheetParticipant[] {
-  const participants = seating.seats.flatMap((seat) => {
+  const participants = omitAbsentSeats(row, seating.seats).flatMap((seat) => {
     const seated = readSeat(row, seat);
     if (seated.length > 0) applyDetails(row, seat.details, seated);
     return seated;
   });
   applyDetails(row, seating.sharedDetails, participants);
   return seating.hasAuthor ? addAuthor(row, seating, participants) : participants;
+}
+
+/** Where the row leaves absent players blank, "n/a" is a missing result and not an absence. */
+function omitAbsentSeats(row: SheetRow, seats: Seat[]): Seat[] {
+  if (seats.some(({ column }) => row.getCell(column) === '')) return seats;
+  return seats.filter(
+    ({ column }) => !isPlayerColumnMeaning(column.meaning) || !isAbsenceMark(row.getCell(column)),
+  );
 }
 
 function readSeat(row: SheetRow, seat: Seat): SheetParticipant[] {
@@ -47,9 +53,9 @@ function readPlayerColumn(
   meaning: PlayerColumnMeaning,
 ): SheetParticipant[] {
   const cell = row.getCell(column);
-  if (cell === '' || isAbsenceMark(cell)) return [];
+  if (cell === '') return [];
 
-  const participants = [{ name: /^my$/i.test(headerName) ? AUTHOR_NAME : headerName }];
+  const participants = [{ name: /^my$/i.test(headerName) ? NEW_ME_NAME : headerName }];
   if (meaning === 'playerPresent' && isFlag(cell)) return parseFlag(cell) ? participants : [];
 
   // Among scores or places, "W" and "L" record a game that has neither.
@@ -82,7 +88,7 @@ function addAuthor(
   { authorDetails }: Seating,
   opponents: SheetParticipant[],
 ): SheetParticipant[] {
-  const author: SheetParticipant = { name: AUTHOR_NAME };
+  const author: SheetParticipant = { name: NEW_ME_NAME };
   const participants = [author, ...opponents];
   for (const column of authorDetails) {
     const isScoreLine = column.meaning === 'score' && /^\d+ ?[-–:] ?\d+$/.test(row.getCell(column));

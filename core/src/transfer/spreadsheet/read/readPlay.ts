@@ -1,13 +1,14 @@
 import { groupBy, idSchema } from '../../../model';
 import { getNameKey } from '../../../rules';
 import type { SourceGame, SourcePlay, SourceScoreSheetRow } from '../../source';
+import { createSourceIds } from '../../sourceIds';
 import { parseDate } from '../cells/dates';
 import { parseDuration, parseTime } from '../cells/times';
-import { parseFlag, parseKeyword, parseQuantity } from '../cells/values';
+import { parseFlag, parseKeyword, parseQuantity, parseWholeNumber } from '../cells/values';
 import { parseExportedList } from '../exportFormat';
 import { getColumnTitle, type SheetMapping } from '../mapping';
 import type { ColumnMeaning } from '../meanings';
-import { convertParticipant, createExportedEntity, type SheetParticipant } from './details';
+import { convertParticipant, type SheetParticipant } from './details';
 import { readParticipants } from './participants';
 import { findRowWith, type PlayRows } from './playRows';
 import { applyResult } from './results';
@@ -44,9 +45,9 @@ export function readPlay(rows: PlayRows, seating: Seating, mapping: SheetMapping
 function readGame(row: SheetRow, { gameName }: SheetMapping): SourceGame {
   const name = row.getText('game') || gameName;
   const exportedId = row.getText('gameId');
-  if (exportedId) return createExportedEntity(name, exportedId);
-  const bggId = row.parseCell('bggId', parseQuantity);
-  return bggId ? { name, sourceIds: [`bgg:${bggId}`] } : { name };
+  if (exportedId) return { name, id: exportedId };
+  const bggId = row.parseCell('bggId', parseWholeNumber);
+  return bggId ? { name, sourceIds: createSourceIds('bgg', String(bggId)) } : { name };
 }
 
 function readExpansions(row: SheetRow, { isOwnExport }: SheetMapping): SourceGame[] {

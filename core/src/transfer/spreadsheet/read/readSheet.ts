@@ -1,13 +1,14 @@
 import { groupBy, MAX_GAME_NAME_LENGTH } from '../../../model';
 import { getNameKey } from '../../../rules';
 import type { NoticeKind } from '../../notices';
+import { NEW_ME_NAME } from '../../plan/options';
 import { forEachInBatches, type ProgressReporter, scaleProgress } from '../../progress';
 import type { ImportSource, SourcePlay } from '../../source';
-import { isDate } from '../cells/dates';
+import { createOccurrenceCounter, getCopySourceId } from '../../sourceIds';
+import { isSummaryRow } from '../cells/summaryRows';
 import { type Grid, listFilledCells, type Row } from '../grid';
 import { findColumn, hasRowPerPlayer, type SheetMapping } from '../mapping';
 import { needsWinnerRule } from '../questions';
-import { AUTHOR_NAME } from './participants';
 import { createRowGrouper, type PlayRows } from './playRows';
 import { readPlay } from './readPlay';
 import { arrangeSeats } from './seats';
@@ -15,8 +16,6 @@ import { type SheetContext, SheetRow } from './SheetRow';
 
 const GROUPING_PROGRESS_SHARE = 0.25;
 const MAX_SHEET_ID_LENGTH = 60;
-const SUMMARY_LABEL_PATTERN =
-  /^\s*((grand |sub)?totals?( wins)?|sum|average|avg|wins|summe|gesamt|totale|totaal):?\s*$/i;
 
 /** Reads the plays of `grid`. A row or cell that cannot be read becomes a notice. */
 export async function readSheet(
@@ -36,18 +35,22 @@ export async function readSheet(
 
   const rowGroups = await groupRows(grid, mapping, context, reportGrouping);
   const seating = arrangeSeats(mapping.columns);
-  const idCounts = new Map<string, number>();
+  const countEarlier = createOccurrenceCounter();
   const plays: SourcePlay[] = [];
   await forEachInBatches(rowGroups, reportReading, (rows) => {
     const play = readPlay(rows, seating, mapping);
     const sheetId = rows[0].getText('playId');
-    if (sheetId && !play.id) play.sourceIds = [createSourceId(sheetId, play, idCounts)];
+    if (sheetId && !play.id) {
+      const sourceId = createSourceId(sheetId, play);
+      // One id may cover a whole evening, rematches included.
+      play.sourceIds = [getCopySourceId(sourceId, countEarlier(sourceId))];
+    }
     plays.push(play);
   });
 
   return {
     plays: isNewestFirst(plays) ? plays.reverse() : plays,
-    owner: seating.hasAuthor ? { name: AUTHOR_NAME } : undefined,
+    owner: seating.hasAuthor ? { name: NEW_ME_NAME } : undefined,
     isVerbatim: mapping.isOwnExport,
     notices: context.notices,
   };
@@ -90,19 +93,14 @@ function isRepeatedHeader(cells: Row, headerRow: Row): boolean {
 function findRowProblem(row: SheetRow, columnCount: number): NoticeKind | undefined {
   // An unquoted delimiter has moved the later cells under the wrong headers.
   if (listFilledCells(row.cells.slice(columnCount)).length > 0) return 'too-many-cells';
-  const isSummary =
-    SUMMARY_LABEL_PATTERN.test(row.cells.find(Boolean) ?? '') && !isDate(row.getText('date'));
-  return isSummary ? 'summary-row' : undefined;
+  return isSummaryRow(row.cells) ? 'summary-row' : undefined;
 }
 
-/** Other sheets use the same ids, and one id may cover a whole evening of plays. */
-function createSourceId(sheetId: string, play: SourcePlay, idCounts: Map<string, number>): string {
+/** Other sheets use the same ids, so the game and day are part of it. */
+function createSourceId(sheetId: string, play: SourcePlay): string {
   const gameKey = getNameKey(play.game.name).slice(0, MAX_GAME_NAME_LENGTH);
   const [day = ''] = play.playedAt.split('T');
-  const key = `sheet:${getNameKey(sheetId).slice(0, MAX_SHEET_ID_LENGTH)}:${gameKey}:${day}`;
-  const count = (idCounts.get(key) ?? 0) + 1;
-  idCounts.set(key, count);
-  return `${key}:${count}`;
+  return `sheet:${getNameKey(sheetId).slice(0, MAX_SHEET_ID_LENGTH)}:${gameKey}:${day}`;
 }
 
 /** The order of the rows decides the order of plays on one day. */
