@@ -2,7 +2,7 @@ import { appendToGroup, type Game, groupBy, type Player } from '../model';
 import { areSourceIdsConflicting, foldText, sortByName, splitWords } from '../rules';
 import type { LibraryView } from './LibraryView';
 
-interface NamedRecord {
+export interface NamedRecord {
   id: string;
   name: string;
 }
@@ -16,6 +16,10 @@ export interface DuplicatePair<Item> {
 export interface Duplicates {
   players: DuplicatePair<Player>[];
   games: DuplicatePair<Game>[];
+}
+
+export interface MergeCandidate extends NamedRecord {
+  isLikely: boolean;
 }
 
 /** In a shorter word, one changed letter usually makes another name: Brass and Grass. */
@@ -34,6 +38,25 @@ export function countDuplicates(view: LibraryView): number {
   return players.length + games.length;
 }
 
+/** Every other record of `table`: the likely duplicates of `recordId` first, then by name. */
+export function listMergeCandidates(
+  view: LibraryView,
+  table: keyof Duplicates,
+  recordId: string,
+): MergeCandidate[] {
+  const pairs = view.derive(findDuplicates)[table];
+  const likelyIds = new Set(
+    pairs
+      .map(({ survivor, duplicate }) => [survivor.id, duplicate.id])
+      .filter((ids) => ids.includes(recordId))
+      .flat(),
+  );
+  return sortByName<NamedRecord>(view[table].values())
+    .filter(({ id }) => id !== recordId)
+    .map(({ id, name }) => ({ id, name, isLikely: likelyIds.has(id) }))
+    .sort((left, right) => Number(right.isLikely) - Number(left.isLikely));
+}
+
 /** Two players who were in one play are probably different people. */
 export function countSharedPlays(view: LibraryView, playerId: string, otherId: string): number {
   return view
@@ -44,7 +67,9 @@ export function countSharedPlays(view: LibraryView, playerId: string, otherId: s
 
 function findDuplicateGames(view: LibraryView): DuplicatePair<Game>[] {
   const games = sortByPlayCount(view.games.values(), (id) => view.getGamePlays(id).length);
-  return pairByKeys(games, listGameKeys, (survivor, duplicate) => areSourceIdsConflicting(survivor.sourceIds, duplicate.sourceIds));
+  return pairByKeys(games, listGameKeys, (survivor, duplicate) =>
+    areSourceIdsConflicting(survivor.sourceIds, duplicate.sourceIds),
+  );
 }
 
 function findDuplicatePlayers(view: LibraryView): DuplicatePair<Player>[] {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { countDuplicates, findDuplicates } from '../../src/library';
+import { countDuplicates, findDuplicates, listMergeCandidates } from '../../src/library';
 import { buildGame, buildPlay, buildPlayer, openTestLibrary, type TestRecords } from '../support';
 
 async function listDuplicateNames(records: TestRecords) {
@@ -82,5 +82,15 @@ describe('duplicate players', () => {
     const participants = players.map(({ id }) => ({ playerId: id }));
     const plays = [buildPlay('play', game, participants)];
     expect(await listDuplicateNames({ games: [game], players, plays })).toEqual([]);
+  });
+});
+
+describe('listMergeCandidates', () => {
+  it('lists the other records, likely duplicates first', async () => {
+    const zoe = buildPlayer('Zoe');
+    const players = [zoe, buildPlayer('Zoë'), buildPlayer('Bo'), buildPlayer('Ada')];
+    const { library } = await openTestLibrary({ players });
+    const candidates = listMergeCandidates(library.getView(), 'players', zoe.id);
+    expect(candidates.map(({ name }) => name)).toEqual(['Zoë', 'Ada', 'Bo']);
   });
 });

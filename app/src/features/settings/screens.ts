@@ -1,6 +1,8 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { lazyComponent } from '../../ui/lazyComponent';
 import { KeptPlaysScreen } from './KeptPlaysScreen';
+import { DuplicatesScreen } from './merge/DuplicatesScreen';
+import { MergeGameScreen, MergePlayerScreen } from './merge/MergeScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 export const settingsScreens = {
@@ -10,4 +12,7 @@ export const settingsScreens = {
     path: 'import',
     component: lazyComponent(async () => (await import('./transfer/transferChunk')).ImportScreen),
   },
+  Duplicates: { path: 'duplicates', component: DuplicatesScreen },
+  MergeGame: { path: 'game/:gameId/merge', component: MergeGameScreen },
+  MergePlayer: { path: 'player/:playerId/merge', component: MergePlayerScreen },
 } satisfies ScreenDefinitions;

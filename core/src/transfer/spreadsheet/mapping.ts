@@ -10,11 +10,14 @@ export interface Column {
   meaning: ColumnMeaning;
 }
 
-/** How to read a grid: guessed first, then changed by the user. */
-export interface SheetMapping {
+export interface SheetLayout {
   /** The index of the first row below the header. */
   firstRowIndex: number;
   columns: Column[];
+}
+
+/** How to read a grid: guessed first, then changed by the user. */
+export interface SheetMapping extends SheetLayout {
   /** Null if the dates do not determine it and the user has not chosen. */
   dateOrder: DateOrder | null;
   /** For a sheet with scores and no winners. Null until the user has chosen. */

@@ -1,8 +1,19 @@
 import { dependsOnOrder, guessDateOrder, listDateOrders } from './cells/dates';
 import { parsePlayerList } from './cells/names';
 import { type Grid, readCell, SAMPLE_SIZE } from './grid';
-import { type Column, type DateOrder, findColumn, type SheetMapping } from './mapping';
-import { type ColumnMeaning, isNameMeaning, isRepeatableMeaning } from './meanings';
+import {
+  type Column,
+  type DateOrder,
+  findColumn,
+  type SheetLayout,
+  type SheetMapping,
+} from './mapping';
+import {
+  type ColumnMeaning,
+  isNameMeaning,
+  isPlayerColumnMeaning,
+  isRepeatableMeaning,
+} from './meanings';
 
 export interface DateOrderQuestion {
   exampleCell: string;
@@ -27,11 +38,11 @@ const WINNER_MEANINGS: ColumnMeaning[] = [
   'playerWon',
 ];
 
-export function listSheetQuestions(grid: Grid, mapping: SheetMapping): SheetQuestions {
+export function listSheetQuestions(grid: Grid, layout: SheetLayout): SheetQuestions {
   return {
-    dateOrder: findDateOrderQuestion(grid, mapping),
-    needsWinnerRule: needsWinnerRule(grid, mapping),
-    needsGameName: !findColumn(mapping.columns, 'game'),
+    dateOrder: findDateOrderQuestion(grid, layout),
+    needsWinnerRule: needsWinnerRule(grid, layout),
+    needsGameName: !findColumn(layout.columns, 'game'),
   };
 }
 
@@ -50,15 +61,22 @@ export function findMappingProblem(grid: Grid, mapping: SheetMapping): string | 
   return null;
 }
 
-/** A meaning that only one column can have is taken from the column that had it. */
+/**
+ * A meaning that only one column can have is taken from the column that had it. Player columns
+ * all hold the same kind of result, so changing the kind of one changes the others.
+ */
 export function setColumnMeaning(
   grid: Grid,
   mapping: SheetMapping,
   columnIndex: number,
   meaning: ColumnMeaning,
 ): SheetMapping {
+  const previousMeaning = mapping.columns[columnIndex]?.meaning;
+  const isResultKindChanged =
+    isPlayerColumnMeaning(previousMeaning) && isPlayerColumnMeaning(meaning);
   const columns = mapping.columns.map((column): Column => {
-    if (column.index === columnIndex) return { ...column, meaning };
+    const isSibling = isResultKindChanged && column.meaning === previousMeaning;
+    if (column.index === columnIndex || isSibling) return { ...column, meaning };
     const isReplaced = column.meaning === meaning && !isRepeatableMeaning(meaning);
     return isReplaced ? { ...column, meaning: 'ignored' } : column;
   });
@@ -70,7 +88,7 @@ export function resetDateOrder(grid: Grid, mapping: SheetMapping): SheetMapping 
   return { ...mapping, dateOrder: guessDateOrder(listDateCells(grid, mapping)) };
 }
 
-export function needsWinnerRule(grid: Grid, { columns, firstRowIndex }: SheetMapping): boolean {
+export function needsWinnerRule(grid: Grid, { columns, firstRowIndex }: SheetLayout): boolean {
   if (columns.some(({ meaning }) => WINNER_MEANINGS.includes(meaning))) return false;
 
   const sampleRows = grid.slice(firstRowIndex, firstRowIndex + SAMPLE_SIZE);
@@ -84,13 +102,13 @@ export function needsWinnerRule(grid: Grid, { columns, firstRowIndex }: SheetMap
   );
 }
 
-function findDateOrderQuestion(grid: Grid, mapping: SheetMapping): DateOrderQuestion | null {
-  const exampleCell = listDateCells(grid, mapping).find(dependsOnOrder);
+function findDateOrderQuestion(grid: Grid, layout: SheetLayout): DateOrderQuestion | null {
+  const exampleCell = listDateCells(grid, layout).find(dependsOnOrder);
   return exampleCell ? { exampleCell, orders: listDateOrders(exampleCell) } : null;
 }
 
 /** The distinct cells of the whole date column. */
-function listDateCells(grid: Grid, { columns, firstRowIndex }: SheetMapping): string[] {
+function listDateCells(grid: Grid, { columns, firstRowIndex }: SheetLayout): string[] {
   const column = findColumn(columns, 'date');
   if (!column) return [];
   return [...new Set(grid.slice(firstRowIndex).map((row) => readCell(row, column.index)))];

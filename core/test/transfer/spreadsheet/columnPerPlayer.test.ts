@@ -99,10 +99,7 @@ describe('a column for each player', () => {
   });
 
   it('keeps the seat of an unreadable cell, and lists the cell', async () => {
-    const { summaries, plan } = await importSheet([
-      'Game,Date,Ada,Bo,Cy',
-      'Ra,2024-01-05,1,3?!,2',
-    ]);
+    const { summaries, plan } = await importSheet(['Game,Date,Ada,Bo,Cy', 'Ra,2024-01-05,1,3?!,2']);
     expect(summaries).toEqual(['2024-01-05 Ra: Ada #1 won, Bo, Cy #2']);
     expect(plan.notices).toContainEqual({ kind: 'unreadable-cell', subject: 'Row 2, Bo: "3?!"' });
   });

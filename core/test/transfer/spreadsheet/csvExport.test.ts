@@ -30,7 +30,11 @@ const optionalText = fc.option(textArbitrary, { freq: 2 });
 const scoreArbitrary = fc.integer({ min: -9_999_999, max: 9_999_999 }).map(convertFromHundredths);
 
 function createNamesArbitrary(count: number) {
-  return fc.uniqueArray(textArbitrary, { selector: getNameKey, minLength: count, maxLength: count });
+  return fc.uniqueArray(textArbitrary, {
+    selector: getNameKey,
+    minLength: count,
+    maxLength: count,
+  });
 }
 
 const participantArbitrary = fc.record({
@@ -144,7 +148,7 @@ describe('exportPlaysCsv', () => {
       fc.asyncProperty(recordsArbitrary, async (records) => {
         const { library } = await openTestLibrary(records);
         const { view, plan } = await importIntoEmptyLibrary(exportPlaysCsv(library.getView()));
- expect(plan.openQuestions).toEqual([]);
+        expect(plan.openQuestions).toEqual([]);
         expect(describePlays(view)).toEqual(describePlays(library.getView()));
       }),
     );
@@ -155,7 +159,7 @@ describe('exportPlaysCsv', () => {
       fc.asyncProperty(recordsArbitrary, async (records) => {
         const { library } = await openTestLibrary(records);
         const plan = await planFiles(library, [exportPlaysCsv(library.getView())]);
- expect(plan.units).toEqual([]);
+        expect(plan.units).toEqual([]);
       }),
     );
   });

@@ -20,7 +20,10 @@ export function guessSheet(lines: string[]) {
 export async function importSheet(lines: string[], answers: Partial<SheetMapping> = {}) {
   const { library } = await openTestLibrary();
   const input = await readFiles([createFile(lines.join('\n'))], ignoreProgress);
-  const sheets = input.sheets.map((sheet) => ({ ...sheet, mapping: { ...sheet.mapping, ...answers } }));
+  const sheets = input.sheets.map((sheet) => ({
+    ...sheet,
+    mapping: { ...sheet.mapping, ...answers },
+  }));
   const request = { ...input, sheets, options: {}, nowMs: NOW_MS };
   const plan = await planImport(library.getView(), request, ignoreProgress);
   await commitImport(library, plan, {});

@@ -43,10 +43,9 @@ async function expectImportOrRefusal(content: string | Uint8Array) {
 
 describe('a mutated spreadsheet', () => {
   it('imports valid records or is refused with a message, as text', async () => {
-    await fc.assert(
-      fc.asyncProperty(mutatedSheetArbitrary, expectImportOrRefusal      ),
-      { numRuns: 500 },
-    );
+    await fc.assert(fc.asyncProperty(mutatedSheetArbitrary, expectImportOrRefusal), {
+      numRuns: 500,
+    });
   });
 
   it('imports valid records or is refused with a message, as a workbook', async () => {
@@ -74,8 +73,12 @@ describe('a mutated spreadsheet', () => {
           (current, [index, meaning]) => setColumnMeaning(grid, current, index, meaning),
           guessedMapping,
         );
-        const { plan } = await importSheet([text], { ...mapping, gameName: 'Ra', winnerRule: 'highest' });
- expect(listRejectedUnits(plan)).toEqual([]);
+        const { plan } = await importSheet([text], {
+          ...mapping,
+          gameName: 'Ra',
+          winnerRule: 'highest',
+        });
+        expect(listRejectedUnits(plan)).toEqual([]);
       }),
       { numRuns: 200 },
     );

@@ -87,6 +87,12 @@ describe('setColumnMeaning', () => {
     expect(changed.columns.map(({ meaning }) => meaning)).toEqual(['ignored', 'game', 'date']);
   });
 
+  it('changes the kind of result in all player columns together', () => {
+    const places = guessSheet(['Date,Ada,Bo', '2024-01-05,1,2']);
+    const { columns } = setColumnMeaning(places.grid, places.mapping, 1, 'playerScore');
+    expect(columns.map(({ meaning }) => meaning)).toEqual(['date', 'playerScore', 'playerScore']);
+  });
+
   it('guesses the order of a new date column afresh', () => {
     expect([mapping.dateOrder, changed.dateOrder]).toEqual(['day-first', 'month-first']);
   });

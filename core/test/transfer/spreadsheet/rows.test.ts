@@ -83,7 +83,10 @@ describe('the fields of a play', () => {
 
   it('lists a date that cannot be read', async () => {
     const { plan } = await importSheet(['Date,Game', '2024-02-30,Ra']);
-    expect(plan.notices).toContainEqual({ kind: 'unreadable-cell', subject: 'Row 2, Date: "2024-02-30"' });
+    expect(plan.notices).toContainEqual({
+      kind: 'unreadable-cell',
+      subject: 'Row 2, Date: "2024-02-30"',
+    });
   });
 
   it('reads a list of expansions', async () => {

@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
@@ -43,9 +45,10 @@ describe('readWorkbook', () => {
   });
 
   it('refuses an entry that declares a size past the limit, without unpacking it', async () => {
-    const archive = Buffer.from(buildWorkbook({ Log: LOG }));
-    const uncompressedSizeOffset = archive.indexOf('PK\x01\x02') + 24;
-    archive.writeUInt32LE(2_000_000_000, uncompressedSizeOffset);
+    // Incompressible, so that the declared size is one that its compressed size could reach.
+    const archive = Buffer.from(zipSync({ 'xl/workbook.xml': randomBytes(400_000) }));
+    const uncompressedSizeOffset = archive.lastIndexOf('PK\x01\x02') + 24;
+    archive.writeUInt32LE(350_000_000, uncompressedSizeOffset);
     await expect(readWorkbook(archive)).rejects.toThrow('more than 300 MB');
   });
 });
