@@ -40,6 +40,11 @@ export async function createServer(services: ServerServices): Promise<FastifyIns
     logger: createLoggerOptions(config.LOG_LEVEL),
   });
   server.setErrorHandler(sendError);
+  server.addHook('onSend', (_request, reply, _payload, done) => {
+    // During shutdown, a keep-alive connection would hold the process until it timed out.
+    if (!server.server.listening) reply.header('Connection', 'close');
+    done();
+  });
 
   await server.register(fastifyHelmet, SECURITY_HEADERS);
   if (config.CORS_ORIGINS.length > 0) {
