@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SyncBanner } from '../features/settings/account/SyncBanner';
 import { coveredScreen } from '../platform/coveredScreen';
 import { ScreenErrorBoundary } from '../shell/ScreenErrorBoundary';
 import { LibraryViewProvider } from '../state/library';
@@ -29,8 +30,9 @@ export function ScreenScope({
       onBack: canGoBack ? (): void => navigation.goBack() : undefined,
       hasTabBarBelow,
       isListPane,
+      banner: isVisible && !isListPane && <SyncBanner />,
     }),
-    [navigation, canGoBack, hasTabBarBelow, isListPane],
+    [navigation, canGoBack, hasTabBarBelow, isListPane, isVisible],
   );
 
   return (

@@ -97,11 +97,15 @@ export class SyncEngine {
   suspend(): () => void {
     const suspension = Symbol('suspension');
     this.suspensions.add(suspension);
-    this.activeRun?.cancel();
+    this.cancelActiveRun();
     return () => {
       this.suspensions.delete(suspension);
       void this.sync();
     };
+  }
+
+  cancelActiveRun(): void {
+    this.activeRun?.cancel();
   }
 
   requestCode(email: string): Promise<Result<void, AuthFailure>> {
@@ -151,7 +155,7 @@ export class SyncEngine {
   }
 
   deleteAccount(): Promise<SyncResult> {
-    this.activeRun?.cancel();
+    this.cancelActiveRun();
     return this.runUserTask(deleteAccount);
   }
 
@@ -202,8 +206,11 @@ export class SyncEngine {
   }
 
   private handleLibraryChange(change: LibraryChange): void {
-    const { state, changedUnits } = change;
+    const { previousState, state, changedUnits } = change;
     this.deviceDigest &&= updateDeviceDigest(this.deviceDigest, change);
+    if (state.pending === previousState.pending && state.syncState === previousState.syncState)
+      return;
+
     // Sign out, Delete account and Delete all data each remove the sign-in.
     if (state.syncState.signIn === null) void this.revokeSession();
     else if (changedUnits.some((ref) => state.pending.has(getUnitKey(ref)))) void this.sync();
@@ -218,7 +225,7 @@ export class SyncEngine {
 
   private dropSession(): Promise<void> {
     this.session = null;
-    this.activeRun?.cancel();
+    this.cancelActiveRun();
     this.clearFailure();
     return discardSession(this.services.sessionStore);
   }

@@ -10,7 +10,7 @@ import { useSnackbar } from '../../ui/overlays/Snackbar';
 import { Text } from '../../ui/Text';
 
 export function DeleteAllDataDialog({ onDismiss }: { onDismiss: () => void }): ReactNode {
-  const hasAccount = useLibraryState((state) => state.syncState.userId !== null);
+  const { signIn, lastPulledAt } = useLibraryState((state) => state.syncState);
   const pendingCount = useLibraryState((state) => state.pending.size);
   const runCommand = useCommand();
   const showSnackbar = useSnackbar();
@@ -29,9 +29,10 @@ export function DeleteAllDataDialog({ onDismiss }: { onDismiss: () => void }): R
       onConfirm={deleteAllData}
       onDismiss={onDismiss}
     >
-      {hasAccount && (
+      {(signIn !== null || lastPulledAt !== null) && (
         <Text variant="bodyLarge">
-          You will be signed out. Your account keeps its copy until you choose Delete account.
+          {signIn && 'You will be signed out. '}Your account keeps its copy until you choose Delete
+          account.
         </Text>
       )}
       {pendingCount > 0 && (

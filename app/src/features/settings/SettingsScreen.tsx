@@ -6,6 +6,7 @@ import { Card } from '../../ui/layout/Card';
 import { ListRow } from '../../ui/layout/ListRow';
 import { Screen } from '../../ui/layout/Screen';
 import { Section } from '../../ui/layout/Section';
+import { AccountSection } from './account/AccountSection';
 import { DeleteAllDataDialog } from './DeleteAllDataDialog';
 import { RemoteCoversSwitch } from './RemoteCoversSwitch';
 import { TransferSection } from './transfer/TransferSection';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <Screen title="Settings">
+      <AccountSection />
       <TransferSection />
       <Section title="This device">
         <Card>

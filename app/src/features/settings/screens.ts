@@ -1,5 +1,6 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinition';
 import { lazyComponent } from '../../ui/lazyComponent';
+import { SignInScreen } from './account/signIn/SignInScreen';
 import { KeptPlaysScreen } from './KeptPlaysScreen';
 import { DuplicatesScreen } from './merge/DuplicatesScreen';
 import { MergeGameScreen, MergePlayerScreen } from './merge/MergeScreen';
@@ -7,6 +8,7 @@ import { SettingsScreen } from './SettingsScreen';
 
 export const settingsScreens = {
   Settings: { path: '', component: SettingsScreen },
+  SignIn: { path: 'sign-in', component: SignInScreen, hidesTabBar: true },
   KeptPlays: { path: 'recently-deleted', component: KeptPlaysScreen },
   Import: {
     path: 'import',

@@ -34,7 +34,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const { colors } = useAppTheme();
-  const { hasTabBarBelow, isListPane } = use(ScreenFrameContext);
+  const { hasTabBarBelow, isListPane, banner } = use(ScreenFrameContext);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = hasTabBarBelow ? 0 : insets.bottom;
@@ -45,6 +45,8 @@ export function Screen({
       style={[styles.fill, { backgroundColor: colors.background, paddingBottom, paddingRight }]}
     >
       <ScreenHeader title={title} actions={actions} />
+      {/* In a form, a banner that comes and goes would move the field under the user's finger. */}
+      {!footer && banner}
       {layout === 'fill' ? (
         <View style={styles.fill}>{children}</View>
       ) : (

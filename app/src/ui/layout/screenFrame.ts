@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, type ReactNode } from 'react';
 
 /** What a `Screen` needs to know of the navigator around it. */
 export interface ScreenFrame {
@@ -6,6 +6,8 @@ export interface ScreenFrame {
   /** The tab bar, when there is one, takes the bottom inset. */
   hasTabBarBelow: boolean;
   isListPane: boolean;
+  /** An app-wide message, shown under the header. */
+  banner?: ReactNode;
 }
 
 export const ScreenFrameContext = createContext<ScreenFrame>({

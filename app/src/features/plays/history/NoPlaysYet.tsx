@@ -4,6 +4,7 @@ import { useOpenScreen } from '../../../navigation/hooks';
 import { useLibraryView } from '../../../state/library';
 import { Button } from '../../../ui/controls/Button';
 import { EmptyState } from '../../../ui/layout/EmptyState';
+import { RestoreButton } from '../../settings/account/RestoreButton';
 import { ImportButton } from '../../settings/transfer/ImportButton';
 
 export function NoPlaysYet(): ReactNode {
@@ -22,6 +23,7 @@ export function NoPlaysYet(): ReactNode {
     >
       <Button mode="contained" icon="plus" label="Log first play" onPress={logFirstPlay} />
       <ImportButton />
+      <RestoreButton />
     </EmptyState>
   );
 }

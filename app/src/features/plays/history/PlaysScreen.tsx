@@ -10,6 +10,7 @@ import { formatCount } from '../../../ui/format';
 import { EmptyState } from '../../../ui/layout/EmptyState';
 import { Screen } from '../../../ui/layout/Screen';
 import { Text } from '../../../ui/Text';
+import { useSyncRefresh } from '../../settings/account/useSyncRefresh';
 import { DraftList } from '../form/drafts/DraftList';
 import { HistoryFilters } from './HistoryFilters';
 import { NoPlaysYet } from './NoPlaysYet';
@@ -21,16 +22,23 @@ export function PlaysScreen(): ReactNode {
   const openScreen = useOpenScreen();
   const [filter, setFilter] = useState<PlayFilter>({});
   const plays = useViewQuery(filterPlays, filter);
+  const { onRefresh, refreshing } = useSyncRefresh();
   const [newestPlay] = view.plays;
   const isFiltered = Object.values(filter).some(Boolean);
 
   return (
-    <Screen title="Plays" layout="fill">
+    <Screen
+      title="Plays"
+      layout="fill"
+      actions={onRefresh && [{ icon: 'refresh-cw', label: 'Refresh', onPress: onRefresh }]}
+    >
       <DraftList />
       {newestPlay && <HistoryFilters filter={filter} onChange={setFilter} />}
       <PlayList
         plays={plays}
         scrollResetKey={filter}
+        onRefresh={onRefresh}
+        refreshing={refreshing}
         firstPlayAction={
           isFiltered ? (
             <Text color="onSurfaceVariant">{formatCount(plays.length, 'play')} found</Text>

@@ -3,6 +3,7 @@ import {
   createContext,
   type ReactNode,
   use,
+  useCallback,
   useEffect,
   useState,
   useSyncExternalStore,
@@ -28,6 +29,16 @@ export function useSyncEngine(): SyncEngine | null {
 
 export function useSyncStatus(engine: SyncEngine): SyncStatus {
   return useSyncExternalStore(engine.subscribe, engine.getStatus);
+}
+
+/** Unlike `useSyncStatus`, it needs no engine and does not re-render as a transfer progresses. */
+export function useSyncStatusKind(): SyncStatus['kind'] | 'not-set-up' {
+  const engine = useSyncEngine();
+  const subscribe = useCallback(
+    (listener: () => void) => engine?.subscribe(listener) ?? (() => undefined),
+    [engine],
+  );
+  return useSyncExternalStore(subscribe, () => engine?.getStatus().kind ?? 'not-set-up');
 }
 
 /** Runs the sync engine for as long as the library is open. */
