@@ -2,6 +2,11 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NewPlayOptions } from '@tracker/core/playForm';
 import type { PlayFilter } from '@tracker/core/stats';
 
+/** The period, group and order of Top winners, as query string values. */
+export type StatsParams = Partial<
+  Record<'period' | 'from' | 'to' | 'players' | 'location' | 'tableSize' | 'winners', string>
+>;
+
 /** Every tab's stack has the same screens, so following a link never switches tabs. */
 export type StackParams = {
   Plays: undefined;
@@ -26,7 +31,11 @@ export type StackParams = {
   EditPlayer: { playerId: string };
   MergePlayer: { playerId: string };
 
-  Stats: undefined;
+  Stats: StatsParams | undefined;
+  TopWinners: StatsParams | undefined;
+  PlayedGames: StatsParams & { list: 'all' | 'new-to-me' | `at-least-${number}` };
+  OwnedGames: { list: 'all' | 'never-played' | 'longest-unplayed' };
+  HobbyNumbers: StatsParams | undefined;
   YearInReview: { year: number };
 
   Settings: undefined;

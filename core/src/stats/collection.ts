@@ -26,15 +26,17 @@ export function compareLastPlayed(left: GameSummary, right: GameSummary): number
   return (right.lastPlayedAtMs ?? never) - (left.lastPlayedAtMs ?? never);
 }
 
+function summarizeGame(view: LibraryView, game: Game): GameSummary {
+  const plays = view.getGamePlays(game.id);
+  return {
+    game,
+    plays: { count: plays.length, filter: { gameId: game.id } },
+    lastPlayedAtMs: plays[0]?.playedAtMs ?? null,
+  };
+}
+
 function summarizeGames(view: LibraryView): GameSummary[] {
-  return sortByName(view.games.values()).map((game) => {
-    const plays = view.getGamePlays(game.id);
-    return {
-      game,
-      plays: { count: plays.length, filter: { gameId: game.id } },
-      lastPlayedAtMs: plays[0]?.playedAtMs ?? null,
-    };
-  });
+  return sortByName(view.games.values()).map((game) => summarizeGame(view, game));
 }
 
 /** The games with `status`, or all games. Equal play counts go by last play; other ties by name. */
@@ -83,17 +85,13 @@ export function getCollectionCounts(view: LibraryView): CollectionCounts {
 }
 
 /** Owned games with no play at any time, by name. */
-export function listNeverPlayedGames(view: LibraryView): Game[] {
-  return sortByName(findNeverPlayedGames(view));
+export function listNeverPlayed(view: LibraryView): GameSummary[] {
+  return sortByName(findNeverPlayedGames(view)).map((game) => summarizeGame(view, game));
 }
 
 /** Owned games that have been played, the one with the oldest last play first. */
-export function listLongestUnplayed(
-  view: LibraryView,
-): (GameSummary & { lastPlayedAtMs: number })[] {
+export function listLongestUnplayed(view: LibraryView): GameSummary[] {
   return listCollection(view, 'name', 'owned')
-    .flatMap(({ game, plays, lastPlayedAtMs }) =>
-      lastPlayedAtMs === null ? [] : { game, plays, lastPlayedAtMs },
-    )
+    .filter(({ plays }) => plays.count > 0)
     .sort((left, right) => compareLastPlayed(right, left));
 }

@@ -47,6 +47,6 @@ export const DEFINITIONS = {
     'How many games you have played at least 5, 10, 25 and 100 times. A game counts towards every milestone it has passed.',
   challenge:
     "Play ten games ten times each in one calendar year. The year's ten most played games fill the grid, with up to ten plays each.",
-  playDays: 'Each day on which you logged a play. The stronger the colour, the more plays.',
+  playDays: 'Each day on which you logged a play. Tap a month, then a day, to see its plays.',
   longestUnplayed: 'Games you own and have played, starting with the one that has waited longest.',
 } as const;

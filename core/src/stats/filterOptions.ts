@@ -1,5 +1,7 @@
 import type { LibraryView } from '../library';
 import { groupBy } from '../model';
+import type { PlayFilter } from './playFilter';
+import { selectPlays } from './selection';
 import { getTextFolder } from './textFolder';
 import { countSince } from './timeline';
 
@@ -34,4 +36,10 @@ export function listPlayYears({ plays }: LibraryView): number[] {
     newestPlay = plays[countSince(plays, new Date(year, 0).getTime())];
   }
   return years;
+}
+
+/** The year of the newest play within `filter`; null when there is none. */
+export function findLatestPlayYear(view: LibraryView, filter: PlayFilter): number | null {
+  const [newestPlay] = selectPlays(view, filter).plays;
+  return newestPlay ? new Date(newestPlay.playedAtMs).getFullYear() : null;
 }

@@ -5,12 +5,12 @@ export {
   type GameSummary,
   listCollection,
   listLongestUnplayed,
-  listNeverPlayedGames,
+  listNeverPlayed,
 } from './collection';
 export * from './definitions';
 export { type PlayCount, roundToTenth, type WinRecord } from './figures';
 export * from './filterLabels';
-export { listLocations, listPlayYears, listTableSizes } from './filterOptions';
+export { findLatestPlayYear, listLocations, listPlayYears, listTableSizes } from './filterOptions';
 export * from './gameStats';
 export { type GameCount, listPlayedGames, type PlayTime } from './gameTallies';
 export * from './hobby';

@@ -48,6 +48,14 @@ export function listRoster(view: LibraryView): readonly RosterEntry[] {
   return view.derive(buildRoster);
 }
 
+/** The players who have a play: by plays, then name. */
+export function listPlayersByPlayCount(view: LibraryView): Player[] {
+  return listRoster(view)
+    .filter(({ record }) => record.plays.count > 0)
+    .sort((left, right) => right.record.plays.count - left.record.plays.count)
+    .map(({ player }) => player);
+}
+
 function buildRoster(view: LibraryView): RosterEntry[] {
   const records = listPlayerRecords(selectPlays(view, {}));
   const recordsById = new Map(records.map((record) => [record.playerId, record]));

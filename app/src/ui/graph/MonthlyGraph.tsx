@@ -5,7 +5,7 @@ import {
   type PlayFilter,
 } from '@tracker/core/stats';
 import { monthsInYear } from 'date-fns/constants';
-import { type ReactNode, Suspense, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
@@ -96,15 +96,13 @@ function Plot({ months, unit, onOpenMonth }: PlotProps): ReactNode {
           ))}
           {months.length > 1 && width > 0 && (
             <ErrorBoundary fallback={null}>
-              <Suspense>
-                <GraphLine
-                  values={counts}
-                  maxValue={maxValue}
-                  width={width}
-                  height={PLOT_HEIGHT}
-                  color={colors.primary}
-                />
-              </Suspense>
+              <GraphLine
+                values={counts}
+                maxValue={maxValue}
+                width={width}
+                height={PLOT_HEIGHT}
+                color={colors.primary}
+              />
             </ErrorBoundary>
           )}
         </View>

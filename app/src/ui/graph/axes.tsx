@@ -34,13 +34,7 @@ export function GridLines({ ticks }: { ticks: readonly number[] }): ReactNode {
   return (
     <View style={[StyleSheet.absoluteFill, styles.grid]}>
       {ticks.map((tick) => (
-        <View
-          key={tick}
-          style={[
-            styles.gridLine,
-            { backgroundColor: tick === 0 ? colors.outline : colors.outlineVariant },
-          ]}
-        />
+        <View key={tick} style={[styles.gridLine, { backgroundColor: colors.outlineVariant }]} />
       ))}
     </View>
   );
@@ -52,13 +46,14 @@ interface MonthAxisProps {
 }
 
 export function MonthAxis({ months, monthWidth }: MonthAxisProps): ReactNode {
+  const { colors } = useAppTheme();
   const step = computeMonthLabelStep(MONTH_LABEL_WIDTH / monthWidth);
   const labels = months
     .map(({ startMs }, index) => ({ date: new Date(startMs), center: (index + 0.5) * monthWidth }))
     .filter(({ date }) => (date.getFullYear() * monthsInYear + date.getMonth()) % step === 0);
 
   return (
-    <View aria-hidden style={styles.monthAxis}>
+    <View aria-hidden style={[styles.monthAxis, { borderColor: colors.outline }]}>
       {labels.map(({ date, center }, index) => (
         <View key={center} style={[styles.monthLabel, { left: center - MONTH_LABEL_WIDTH / 2 }]}>
           {step < monthsInYear && (
@@ -81,6 +76,11 @@ const styles = StyleSheet.create({
   },
   grid: { flexDirection: 'column-reverse', justifyContent: 'space-between' },
   gridLine: { height: 1 },
-  monthAxis: { height: 2 * LABEL_HEIGHT, marginTop: spacing.xs },
-  monthLabel: { position: 'absolute', width: MONTH_LABEL_WIDTH, alignItems: 'center' },
+  monthAxis: { height: 2 * LABEL_HEIGHT + spacing.xs, borderTopWidth: 1 },
+  monthLabel: {
+    position: 'absolute',
+    top: spacing.xs,
+    width: MONTH_LABEL_WIDTH,
+    alignItems: 'center',
+  },
 });
