@@ -6,6 +6,7 @@ import {
   planImport,
   type ProgressReporter,
 } from '@tracker/core/transfer';
+import type { SheetMapping } from '@tracker/core/transfer/spreadsheet';
 import { type ReactNode, useCallback, useState } from 'react';
 
 import { useLibrary, useLibraryState, useLibraryView } from '../../../state/library';
@@ -14,6 +15,7 @@ import { Button } from '../../../ui/controls/Button';
 import { Card } from '../../../ui/layout/Card';
 import { Notice } from '../../../ui/layout/Notice';
 import { Screen } from '../../../ui/layout/Screen';
+import { Section } from '../../../ui/layout/Section';
 import { useSingleFlight } from '../../../ui/useSingleFlight';
 import { RemoteCoversRow } from '../RemoteCoversSwitch';
 import { FileSummary, RefusedFileNotices } from './FileSummary';
@@ -22,6 +24,7 @@ import { ImportNotices } from './ImportNotices';
 import { ImportProgress } from './ImportProgress';
 import { describeImportError } from './importText';
 import { SamplePlays } from './SamplePlays';
+import { SheetMappingEditor } from './spreadsheet/SheetMappingEditor';
 import { useProgressTask, yieldToUi } from './useProgressTask';
 
 interface ImportPreviewProps {
@@ -42,7 +45,7 @@ export function ImportPreview({
   const [areRemoteCoversEnabled, setAreRemoteCoversEnabled] = useState(
     preferences.areRemoteCoversEnabled,
   );
-  const { sheets } = input;
+  const [sheets, setSheets] = useState(input.sheets);
   const [options, setOptions] = useState<ImportOptions>({});
   const [commitProgress, setCommitProgress] = useState<number | null>(null);
   const [commitError, setCommitError] = useState<unknown>();
@@ -68,6 +71,10 @@ export function ImportPreview({
       setCommitProgress(null);
     }
   });
+
+  function setMapping(sheetIndex: number, mapping: SheetMapping): void {
+    setSheets(sheets.map((sheet, index) => (index === sheetIndex ? { ...sheet, mapping } : sheet)));
+  }
 
   function renderFooter(): ReactNode {
     if (commitProgress !== null) return <ImportProgress label="Saving" fraction={commitProgress} />;
@@ -96,6 +103,15 @@ export function ImportPreview({
     <Screen title="Import" footer={renderFooter()}>
       <RefusedFileNotices files={input.refusedFiles} />
       <FileSummary input={input} plan={plan} />
+      {sheets.map(({ name, grid, mapping }, index) => (
+        <Section key={index} title={sheets.length > 1 ? `Columns of ${name}` : 'Columns'}>
+          <SheetMappingEditor
+            grid={grid}
+            mapping={mapping}
+            onChange={(changed) => setMapping(index, changed)}
+          />
+        </Section>
+      ))}
       <SamplePlays view={plan.sampleView} />
       <ImportChoices plan={plan} options={options} onChange={setOptions} />
       {plan.hasRemoteCovers && (
