@@ -17,6 +17,7 @@ export const NOTICE_TITLES = {
   'no-status': 'Left out: collection entries with no status and no plays',
   'skipped-worksheet': 'Left out: sheets that hold no plays',
   'left-behind': 'Left behind: this app has no place for them',
+  'shared-date': 'Rows with a blank date took the date above them',
   'score-in-notes': "Scores that aren't usable numbers were moved to the play's notes",
   'duration-in-notes': `Durations over ${MAX_DURATION_MINUTES} minutes were moved to the play's notes`,
   'price-in-notes': "Prices that can't be added up with the rest were moved to the game's notes",

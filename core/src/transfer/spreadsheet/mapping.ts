@@ -53,6 +53,12 @@ export function hasRowPerPlayer(columns: readonly { meaning?: ColumnMeaning }[])
   return seatColumns.length === 1 && seatColumns[0]?.meaning === 'player';
 }
 
+/** True for a solo log or a log of opponents, whose results are those of an unnamed author. */
+export function isAboutAuthor(columns: readonly { meaning?: ColumnMeaning }[]): boolean {
+  if (findColumn(columns, 'opponents')) return true;
+  return !columns.some(({ meaning }) => isSeatMeaning(meaning) || meaning === 'winners');
+}
+
 export function hasDates(columns: readonly Column[]): boolean {
   return columns.some(({ meaning }) => meaning === 'date' || meaning === 'year');
 }

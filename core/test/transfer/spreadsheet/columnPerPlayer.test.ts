@@ -51,6 +51,23 @@ describe('a column for each player', () => {
     expect(summaries).toEqual(['2024-01-05 Ra: Ada, Cy won']);
   });
 
+  it('reads a W among attendance marks as the winner', async () => {
+    const { summaries } = await importSheet(['Date,Game,Ada,Bo,Cy', '2024-01-05,Ra,x,W,']);
+    expect(summaries).toEqual(['2024-01-05 Ra: Ada, Bo won']);
+  });
+
+  it('reads words under the names of winners as their roles', async () => {
+    const { plays } = await importSheet([
+      'Date,Game,Ada,Bo,Winner',
+      '2024-01-05,Root,Cats,Birds,Ada',
+      '2024-01-06,Root,Otters,Cats,Bo',
+    ]);
+    expect(plays[0]?.participants).toMatchObject([
+      { role: 'Cats', isWinner: true },
+      { role: 'Birds' },
+    ]);
+  });
+
   it('reads several columns for each named player', async () => {
     const { summaries, plays } = await importSheet([
       "Date,Game,Ada's faction,Ada's score,Bo's faction,Bo's score,Winner",

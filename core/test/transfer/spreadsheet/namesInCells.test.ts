@@ -42,6 +42,31 @@ describe('numbered player columns', () => {
     expect(summaries).toEqual(['2024-01-05 Cribbage: Bo 98 #2, Ada 121 #1 won']);
   });
 
+  it.each(['2', 'Player 2'])('reads the winner %s as a seat', async (winner) => {
+    const { summaries } = await importSheet([
+      'Date,Game,Player 1,Player 2,Winner',
+      `2024-01-05,Ra,Ada,Bo,${winner}`,
+    ]);
+    expect(summaries).toEqual(['2024-01-05 Ra: Ada, Bo won']);
+  });
+
+  it('seats a winner whom the numbered columns leave out', async () => {
+    const { summaries } = await importSheet([
+      'Date,Game,Winner,Player 2,Player 3',
+      '2024-01-05,Ra,Ada,Bo,Cy',
+      '2024-01-06,Ra,Bo,Ada,',
+    ]);
+    expect(summaries[0]).toBe('2024-01-05 Ra: Ada #1 won, Bo, Cy');
+  });
+
+  it('takes unknown columns that share their names for players', async () => {
+    const { summaries } = await importSheet(
+      ['Date,White,Black,Result', '2024-01-05,Ada,Bo,0-1', '2024-01-06,Bo,Ada,0-1'],
+      { gameName: 'Chess', winnerRule: 'highest' },
+    );
+    expect(summaries[0]).toBe('2024-01-05 Chess: Ada 0, Bo 1 won');
+  });
+
   it('splits one score line between the players', async () => {
     const { summaries } = await importSheet([
       'Date,Game,Player A,Player B,Score,Winner',
@@ -84,6 +109,19 @@ describe('players in one cell', () => {
   it('reads a draw between two players as two winners', async () => {
     const { summaries } = await importPlayers('Ada, Bo', 'Draw');
     expect(summaries).toEqual(['2024-01-05 Ra: Ada won, Bo won']);
+  });
+
+  it('reads a tie among more players from their scores', async () => {
+    const { summaries } = await importPlayers('Ada (9), Bo (4), Cy (9)', 'Tie');
+    expect(summaries).toEqual(['2024-01-05 Ra: Ada 9 won, Bo 4, Cy 9 won']);
+  });
+
+  it('seats only the winner if no other player is named', async () => {
+    const { summaries } = await importSheet([
+      'Date,Game,Players,Winner,Score',
+      '2024-01-05,Ra,4,Ada,30',
+    ]);
+    expect(summaries).toEqual(['2024-01-05 Ra: Ada 30 won']);
   });
 
   it('reads everyone, or the game, as the winner of a co-op play', async () => {

@@ -41,6 +41,15 @@ describe('a row for each player', () => {
     expect(summaries).toEqual(['2024-01-05 Ra: Ada 30, Bo 41 won', '2024-01-06 Azul: Cy 50 won']);
   });
 
+  it('tells the columns by their cells when the language is unknown', async () => {
+    const { summaries } = await importSheet([
+      'Tarih;Oyun;Oyuncu;Sıra',
+      '15.01.2024;Ra;Ali;2',
+      '15.01.2024;Ra;Can;1',
+    ]);
+    expect(summaries).toEqual(['2024-01-15 Ra: Ali #2, Can #1 won']);
+  });
+
   it('reads columns that add up to the total as a score sheet', async () => {
     const { plays } = await importSheet(
       [

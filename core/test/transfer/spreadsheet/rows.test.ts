@@ -81,6 +81,29 @@ describe('the fields of a play', () => {
     expect(plays[0]?.playedAt).toBe('2024-03-05T12:00:00.000Z');
   });
 
+  it("gives an evening's date to the games below it", async () => {
+    const { plays } = await importSheet([
+      'Date,Game',
+      '2024-01-05,Ra',
+      ',Go',
+      ',Azul',
+      '2024-01-06,Ra',
+      ',Go',
+    ]);
+    expect(plays.map(({ playedAt }) => playedAt.slice(8, 10))).toEqual([
+      '05',
+      '05',
+      '05',
+      '06',
+      '06',
+    ]);
+  });
+
+  it('leaves out a single row whose date is blank', async () => {
+    const { plan } = await importSheet(['Date,Game', '2024-01-05,Ra', ',Go', '2024-01-06,Ra']);
+    expect(plan.undatedPlayCount).toBe(1);
+  });
+
   it('lists a date that cannot be read', async () => {
     const { plan } = await importSheet(['Date,Game', '2024-02-30,Ra']);
     expect(plan.notices).toContainEqual({

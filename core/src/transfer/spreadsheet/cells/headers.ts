@@ -78,9 +78,10 @@ function isDetailWord(word: string): boolean {
   return term !== 'player' && term !== 'place';
 }
 
-/** "Ada's score" and "Score (Ada)". */
+/** "Ada's score", "Score (Ada)" and "adaScore". */
 function parseQualifiedHeader(header: string): ParsedHeader | undefined {
-  const words = header.split(/[\s_():]+/).filter((word) => getHeaderKey(word) !== '');
+  const spacedHeader = header.replace(/([a-z])([A-Z][a-z]+)$/, '$1 $2');
+  const words = spacedHeader.split(/[\s_():]+/).filter((word) => getHeaderKey(word) !== '');
   const readings = [
     { term: findHeaderTerm(words.at(-1) ?? ''), otherWords: words.slice(0, -1) },
     { term: findHeaderTerm(words[0] ?? ''), otherWords: words.slice(1) },

@@ -1,8 +1,10 @@
-import type { ParsedHeader } from '../cells/headers';
-import { splitNames } from '../cells/names';
+import { getNameKey } from '../../../rules';
+import { type ParsedHeader, parseHeader } from '../cells/headers';
+import { parsePlayerList, splitNames } from '../cells/names';
 import { isResult } from '../cells/values';
-import { isMostly } from '../grid';
-import type { ColumnMeaning } from '../meanings';
+import { type Grid, isMostly, readCell } from '../grid';
+import { findColumn } from '../mapping';
+import { type ColumnMeaning, isNameMeaning, isSeatMeaning } from '../meanings';
 
 /** A column while its meaning is being guessed. Each rule may set or revise `meaning`. */
 export interface ColumnGuess extends ParsedHeader {
@@ -15,6 +17,53 @@ export interface ColumnGuess extends ParsedHeader {
 
 /** A log can be mostly solo plays, so a column of lists has as few as this with several names. */
 const MIN_LIST_SHARE = 0.2;
+
+export function createColumnGuess(index: number, header: string, cells: string[]): ColumnGuess {
+  const { term, qualifier } = parseHeader(header);
+  // With results under it, "Player 1" is that player's name.
+  const isName = term === 'player' && /^\d+$/.test(qualifier) && isMostly(cells, isResult);
+  return isName
+    ? { index, header, cells, qualifier: '' }
+    : { index, header, cells, term, qualifier };
+}
+
+export function listSeatColumns(columns: ColumnGuess[]): ColumnGuess[] {
+  return columns.filter(({ meaning }) => isSeatMeaning(meaning));
+}
+
+/** False if the dates were found only by their cells, so that no header is likely to be known. */
+export function isLanguageKnown(columns: ColumnGuess[]): boolean {
+  return findColumn(columns, 'date')?.term !== undefined;
+}
+
+export function listNameKeys(cell: string): string[] {
+  return parsePlayerList(cell).map(({ name }) => getNameKey(name));
+}
+
+/** For each filled cell of `column`, whether `seatColumns` already seat that name in its row. */
+export function listRepetitions(
+  column: ColumnGuess,
+  seatColumns: ColumnGuess[],
+  rows: Grid,
+): boolean[] {
+  return rows.flatMap((row) => {
+    const [nameKey] = listNameKeys(readCell(row, column.index));
+    if (nameKey === undefined) return [];
+    return seatColumns.some(({ meaning, index, qualifier, header }) =>
+      isNameMeaning(meaning)
+        ? listNameKeys(readCell(row, index)).includes(nameKey)
+        : getNameKey(qualifier || header) === nameKey,
+    );
+  });
+}
+
+export function repeatsPlayers(
+  column: ColumnGuess,
+  seatColumns: ColumnGuess[],
+  rows: Grid,
+): boolean {
+  return isMostly(listRepetitions(column, seatColumns, rows), Boolean);
+}
 
 export function holdsText({ cells }: ColumnGuess): boolean {
   return isMostly(cells, (cell) => !isResult(cell));

@@ -2,15 +2,13 @@ import { parseDecimal } from '../../../rules';
 import { findHeaderTerm } from '../cells/headers';
 import { isFlag, isNumeric } from '../cells/values';
 import { type Grid, isMostly, readCell, type Row } from '../grid';
-import { hasRowPerPlayer } from '../mapping';
-import { type ColumnMeaning, isDetailMeaning, isSeatMeaning } from '../meanings';
+import { hasRowPerPlayer, isAboutAuthor } from '../mapping';
+import { type ColumnMeaning, isDetailMeaning } from '../meanings';
 import { type ColumnGuess, holdsLists } from './columnGuess';
 
 /** One "Score" or "Result" in a row of several players is about the play, not about one of them. */
 export function guessPlayResults(columns: ColumnGuess[]): void {
-  const seatColumns = columns.filter(({ meaning }) => isSeatMeaning(meaning));
-  const isRowAboutOnePlayer =
-    hasRowPerPlayer(columns) || seatColumns.every(({ meaning }) => meaning === 'opponents');
+  const isRowAboutOnePlayer = hasRowPerPlayer(columns) || isAboutAuthor(columns);
 
   const detailColumns = columns.filter(({ meaning }) => isDetailMeaning(meaning));
   const playColumns = detailColumns.filter((column) => {

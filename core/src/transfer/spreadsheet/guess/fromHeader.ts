@@ -47,7 +47,7 @@ const RULES: Partial<Record<HeaderTerm, MeaningRule>> = {
   result: guessResult,
   startPlayer: guessStart,
   time: (column) => (holdsTimesOfDay(column) ? 'time' : guessDurationUnit(column)),
-  winner: ({ cells }) => (isMostly(cells, isFlag) ? 'won' : 'winners'),
+  winner: (column) => (holdsFlags(column) ? 'won' : 'winners'),
   won: (column) => (holdsText(column) && !column.qualifier ? 'winners' : 'won'),
 };
 
@@ -93,12 +93,19 @@ function guessPlace(column: ColumnGuess): ColumnMeaning {
   return /^\d+$/.test(column.qualifier) ? 'placedPlayers' : 'location';
 }
 
-function guessResult(column: ColumnGuess): ColumnMeaning | undefined {
+/** Mostly ones with a few twos are places or seat numbers. */
+function holdsFlags(column: ColumnGuess): boolean {
+  return isMostly(column.cells, isFlag) && findHighestNumber(column) <= 1;
+}
+
+function findHighestNumber({ cells }: ColumnGuess): number {
+  return Math.max(0, ...cells.map((cell) => parseInt(cell, 10)).filter(Number.isFinite));
+}
+
+export function guessResult(column: ColumnGuess): ColumnMeaning | undefined {
   const { cells } = column;
-  const numbers = cells.map((cell) => parseInt(cell, 10)).filter(Number.isFinite);
-  const highestNumber = Math.max(0, ...numbers);
-  if (isMostly(cells, isFlag) && highestNumber <= 1) return 'won';
-  if (isMostly(cells, isPlace) && highestNumber <= MAX_USUAL_PLACE) return 'place';
+  if (holdsFlags(column)) return 'won';
+  if (isMostly(cells, isPlace) && findHighestNumber(column) <= MAX_USUAL_PLACE) return 'place';
   return isMostly(cells, (cell) => /^-?\d/.test(cell)) ? 'score' : undefined;
 }
 

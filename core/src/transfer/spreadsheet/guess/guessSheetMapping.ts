@@ -8,11 +8,11 @@ import { type Grid, isMostly, listFilledCells, SAMPLE_SIZE, sampleColumns } from
 import { type Column, findColumn, hasDates, type SheetMapping } from '../mapping';
 import { isSeatMeaning } from '../meanings';
 import { resetDateOrder } from '../questions';
-import type { ColumnGuess } from './columnGuess';
+import { createColumnGuess } from './columnGuess';
 import { guessPlayResults, guessScoreParts } from './detailColumns';
 import { guessFromHeader } from './fromHeader';
 import { findHeaderRow } from './headerRow';
-import { guessPlayerLists, guessWinnerColumns } from './nameColumns';
+import { guessTeamColumns, guessUnknownNameColumns, guessUnknownPlayerColumn } from './nameColumns';
 import {
   guessDateColumn,
   guessGameColumn,
@@ -21,6 +21,7 @@ import {
   guessRemainingColumns,
 } from './playColumns';
 import { guessPlayerColumns } from './playerColumns';
+import { guessWinnerColumns } from './winnerColumns';
 
 const MAX_COLUMNS = 1000;
 const MIN_DATES_ACROSS = 3;
@@ -83,18 +84,20 @@ function mapExportColumns(headers: string[]): Column[] {
 function guessColumns(headers: string[], rows: Grid): Column[] {
   const samples = sampleColumns(rows, headers.length, SAMPLE_SIZE);
   const sampleRows = rows.slice(0, SAMPLE_SIZE);
-  const columns = headers.map((header, index): ColumnGuess => {
-    const column = { index, header, cells: samples[index] ?? [], ...parseHeader(header) };
-    return { ...column, meaning: guessFromHeader(column) };
-  });
+  const columns = headers.map((header, index) =>
+    createColumnGuess(index, header, samples[index] ?? []),
+  );
 
   // Each step relies on the meanings that the earlier ones have set.
+  for (const column of columns) column.meaning = guessFromHeader(column);
   guessDateColumn(columns);
   guessNameColumn(columns);
   guessPlayerColumns(columns, sampleRows);
-  guessPlayerLists(columns);
+  guessTeamColumns(columns);
+  guessUnknownNameColumns(columns, sampleRows);
   guessWinnerColumns(columns, sampleRows);
   guessGameColumn(columns);
+  guessUnknownPlayerColumn(columns);
   guessPlayIdColumn(columns);
   guessPlayResults(columns);
   guessScoreParts(columns, sampleRows);
@@ -107,7 +110,7 @@ function guessColumns(headers: string[], rows: Grid): Column[] {
 function isPlayLog(columns: Column[]): boolean {
   const hasGames = (findColumn(columns, 'game') ?? findColumn(columns, 'playId')) !== undefined;
   const hasPlayers = columns.some(
-    ({ meaning }) => isSeatMeaning(meaning) || meaning === 'score' || meaning === 'won',
+    ({ meaning }) => isSeatMeaning(meaning) || ['score', 'won', 'winners'].includes(meaning),
   );
   return [hasDates(columns), hasGames, hasPlayers].filter(Boolean).length >= 2;
 }

@@ -2,7 +2,7 @@ import { isDate, isWrittenDate } from '../cells/dates';
 import { isMostly } from '../grid';
 import { findColumn, hasRowPerPlayer } from '../mapping';
 import { isDetailMeaning, isRepeatableMeaning, isSeatMeaning } from '../meanings';
-import { type ColumnGuess, holdsText } from './columnGuess';
+import { type ColumnGuess, holdsText, listSeatColumns } from './columnGuess';
 
 const DATE_PARTS = ['year', 'month', 'day'] as const;
 
@@ -31,7 +31,7 @@ export function guessDateColumn(columns: ColumnGuess[]): void {
 export function guessNameColumn(columns: ColumnGuess[]): void {
   const nameColumn = columns.find(({ term, meaning }) => term === 'name' && !meaning);
   if (!nameColumn) return;
-  const hasSeats = columns.some(({ meaning }) => isSeatMeaning(meaning));
+  const hasSeats = listSeatColumns(columns).length > 0;
   const hasDetails = columns.some(
     ({ meaning, term, qualifier }) => (isDetailMeaning(meaning) || term === 'total') && !qualifier,
   );

@@ -1,10 +1,11 @@
 import { groupBy } from '../../../model';
+import { getNameKey } from '../../../rules';
 import { findHeaderTerm, getHeaderKey } from '../cells/headers';
 import { isAbsenceMark, isFlag, isResult, parseFlag, parsePlace } from '../cells/values';
 import { type Grid, isMostly, readCell } from '../grid';
 import { findColumn } from '../mapping';
 import { type ColumnMeaning, isSeatMeaning, type PlayerColumnMeaning } from '../meanings';
-import { type ColumnGuess, holdsSequence } from './columnGuess';
+import { type ColumnGuess, holdsSequence, listNameKeys } from './columnGuess';
 
 const MIN_PLAYER_COLUMNS = 2;
 /** Guests have no column, so a place can exceed the number of filled cells by this many. */
@@ -23,7 +24,12 @@ export function guessPlayerColumns(columns: ColumnGuess[], rows: Grid): void {
   if (columns.some(({ meaning, term }) => isSeatMeaning(meaning) && term !== 'loser')) return;
   if (guessQualifiedColumns(columns)) return;
 
-  const candidates = columns.filter(isPlayerCandidate);
+  // A header that the winner column names is a player, even with words such as factions under it.
+  const winnerKeys = new Set(findColumn(columns, 'winners')?.cells.flatMap(listNameKeys));
+  const candidates = columns.filter(
+    (column) =>
+      !column.meaning && (winnerKeys.has(getNameKey(column.header)) || isPlayerCandidate(column)),
+  );
   if (candidates.length < MIN_PLAYER_COLUMNS) return;
 
   // Among places or wins, a column of larger numbers is something else, such as a duration.
@@ -52,7 +58,8 @@ function guessQualifiedColumns(columns: ColumnGuess[]): boolean {
   );
   const namedColumns = resultColumns.filter(({ qualifier }) => !findHeaderTerm(qualifier));
   const columnsByName = groupBy(namedColumns, ({ qualifier }) => getHeaderKey(qualifier));
-  if (columnsByName.size < MIN_PLAYER_COLUMNS) return false;
+  const hasBareName = columns.some(({ header }) => columnsByName.has(getHeaderKey(header)));
+  if (hasBareName || columnsByName.size < MIN_PLAYER_COLUMNS) return false;
 
   for (const [first] of columnsByName.values()) {
     if (first?.meaning) first.meaning = PLAYER_MEANINGS_BY_DETAIL[first.meaning];
@@ -61,7 +68,7 @@ function guessQualifiedColumns(columns: ColumnGuess[]): boolean {
 }
 
 function isPlayerCandidate(column: ColumnGuess): boolean {
-  if (column.meaning || column.term || column.header === '') return false;
+  if (column.term || column.header === '') return false;
   const isNumbering =
     holdsSequence(column) &&
     column.cells.length >= MIN_NUMBERING_LENGTH &&
@@ -84,6 +91,7 @@ function guessCellMeaning(
     .map((row) => playerColumns.map(({ index }) => readCell(row, index)).filter(isResult))
     .filter((cells) => cells.length > 0);
 
+  if (results.length === 0) return 'playerPresent';
   if (isMostly(results, (cells) => cells.every(isFlag))) {
     const hasSeveralMarks = isMostly(results, (cells) => cells.filter(parseFlag).length > 1);
     const hasOnlyMarks = results.every((cells) => cells.every(parseFlag));

@@ -1,4 +1,5 @@
 import type { ImportNotice, NoticeKind } from '../../notices';
+import { createExcerpt } from '../../plan/values';
 import { listFilledCells, readCell, type Row } from '../grid';
 import { type Column, getColumnTitle } from '../mapping';
 import type { ColumnMeaning } from '../meanings';
@@ -8,8 +9,6 @@ export interface SheetContext {
   columnsByMeaning: ReadonlyMap<ColumnMeaning, Column[]>;
   notices: ImportNotice[];
 }
-
-const MAX_QUOTED_LENGTH = 60;
 
 /** A row of the sheet, read by column meaning. It reports what it cannot read to the context. */
 export class SheetRow {
@@ -48,15 +47,14 @@ export class SheetRow {
 
   reportCell(column: Column, kind: NoticeKind = 'unreadable-cell'): void {
     const location = `Row ${this.rowNumber}, ${getColumnTitle(column)}`;
-    this.context.notices.push({ kind, subject: `${location}: ${quoteText(this.getCell(column))}` });
+    this.context.notices.push({
+      kind,
+      subject: `${location}: "${createExcerpt(this.getCell(column))}"`,
+    });
   }
 
   reportRow(kind: NoticeKind): void {
     const text = listFilledCells(this.cells).join(', ');
-    this.context.notices.push({ kind, subject: `Row ${this.rowNumber}: ${quoteText(text)}` });
+    this.context.notices.push({ kind, subject: `Row ${this.rowNumber}: "${createExcerpt(text)}"` });
   }
-}
-
-function quoteText(text: string): string {
-  return `"${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}"`;
 }

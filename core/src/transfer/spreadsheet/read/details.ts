@@ -15,6 +15,8 @@ export interface ScorePart {
 /** A participant while the cells about them are being collected. */
 export interface SheetParticipant extends Omit<SourceParticipant, 'player'> {
   name: string;
+  /** The header above the name, by which a winner column may refer to the participant. */
+  seatHeader?: string;
   username?: string;
   exportedId?: string;
   scoreParts?: ScorePart[];
@@ -81,7 +83,7 @@ function parseScorePart(text: string): ScorePart {
 }
 
 export function convertParticipant(participant: SheetParticipant): SourceParticipant {
-  const { name, username = '', exportedId, scoreParts, ...fields } = participant;
+  const { name, username = '', exportedId, seatHeader, scoreParts, ...fields } = participant;
   if (exportedId) return { ...fields, player: { name, id: exportedId } };
   const playerName = name || username;
   return { ...fields, player: isGuestName(playerName) ? null : { name: playerName } };

@@ -1,6 +1,6 @@
 import { NEW_ME_NAME } from '../../plan/options';
 import { parsePlayerList } from '../cells/names';
-import { isAbsenceMark, isFlag, isNumeric, parseFlag, parseKeyword } from '../cells/values';
+import { isAbsenceMark, isFlag, parseFlag, parseKeyword } from '../cells/values';
 import { type Column, getColumnTitle } from '../mapping';
 import { type DetailMeaning, isPlayerColumnMeaning, type PlayerColumnMeaning } from '../meanings';
 import { applyDetails, type SheetParticipant } from './details';
@@ -35,7 +35,9 @@ function omitAbsentSeats(row: SheetRow, seats: Seat[]): Seat[] {
 function readSeat(row: SheetRow, seat: Seat): SheetParticipant[] {
   const { column, place } = seat;
   if (isPlayerColumnMeaning(column.meaning)) return readPlayerColumn(row, seat, column.meaning);
-  if (column.meaning === 'player') return readSingleName(row, seat);
+  if (column.meaning === 'player') {
+    return readSingleName(row, seat).map((player) => ({ ...player, seatHeader: column.header }));
+  }
 
   const cell = row.getCell(column);
   if (cell === '' || parseKeyword(cell) === 'nobody') return [];
@@ -56,11 +58,11 @@ function readPlayerColumn(
   if (cell === '') return [];
 
   const participants = [{ name: /^my$/i.test(headerName) ? NEW_ME_NAME : headerName }];
-  if (meaning === 'playerPresent' && isFlag(cell)) return parseFlag(cell) ? participants : [];
-
-  // Among scores or places, "W" and "L" record a game that has neither.
-  const keyword = isNumeric(cell) ? undefined : parseKeyword(cell);
+  // "W" and "L" record the result whatever else the column holds.
+  const keyword = parseKeyword(cell);
   const detail = keyword === 'won' || keyword === 'lost' ? 'won' : PLAYER_COLUMN_DETAILS[meaning];
+  if (detail === 'role' && isFlag(cell)) return parseFlag(cell) ? participants : [];
+
   applyDetails(row, [{ ...column, meaning: detail }], participants);
   return participants;
 }

@@ -1,4 +1,4 @@
-import { groupBy, idSchema } from '../../../model';
+import { groupBy, idSchema, MAX_PARTICIPANTS } from '../../../model';
 import { getNameKey } from '../../../rules';
 import type { SourceGame, SourcePlay, SourceScoreSheetRow } from '../../source';
 import { createSourceIds } from '../../sourceIds';
@@ -109,6 +109,7 @@ function markStartPlayer(row: SheetRow, participants: SheetParticipant[]): void 
 
 /** Turns each participant's parts into rows. Two rows may have the same label. */
 function assembleScoreSheet(participants: SheetParticipant[]): SourceScoreSheetRow[] | undefined {
+  if (participants.length > MAX_PARTICIPANTS) return undefined;
   const sheetRows: SourceScoreSheetRow[] = [];
   participants.forEach(({ scoreParts = [] }, participantIndex) => {
     const unfilledRows = new Set(sheetRows);

@@ -12,6 +12,7 @@ import { needsWinnerRule } from '../questions';
 import { createRowGrouper, type PlayRows } from './playRows';
 import { readPlay } from './readPlay';
 import { arrangeSeats } from './seats';
+import { fillSharedDates } from './sharedDates';
 import { type SheetContext, SheetRow } from './SheetRow';
 
 const GROUPING_PROGRESS_SHARE = 0.25;
@@ -33,7 +34,8 @@ export async function readSheet(
   const reportGrouping = scaleProgress(reportProgress, 0, GROUPING_PROGRESS_SHARE);
   const reportReading = scaleProgress(reportProgress, GROUPING_PROGRESS_SHARE, 1);
 
-  const rowGroups = await groupRows(grid, mapping, context, reportGrouping);
+  const datedGrid = fillSharedDates(grid, mapping, context.notices);
+  const rowGroups = await groupRows(datedGrid, mapping, context, reportGrouping);
   const seating = arrangeSeats(mapping.columns);
   const countEarlier = createOccurrenceCounter();
   const plays: SourcePlay[] = [];

@@ -1,4 +1,4 @@
-import type { ScoringMode } from '../../../model';
+import { MAX_PARTICIPANTS, type ScoringMode } from '../../../model';
 import { computeWinners, getNameKey, parseScore } from '../../../rules';
 import { parsePlayerList } from '../cells/names';
 import { isCoop, parseFlag, parseKeyword, parseScoringMode } from '../cells/values';
@@ -13,6 +13,9 @@ export function applyResult(
   participants: SheetParticipant[],
   winnerRule: WinnerRule | null,
 ): ScoringMode | undefined {
+  // The play will be left out, and marking its winners would take quadratic time.
+  if (participants.length > MAX_PARTICIPANTS) return undefined;
+
   for (const participant of participants) {
     if (participant.place === 1) participant.isWinner ??= true;
   }
@@ -58,7 +61,7 @@ function markNamedWinners(rows: PlayRows, participants: SheetParticipant[]): voi
 function applyWinnerCell(cell: string, participants: SheetParticipant[]): boolean {
   const keyword = parseKeyword(cell);
   if (keyword === 'nobody') return true;
-  if (keyword === 'tie') return markWinners(participants.length === 2 ? participants : []);
+  if (keyword === 'tie') return markWinners(findTiedWinners(participants));
   if (participants.length === 0) {
     participants.push(...parsePlayerList(cell));
     return markWinners(participants);
@@ -74,20 +77,32 @@ function applyWinnerCell(cell: string, participants: SheetParticipant[]): boolea
   return unmatched.length === 0;
 }
 
-/** One participant of that name, else a team or role, else the only name that starts so. */
+/** One participant of that name, else a team, role or seat, else the only name that starts so. */
 function findWinners(name: string, participants: SheetParticipant[]): SheetParticipant[] {
   const nameKey = getNameKey(name);
   const namesakes = participants.filter((other) => getNameKey(other.name) === nameKey);
   const namesake = namesakes.find(({ isWinner }) => !isWinner) ?? namesakes[0];
   if (namesake) return [namesake];
 
-  const members = participants.filter(({ team, role }) =>
-    [team, role].some((side) => side && [nameKey, `team ${nameKey}`].includes(getNameKey(side))),
+  const labelKeys = [nameKey, `team ${nameKey}`, `player ${nameKey}`];
+  const members = participants.filter(({ team, role, seatHeader }) =>
+    [team, role, seatHeader].some((label) => label && labelKeys.includes(getNameKey(label))),
   );
   if (members.length > 0) return members;
 
   const abbreviated = participants.filter((other) => getNameKey(other.name).startsWith(nameKey));
   return abbreviated.length === 1 ? abbreviated : [];
+}
+
+/** Both of two players; of more, those who share the highest or lowest score, if only one is shared. */
+function findTiedWinners(participants: SheetParticipant[]): SheetParticipant[] {
+  if (participants.length === 2) return participants;
+  const scores = parseScores(participants) ?? [];
+  const [tie, otherTie] = (['highest', 'lowest'] as const)
+    .map((mode) => computeWinners(scores, mode))
+    .map((isBest) => participants.filter((_participant, index) => isBest[index]))
+    .filter((winners) => winners.length > 1);
+  return tie && (!otherTie || tie.length === participants.length) ? tie : [];
 }
 
 function markWinners(winners: SheetParticipant[]): boolean {
@@ -113,17 +128,22 @@ function markBestScores(
 ): ScoringMode | undefined {
   if (participants.every(({ score }) => score === undefined)) return undefined;
 
-  const scores: (string | null)[] = [];
-  for (const { score = '' } of participants) {
-    const result = parseScore(score);
-    // An unreadable number such as "1,200" could be the best score, so nobody is marked.
-    if (!result.ok && /\d/.test(score)) return mode;
-    scores.push(result.ok ? result.value : null);
-  }
+  const scores = parseScores(participants) ?? [];
   const isUnscored = scores.length > 1 && scores.every((score) => Number(score) === 0);
   const winners = isUnscored ? [] : computeWinners(scores, mode);
   participants.forEach((participant, index) => {
     participant.isWinner ??= winners[index];
   });
   return mode;
+}
+
+/** Undefined if a number such as "1,200" is unreadable, since it could be the best score. */
+function parseScores(participants: SheetParticipant[]): (string | null)[] | undefined {
+  const scores: (string | null)[] = [];
+  for (const { score = '' } of participants) {
+    const result = parseScore(score);
+    if (!result.ok && /\d/.test(score)) return undefined;
+    scores.push(result.ok ? result.value : null);
+  }
+  return scores;
 }

@@ -1,5 +1,5 @@
 import { findHeaderTerm, getHeaderKey, parseHeader } from '../cells/headers';
-import { type Column, findColumn, getColumnTitle } from '../mapping';
+import { type Column, findColumn, getColumnTitle, isAboutAuthor } from '../mapping';
 import { type DetailMeaning, isDetailMeaning, isSeatMeaning } from '../meanings';
 
 export interface DetailColumn extends Column {
@@ -31,9 +31,8 @@ export function arrangeSeats(columns: readonly Column[]): Seating {
   const details = columns.filter((column): column is DetailColumn =>
     isDetailMeaning(column.meaning),
   );
-  const hasOpponents = findColumn(columns, 'opponents') !== undefined;
   const hasResults = details.length > 0 || findColumn(columns, 'outcome') !== undefined;
-  const hasAuthor = hasOpponents || (seats.length === 0 && hasResults);
+  const hasAuthor = isAboutAuthor(columns) && (hasResults || seats.length > 0);
   const seating: Seating = { seats, hasAuthor, authorDetails: [], sharedDetails: [] };
 
   const seatsByKey = new Map(seats.map((seat) => [getSeatKey(seat), seat]));

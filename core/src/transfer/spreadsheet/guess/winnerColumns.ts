@@ -1,0 +1,58 @@
+import { type Grid, isMostly } from '../grid';
+import { findColumn, hasRowPerPlayer } from '../mapping';
+import {
+  type ColumnGuess,
+  isLanguageKnown,
+  listNameKeys,
+  listRepetitions,
+  listSeatColumns,
+  repeatsPlayers,
+} from './columnGuess';
+
+/**
+ * A "Winner" or "Loser" column either repeats names that the row already has, or is the only place
+ * where those players are named.
+ */
+export function guessWinnerColumns(columns: ColumnGuess[], rows: Grid): void {
+  const unplacedColumns = listSeatColumns(columns).filter(
+    ({ meaning }) => meaning !== 'placedPlayers',
+  );
+  const isRepeating = (column: ColumnGuess): boolean =>
+    repeatsPlayers(column, unplacedColumns, rows);
+
+  for (const column of columns) {
+    if (column.meaning === 'placedPlayers' && isRepeating(column)) {
+      column.meaning = column.qualifier === '1' ? 'winners' : 'labeledNote';
+    }
+  }
+
+  const winnerColumn = findColumn(columns, 'winners');
+  if (winnerColumn) {
+    const repetitions = listRepetitions(winnerColumn, unplacedColumns, rows);
+    const isUnseated = isMostly(repetitions, (isRepetition) => !isRepetition);
+    if (isUnseated && complementsSeats(winnerColumn, columns))
+      winnerColumn.meaning = 'placedPlayers';
+    return;
+  }
+  // In a known language, an unknown column of names is something else, such as "Picked by".
+  const column = columns
+    .filter(({ meaning, term }) => !meaning && (term === 'result' || !isLanguageKnown(columns)))
+    .find(isRepeating);
+  if (column) column.meaning = 'winners';
+}
+
+/** True if the other name columns hold the rest of the table. Teams and seat numbers do not count. */
+function complementsSeats(winnerColumn: ColumnGuess, columns: ColumnGuess[]): boolean {
+  const seatColumns = listSeatColumns(columns);
+  if (seatColumns.length === 0 || hasRowPerPlayer(columns)) return false;
+  if (findColumn(columns, 'opponents')) return false;
+  if (
+    seatColumns.every(
+      ({ meaning, header }) => meaning === 'placedPlayers' || /^other/i.test(header),
+    )
+  ) {
+    return true;
+  }
+  const nameKeys = new Set(seatColumns.flatMap(({ cells }) => cells.flatMap(listNameKeys)));
+  return isMostly(winnerColumn.cells.flatMap(listNameKeys), (nameKey) => nameKeys.has(nameKey));
+}
