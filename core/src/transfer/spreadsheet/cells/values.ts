@@ -36,8 +36,13 @@ export function parseKeyword(cell: string): Keyword | undefined {
 
 export function parseFlag(cell: string): boolean | undefined {
   const keyword = parseKeyword(cell);
-  if (keyword === 'yes' || keyword === 'won' || keyword === 'tie') return true;
+  if (keyword === 'yes' || keyword === 'won') return true;
   return keyword === 'no' || keyword === 'lost' ? false : undefined;
+}
+
+/** A player who tied is one of several winners. */
+export function parseWon(cell: string): boolean | undefined {
+  return parseKeyword(cell) === 'tie' || parseFlag(cell);
 }
 
 export function parsePlace(cell: string): { place: number; firstPlay?: true } | undefined {

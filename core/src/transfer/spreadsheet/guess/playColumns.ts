@@ -36,7 +36,7 @@ export function guessNameColumn(columns: ColumnGuess[]): void {
     ({ meaning, term, qualifier }) => (isDetailMeaning(meaning) || term === 'total') && !qualifier,
   );
   const hasGame = findColumn(columns, 'game') !== undefined;
-  if (!hasSeats && (hasGame || hasDetails)) nameColumn.meaning = 'player';
+  if (holdsText(nameColumn) && !hasSeats && (hasGame || hasDetails)) nameColumn.meaning = 'player';
   else if (!hasGame) nameColumn.meaning = 'game';
 }
 

@@ -1,6 +1,6 @@
 import type { SourceParticipant } from '../../source';
 import { isGuestName, splitValues } from '../cells/names';
-import { parseFlag, parsePlace, parseStartPlayer } from '../cells/values';
+import { parseFlag, parsePlace, parseStartPlayer, parseWon } from '../cells/values';
 import { parseExportedList } from '../exportFormat';
 import { type Column, getColumnTitle } from '../mapping';
 import type { DetailMeaning } from '../meanings';
@@ -31,7 +31,7 @@ const DETAIL_PARSERS: Record<DetailMeaning, DetailParser> = {
   username: (username) => ({ username }),
   playerId: (exportedId) => ({ exportedId }),
   place: parsePlace,
-  won: (cell) => wrapFlag('isWinner', parseFlag(cell)),
+  won: (cell) => wrapFlag('isWinner', parseWon(cell)),
   firstPlay: (cell) => wrapFlag('firstPlay', parseFlag(cell)),
   startPlayer: (cell) => wrapFlag('startPlayer', parseStartPlayer(cell)),
   scorePart: (score, column) => ({ scoreParts: [{ label: getColumnTitle(column), score }] }),
