@@ -1,6 +1,7 @@
 import { createHttpAuthClient, createHttpSyncTransport } from '@tracker/api';
 import { registerRootComponent } from 'expo';
 
+import { watchForAppUpdate } from './src/platform/appUpdate';
 import { DEFAULT_API_URL } from './src/platform/defaultApiUrl';
 import { createDeviceServices } from './src/platform/deviceServices';
 import { sessionStore } from './src/platform/sessionStore';
@@ -16,4 +17,6 @@ const account = baseUrl
     }
   : null;
 
-registerRootComponent(createApp({ ...createDeviceServices(), account }));
+registerRootComponent(
+  createApp({ ...createDeviceServices(), account, appUpdate: watchForAppUpdate() }),
+);

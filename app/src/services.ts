@@ -1,6 +1,8 @@
 import type { Clock, KeyValueStorage } from '@tracker/core/library';
 import type { AccountServices } from '@tracker/core/sync';
 
+import type { AppUpdate } from './platform/appUpdate.types';
+
 /** What the device provides, the same under every entry point. */
 export interface DeviceServices {
   storage: KeyValueStorage;
@@ -13,4 +15,6 @@ export interface DeviceServices {
 export interface AppServices extends DeviceServices {
   /** Null in a build that has no server address. */
   account: AccountServices | null;
+  /** Resolves once a newer release has been downloaded. */
+  appUpdate?: Promise<AppUpdate>;
 }

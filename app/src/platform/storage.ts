@@ -1,17 +1,43 @@
-import type { KeyValueStorage } from '@tracker/core/library';
-import { createMMKV } from 'react-native-mmkv';
+import { createMMKV, type MMKV } from 'react-native-mmkv';
 
-export function createStorage(): KeyValueStorage {
-  const mmkv = createMMKV({ id: 'library' });
+import type { CreateStorage } from './storage.types';
+import { type StorageEntry, writeInChunks } from './storageChunks';
+import {
+  beginTransaction,
+  commitTransaction,
+  readCommittedValues,
+  recoverJournal,
+  writeEntry,
+  writeJournaledChunk,
+} from './storageJournal';
+
+export const createStorage: CreateStorage = () => {
+  let instance: MMKV | undefined;
+
+  function getInstance(): MMKV {
+    // By default MMKV discards the whole file when its checksum fails.
+    return (instance ??= createMMKV({ id: 'library', recoveryStrategy: 'recover-on-error' }));
+  }
+
+  async function writeChunk(entries: StorageEntry[], chunkIndex: number): Promise<void> {
+    if (chunkIndex > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    writeJournaledChunk(getInstance(), entries, chunkIndex);
+  }
+
   return {
-    readAll: () =>
-      Promise.resolve(new Map(mmkv.getAllKeys().map((key) => [key, mmkv.getString(key) ?? '']))),
-    write(batch) {
-      for (const [key, value] of batch) {
-        if (value === null) mmkv.remove(key);
-        else mmkv.set(key, value);
+    readAll: () => new Promise((resolve) => resolve(readCommittedValues(getInstance()))),
+
+    async write(batch, onProgress) {
+      const mmkv = getInstance();
+      recoverJournal(mmkv);
+      if (batch.size === 1) {
+        for (const entry of batch) writeEntry(mmkv, entry);
+        onProgress?.(1);
+        return;
       }
-      return Promise.resolve();
+      beginTransaction(mmkv);
+      await writeInChunks(batch, writeChunk, onProgress);
+      commitTransaction(mmkv);
     },
   };
-}
+};

@@ -1,14 +1,71 @@
-import { type Library, openLibrary } from '@tracker/core/library';
-import { type ReactNode, useEffect, useState } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
 
 import { LibraryContext } from '../state/library';
-import { useServices } from '../state/services';
+import { Button } from '../ui/controls/Button';
+import { useDisplayFont } from '../ui/useDisplayFont';
+import { FailureScreen, MainLandmark } from './FailureScreen';
+import type { LibrarySession, LibrarySessionState } from './librarySession';
+import { LoadingScreen } from './LoadingScreen';
 
-export function LibraryLoader({ children }: { children: ReactNode }): ReactNode {
-  const services = useServices();
-  const [library, setLibrary] = useState<Library>();
+interface LibraryLoaderProps {
+  session: LibrarySession;
+  children: ReactNode;
+}
+
+/** Renders `children` once the library is open, and otherwise says why it is not. */
+export function LibraryLoader({ session, children }: LibraryLoaderProps): ReactNode {
+  const state = useSyncExternalStore(session.subscribe, session.getState);
+  const isFontReady = useDisplayFont();
+  const isLoading = state.status === 'loading' || !isFontReady;
+
   useEffect(() => {
-    void openLibrary(services).then(setLibrary);
-  }, [services]);
-  return library && <LibraryContext value={library}>{children}</LibraryContext>;
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
+
+  if (isLoading) return <LoadingScreen />;
+  if (state.status === 'ready') {
+    return <LibraryContext value={state.library}>{children}</LibraryContext>;
+  }
+  return (
+    <MainLandmark>
+      <LoadFailureScreen state={state} onReopen={session.reopen} />
+    </MainLandmark>
+  );
+}
+
+interface LoadFailureScreenProps {
+  state: Exclude<LibrarySessionState, { status: 'loading' | 'ready' }>;
+  onReopen: () => void;
+}
+
+function LoadFailureScreen({ state, onReopen }: LoadFailureScreenProps): ReactNode {
+  switch (state.status) {
+    case 'locked':
+      return (
+        <FailureScreen
+          title="Open in another tab"
+          message="Your plays can be open in one tab at a time, so that nothing gets overwritten."
+        >
+          <Button mode="contained" label="Use here" onPress={onReopen} />
+        </FailureScreen>
+      );
+    case 'newer-version':
+      return (
+        <FailureScreen
+          title="Update the app"
+          message="Your plays were saved by a newer version of the app. They are safe and unchanged, and will open once you update."
+        />
+      );
+    case 'unavailable':
+      return (
+        <FailureScreen
+          title="Couldn't open your plays"
+          message="This device's storage isn't available. Nothing has been deleted. Check that there is free space and, in a browser, that this site may store data."
+          error={state.error}
+        >
+          <Button mode="contained" label="Try again" onPress={onReopen} />
+        </FailureScreen>
+      );
+  }
 }

@@ -1,5 +1,4 @@
-import { BreeSerif_400Regular } from '@expo-google-fonts/bree-serif/400Regular';
-import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -12,13 +11,18 @@ import { AppNavigator } from '../navigation/AppNavigator';
 import type { AppServices } from '../services';
 import { ServicesContext } from '../state/services';
 import { SnackbarProvider } from '../ui/overlays/Snackbar';
-import { DISPLAY_FONT } from '../ui/theme';
 import { ThemeProvider } from '../ui/ThemeProvider';
 import { LibraryLoader } from './LibraryLoader';
+import { startLibrarySession } from './librarySession';
+import { RootErrorBoundary } from './ScreenErrorBoundary';
+import { UpdatePrompt } from './UpdatePrompt';
 
 export function createApp(services: AppServices): ComponentType {
+  // `LibraryLoader` hides it.
+  void SplashScreen.preventAutoHideAsync();
+  const session = startLibrarySession(services);
+
   return function App(): ReactNode {
-    useFonts({ [DISPLAY_FONT]: BreeSerif_400Regular });
     return (
       <ServicesContext value={services}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -26,13 +30,16 @@ export function createApp(services: AppServices): ComponentType {
             <ThemeProvider>
               <StatusBar style="light" />
               <SnackbarProvider>
-                <LibraryLoader>
-                  <CoverCleanup />
-                  <SyncProvider>
-                    <PickedFilesProvider>
-                      <AppNavigator />
-                    </PickedFilesProvider>
-                  </SyncProvider>
+                <LibraryLoader session={session}>
+                  <UpdatePrompt />
+                  <RootErrorBoundary>
+                    <CoverCleanup />
+                    <SyncProvider>
+                      <PickedFilesProvider>
+                        <AppNavigator />
+                      </PickedFilesProvider>
+                    </SyncProvider>
+                  </RootErrorBoundary>
                 </LibraryLoader>
               </SnackbarProvider>
             </ThemeProvider>

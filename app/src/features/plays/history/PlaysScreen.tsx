@@ -2,6 +2,7 @@ import { filterPlays, type PlayFilter } from '@tracker/core/stats';
 import { type ReactNode, useState } from 'react';
 
 import { useOpenScreen } from '../../../navigation/hooks';
+import { QuarantineNotice } from '../../../shell/QuarantineNotice';
 import { useLibraryView } from '../../../state/library';
 import { AddButton } from '../../../ui/controls/AddButton';
 import { Button } from '../../../ui/controls/Button';
@@ -32,6 +33,7 @@ export function PlaysScreen(): ReactNode {
       layout="fill"
       actions={onRefresh && [{ icon: 'refresh-cw', label: 'Refresh', onPress: onRefresh }]}
     >
+      <QuarantineNotice />
       <DraftList />
       {newestPlay && <HistoryFilters filter={filter} onChange={setFilter} />}
       <PlayList

@@ -1,0 +1,42 @@
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
+/** Name prefixes of the packages that ship ES modules or untranspiled source. */
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@shopify',
+  'lucide-react-native',
+  'color',
+  'immer',
+  'uuid',
+  'p-limit',
+  'yocto-queue',
+  'htmlparser2',
+  'entities',
+  'dom',
+];
+
+function createProject({ watchPlugins, ...preset }) {
+  const [transformer, options] = preset.transform[SCRIPT_PATTERN];
+  const babel = [transformer, { ...options, presets: ['babel-preset-expo'] }];
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    transform: { ...preset.transform, [SCRIPT_PATTERN]: babel, '\\.mjs$': babel },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  };
+}
+
+export default {
+  projects: [iosPreset, androidPreset].map(createProject),
+  // With a cold cache, a test transforms each lazily loaded module before it can run.
+  testTimeout: 180_000,
+};

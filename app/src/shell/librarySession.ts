@@ -1,0 +1,86 @@
+import {
+  type KeyValueStorage,
+  type Library,
+  type LibraryServices,
+  openLibrary,
+  removeExpiredKeptPlays,
+  UnsupportedStorageVersionError,
+} from '@tracker/core/library';
+
+import { acquireLibraryLock } from '../platform/libraryLock';
+
+export type LibrarySessionState =
+  | { status: 'loading' }
+  | { status: 'ready'; library: Library }
+  | { status: 'locked' }
+  | { status: 'newer-version' }
+  | { status: 'unavailable'; error: unknown };
+
+export interface LibrarySession {
+  getState: () => LibrarySessionState;
+  subscribe: (listener: () => void) => () => void;
+  /** Loads the library again, taking it from another browser tab if one holds it. */
+  reopen: () => void;
+}
+
+/** Starts to open the library. It outlives the React tree, which Android may mount again. */
+export function startLibrarySession({ storage, clock }: LibraryServices): LibrarySession {
+  const listeners = new Set<() => void>();
+  let state: LibrarySessionState = { status: 'loading' };
+  /** The storage as seen under the current lock; null while this instance holds none. */
+  let lockedStorage: KeyValueStorage | null = null;
+
+  function setState(nextState: LibrarySessionState): void {
+    state = nextState;
+    for (const listener of listeners) listener();
+  }
+
+  function handleLockStolen(): void {
+    lockedStorage = null;
+    setState({ status: 'locked' });
+  }
+
+  async function acquireStorage(shouldSteal: boolean): Promise<KeyValueStorage | null> {
+    if (!(await acquireLibraryLock({ shouldSteal, onStolen: handleLockStolen }))) return null;
+    // A library that has lost the lock is stale, and must not overwrite the new holder's data.
+    const fencedStorage: KeyValueStorage = {
+      readAll: () => storage.readAll(),
+      async write(batch, onProgress) {
+        if (lockedStorage !== fencedStorage) throw new Error('The library lock is no longer held');
+        await storage.write(batch, onProgress);
+      },
+    };
+    return fencedStorage;
+  }
+
+  async function loadLibrary(shouldSteal: boolean): Promise<LibrarySessionState> {
+    const heldStorage = (lockedStorage ??= await acquireStorage(shouldSteal));
+    if (!heldStorage) return { status: 'locked' };
+    const library = await openLibrary({ storage: heldStorage, clock });
+    if (lockedStorage !== heldStorage) return { status: 'locked' };
+    // Expired plays are already hidden, so a failed write only postpones their removal.
+    library.transact(removeExpiredKeptPlays).catch(() => undefined);
+    return { status: 'ready', library };
+  }
+
+  function startLoading({ shouldSteal }: { shouldSteal: boolean }): void {
+    setState({ status: 'loading' });
+    void loadLibrary(shouldSteal).catch(getFailureState).then(setState);
+  }
+
+  startLoading({ shouldSteal: false });
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    reopen: () => startLoading({ shouldSteal: true }),
+  };
+}
+
+function getFailureState(error: unknown): LibrarySessionState {
+  return error instanceof UnsupportedStorageVersionError
+    ? { status: 'newer-version' }
+    : { status: 'unavailable', error };
+}
