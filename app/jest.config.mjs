@@ -31,6 +31,9 @@ function createProject({ watchPlugins, ...preset }) {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     transform: { ...preset.transform, [SCRIPT_PATTERN]: babel, '\\.mjs$': babel },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    clearMocks: true,
+    // React Native's environment sets these itself, but Skia's does not.
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   };
 }

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { APP_DIRECTORY, createScratchDirectory, runExpo } from './expoCli';
+import { APP_DIRECTORY, createScratchDirectory, runExpoTool } from './expoCli';
 
 const PLATFORMS = ['ios', 'android'];
 const HERMES_BYTECODE_MAGIC = 'c61fbc03c103191f';
@@ -13,7 +13,7 @@ let outputDirectory: string;
 beforeAll(async () => {
   outputDirectory = await createScratchDirectory();
   const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  await runExpo(APP_DIRECTORY, [
+  await runExpoTool('expo', [
     'export',
     ...platformArgs,
     '--output-dir',

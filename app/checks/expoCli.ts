@@ -13,9 +13,10 @@ export async function createScratchDirectory() {
   return mkdtemp(join(parentDirectory, 'check-'));
 }
 
-export async function runExpo(projectDirectory: string, args: string[]) {
-  const { stdout } = await promisify(execFile)('expo', args, {
-    cwd: projectDirectory,
+/** Runs `command` offline in the app's directory, and resolves to its standard output. */
+export async function runExpoTool(command: string, args: string[]) {
+  const { stdout } = await promisify(execFile)(command, args, {
+    cwd: APP_DIRECTORY,
     env: {
       ...process.env,
       NODE_ENV: 'production',

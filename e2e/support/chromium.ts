@@ -2,6 +2,10 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
 
+/** A request that a test fails to intercept cannot leave the machine. */
+const LOOPBACK_ONLY_ARG =
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1';
+
 export function findChromium() {
   const { CHROMIUM_PATH } = process.env;
   const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : EXECUTABLE_NAMES)
@@ -12,5 +16,5 @@ export function findChromium() {
 }
 
 export function getChromiumLaunchOptions() {
-  return { executablePath: findChromium(), args: ['--disable-quic'] };
+  return { executablePath: findChromium(), args: ['--disable-quic', LOOPBACK_ONLY_ARG] };
 }

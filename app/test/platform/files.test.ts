@@ -1,0 +1,60 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { pickFiles } from '../../src/platform/pickFiles';
+import { shareFile } from '../../src/platform/shareFile';
+
+jest.mock('expo-document-picker');
+jest.mock('expo-sharing');
+
+describe('pickFiles', () => {
+  test('reads the copy that the picker made in the cache', async () => {
+    const { uri } = createCachedFile('picked', 'abc');
+    const asset = { name: 'plays.bgsplay', uri, lastModified: 0 };
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+
+    const [file] = await pickFiles();
+
+    expect(file).toMatchObject({ name: 'plays.bgsplay', sizeBytes: 3 });
+    expect([...((await file?.readBytes()) ?? [])]).toEqual([97, 98, 99]);
+  });
+
+  test('resolves to no files when the user cancels', async () => {
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+    expect(await pickFiles()).toEqual([]);
+  });
+});
+
+describe('shareFile', () => {
+  const backup = { name: 'backup.json', mimeType: 'application/json', content: '["Orléans"]' };
+
+  test('opens the share sheet on a file that holds the content', async () => {
+    await shareFile(backup);
+
+    const file = new File(Paths.cache, backup.name);
+    expect(shareAsync).toHaveBeenCalledWith(
+      file.uri,
+      expect.objectContaining({ mimeType: backup.mimeType }),
+    );
+    expect(await file.text()).toBe(backup.content);
+  });
+
+  test('replaces an earlier file of the same name', async () => {
+    const file = createCachedFile('earlier.json', 'a longer, earlier export');
+    await shareFile({ ...backup, name: file.name });
+    expect(await file.text()).toBe(backup.content);
+  });
+
+  test('rejects when the share sheet fails', async () => {
+    jest.mocked(shareAsync).mockRejectedValueOnce(new Error('No activity'));
+    await expect(shareFile(backup)).rejects.toThrow('No activity');
+  });
+});
+
+function createCachedFile(name: string, text: string) {
+  const file = new File(Paths.cache, name);
+  file.create();
+  file.write(text);
+  return file;
+}

@@ -1,0 +1,63 @@
+/** @jest-environment @shopify/react-native-skia/jestEnv.js */
+import { screen } from '@testing-library/react-native';
+import { createHttpAuthClient, createHttpSyncTransport } from '@tracker/api';
+import { createMemorySessionStore } from '@tracker/core/testing';
+
+import { SCREENS } from '../src/navigation/screens';
+import { launchApp, seedPhone } from './support/launchApp';
+import { ana, azul, januaryPlay, mosaic, records } from './support/records';
+
+const ROUTES: [screenName: string, path: string, heading: string | RegExp][] = [
+  ['Plays', 'plays', 'Plays'],
+  ['FilteredPlays', 'stats/history?title=Wins&filter={}', 'Wins'],
+  ['PlayDetail', `plays/play/${januaryPlay.id}`, 'Play'],
+  ['SharePlay', `plays/play/${januaryPlay.id}/share`, /^Share/],
+  ['LogPlay', 'plays/log-play', 'Log play'],
+  ['EditPlay', `plays/play/${januaryPlay.id}/edit`, 'Edit play'],
+
+  ['Collection', 'collection', 'Collection'],
+  ['GameDetail', `collection/game/${azul.id}`, 'Azul'],
+  ['AddGame', 'collection/add-game', 'Add game'],
+  ['EditGame', `collection/game/${azul.id}/edit`, 'Edit game'],
+  ['AddExpansion', `collection/game/${azul.id}/add-expansion`, 'Add expansion'],
+  ['EditExpansion', `collection/expansion/${mosaic.id}/edit`, 'Edit expansion'],
+  ['MergeGame', `collection/game/${azul.id}/merge`, /^Merge/],
+  ['Suggestions', 'collection/what-to-play', /^What/],
+
+  ['Players', 'players', 'Players'],
+  ['PlayerDetail', `players/player/${ana.id}`, 'Ana'],
+  ['PlayerGames', `players/player/${ana.id}/games`, /games/i],
+  ['AddPlayer', 'players/add-player', 'Add player'],
+  ['EditPlayer', `players/player/${ana.id}/edit`, 'Edit player'],
+  ['MergePlayer', `players/player/${ana.id}/merge`, /^Merge/],
+
+  ['Stats', 'stats', 'Stats'],
+  ['TopWinners', 'stats/top-winners', 'Top winners'],
+  ['HobbyNumbers', 'stats/hobby-numbers', /numbers/i],
+  ['PlayedGames', 'stats/played-games/all', /games/i],
+  ['OwnedGames', 'stats/owned-games/all', /owned/i],
+  ['YearInReview', 'stats/year/2024', /2024|review/],
+
+  ['Settings', 'settings', 'Settings'],
+  ['SignIn', 'settings/sign-in', 'Sign in'],
+  ['Import', 'settings/import', 'Import'],
+  ['Duplicates', 'settings/duplicates', /duplicates/i],
+  ['KeptPlays', 'settings/recently-deleted', 'Recently deleted'],
+];
+
+/** Signed out, so no request is sent. */
+const account = {
+  authClient: createHttpAuthClient({ baseUrl: '' }),
+  transport: createHttpSyncTransport({ baseUrl: '' }),
+  sessionStore: createMemorySessionStore(),
+};
+
+test('ROUTES lists every screen', () => {
+  expect(ROUTES.map(([screenName]) => screenName).sort()).toEqual(Object.keys(SCREENS).sort());
+});
+
+test.each(ROUTES)('%s opens from a link', async (_, path, heading) => {
+  await seedPhone(records);
+  await launchApp(path, { account });
+  expect(await screen.findAllByRole('heading', { name: heading })).not.toHaveLength(0);
+});
