@@ -136,7 +136,7 @@ test.describe('stored data', () => {
 });
 
 test('a screen whose code fails to download can be retried', async ({ app, page }) => {
-  const chunkPattern = '**/ImportScreen-*.js';
+  const chunkPattern = '**/transferChunk-*.js';
   await page.route(chunkPattern, (route) => route.abort());
   await app.open('/settings/import');
   await expect(app.getHeading('Something went wrong')).toBeVisible();
