@@ -11,6 +11,7 @@ import { AppNavigator } from '../navigation/AppNavigator';
 import type { AppServices } from '../services';
 import { ServicesContext } from '../state/services';
 import { SnackbarProvider } from '../ui/overlays/Snackbar';
+import { TouchBlockerProvider } from '../ui/overlays/TouchBlocker';
 import { ThemeProvider } from '../ui/ThemeProvider';
 import { LibraryLoader } from './LibraryLoader';
 import { startLibrarySession } from './librarySession';
@@ -36,7 +37,9 @@ export function createApp(services: AppServices): ComponentType {
                     <CoverCleanup />
                     <SyncProvider>
                       <PickedFilesProvider>
-                        <AppNavigator />
+                        <TouchBlockerProvider>
+                          <AppNavigator />
+                        </TouchBlockerProvider>
                       </PickedFilesProvider>
                     </SyncProvider>
                   </RootErrorBoundary>

@@ -2,13 +2,14 @@ import type { LibraryView, PlayFormValues } from '../library';
 import type { Play } from '../model';
 import { selectGame } from './game';
 import { createParticipant } from './participants';
+import { type PlayerGroup, removeArchivedPlayers } from './recents';
 import { haveEqualTeamResults } from './teams';
 
 /** What a new play starts from. An id that no longer resolves is ignored. */
 export interface NewPlayOptions {
   gameId?: string;
   /** Defaults to Me. */
-  playerIds?: string[];
+  playerIds?: PlayerGroup;
   /** The play that "Play again" copies. */
   repeatPlayId?: string;
 }
@@ -22,10 +23,9 @@ export function createNewPlayValues(
   const repeatedPlay = repeatPlayId === undefined ? undefined : view.findPlay(repeatPlayId);
   if (repeatedPlay) return createRepeatValues(view, repeatedPlay, nowMs, createId);
 
-  const players = new Set(playerIds.map((id) => view.getPlayer(id)));
-  const participants = [...players]
-    .filter(({ archived }) => !archived)
-    .map(({ id }) => createParticipant(createId(), id));
+  const participants = removeArchivedPlayers(view, playerIds).map((playerId) =>
+    createParticipant(createId(), playerId),
+  );
   const values = { ...createBlankValues(nowMs), participants };
   const game = gameId === undefined ? undefined : view.findGame(gameId);
   return game ? selectGame(values, game, { isNewPlay: true }) : values;

@@ -14,6 +14,11 @@ export function getGroupKey(group: PlayerGroup): string {
   return group.map(String).sort().join();
 }
 
+/** An id that does not resolve counts as archived. */
+export function removeArchivedPlayers(view: LibraryView, group: PlayerGroup): PlayerGroup {
+  return group.filter((playerId) => playerId === null || !view.getPlayer(playerId).archived);
+}
+
 export function listRecentGames(view: LibraryView): Game[] {
   return listRecentValues(
     view,
@@ -26,9 +31,8 @@ export function listRecentGames(view: LibraryView): Game[] {
 /** Groups of two or more, without their archived players. */
 export function listRecentGroups(view: LibraryView): PlayerGroup[] {
   function getGroup({ participants }: Play): PlayerGroup | undefined {
-    const group = participants
-      .map(({ playerId }) => playerId)
-      .filter((playerId) => playerId === null || !view.getPlayer(playerId).archived);
+    const playerIds = participants.map(({ playerId }) => playerId);
+    const group = removeArchivedPlayers(view, playerIds);
     return group.length > 1 ? group : undefined;
   }
   return listRecentValues(view, RECENT_GROUP_COUNT, getGroup, getGroupKey);

@@ -75,7 +75,7 @@ export function validateScore(text: string): string | undefined {
 }
 
 function validateGame(view: LibraryView, { values, originalPlay }: PlayDraft): string | undefined {
-  if (values.gameId === null) return 'Choose a game';
+  if (values.gameId === null) return 'Choose the game that you played';
   if (view.findGame(values.gameId) || values.gameId === originalPlay?.gameId) return undefined;
   return 'This game was deleted. Choose another';
 }

@@ -28,11 +28,11 @@ function normalizePlay(fields: Partial<Play>): Play {
 
 /** Leaves a tombstone and drops any unsaved edit; the play's content moves to the kept plays. */
 export function deletePlay(transaction: Transaction, playId: string): void {
+  transaction.draft.drafts.delete(playId);
   const play = transaction.state.plays.get(playId);
   if (play?.deletedAt !== null) return;
   const deletedAt = getTimestamp(transaction);
   editUnit(transaction, 'plays', { ...stripPlayContent(play), deletedAt });
-  transaction.draft.drafts.delete(playId);
 }
 
 /** Restores a kept version as a new local edit. A live version that it replaces is kept in turn. */

@@ -56,7 +56,9 @@ export function PlayFields({ playId, values }: PlayFieldsProps): ReactNode {
         time={values.time}
       />
       <RecentLocations location={values.location} />
-      <MoreDetails {...playValues}>{scoringMode !== 'none' && finishingOrderButton}</MoreDetails>
+      <MoreDetails {...playValues} firstParticipantId={participants[0]?.id}>
+        {scoringMode !== 'none' && finishingOrderButton}
+      </MoreDetails>
     </>
   );
 }

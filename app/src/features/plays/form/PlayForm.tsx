@@ -7,6 +7,7 @@ import { Button } from '../../../ui/controls/Button';
 import { Notice } from '../../../ui/layout/Notice';
 import { Screen } from '../../../ui/layout/Screen';
 import type { HeaderAction } from '../../../ui/layout/ScreenHeader';
+import { useBlockTouches } from '../../../ui/overlays/TouchBlocker';
 import { spacing } from '../../../ui/theme';
 import { DeletePlayDialog } from '../detail/DeletePlayDialog';
 import { DiscardDraftButton } from './drafts/DiscardDraft';
@@ -34,6 +35,7 @@ export function PlayForm({
   onSaved,
 }: PlayFormProps): ReactNode {
   const navigation = useStackNavigation();
+  const blockTouches = useBlockTouches();
   const { originalPlay } = initialDraft;
   const [isDeleting, setIsDeleting] = useState(false);
   const { scrollRef, contentRef, scrollIntoView } = useScrollIntoView();
@@ -59,7 +61,11 @@ export function PlayForm({
   ];
 
   // Leaving waits for the render that lifts `UnstoredDraftGuard`.
-  const leaveScreen = useEffectEvent(() => (status === 'saved' ? onSaved() : navigation.goBack()));
+  const leaveScreen = useEffectEvent(() => {
+    blockTouches();
+    if (status === 'saved') onSaved();
+    else navigation.goBack();
+  });
   useEffect(() => {
     if (status !== 'editing') leaveScreen();
   }, [status]);

@@ -8,7 +8,7 @@ export const playFormScreens = {
   LogPlay: {
     path: 'log-play',
     component: LogPlayScreen,
-    codecs: { playerIds: createJsonCodec(z.array(z.string()), []) },
+    codecs: { playerIds: createJsonCodec(z.array(z.string().nullable()), []) },
     hidesTabBar: true,
   },
   EditPlay: { path: 'play/:playId/edit', component: EditPlayScreen, hidesTabBar: true },

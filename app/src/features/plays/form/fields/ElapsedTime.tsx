@@ -24,7 +24,7 @@ export function ElapsedTime({ timer, style }: ElapsedTimeProps): ReactNode {
   const seconds = totalSeconds % secondsInMinute;
 
   return (
-    <Text role="timer" variant="titleMedium" style={style}>
+    <Text variant="titleMedium" style={style}>
       {[hours, ...[minutes, seconds].map((part) => String(part).padStart(2, '0'))].join(':')}
     </Text>
   );

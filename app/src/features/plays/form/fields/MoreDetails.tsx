@@ -1,10 +1,9 @@
 import type { PlayFormValues } from '@tracker/core/library';
-import { addScoreSheet, setDuration, setScoringMode } from '@tracker/core/playForm';
+import { setDuration, setScoringMode } from '@tracker/core/playForm';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLibraryView } from '../../../../state/library';
-import { Button } from '../../../../ui/controls/Button';
 import { ChoiceChips } from '../../../../ui/controls/ChoiceChips';
 import { Disclosure } from '../../../../ui/controls/Disclosure';
 import { SwitchRow } from '../../../../ui/controls/SwitchRow';
@@ -13,6 +12,7 @@ import { joinDetails } from '../../../../ui/format';
 import { SCORING_MODE_LABELS } from '../../../../ui/labels';
 import { Text } from '../../../../ui/Text';
 import { spacing } from '../../../../ui/theme';
+import { AddScoreSheetButton } from '../scores/AddScoreSheetButton';
 import { usePlayFormContext } from '../state/contexts';
 import { useExpandedState } from '../state/useExpandedState';
 import { ExpansionsField } from './ExpansionsField';
@@ -21,6 +21,7 @@ import { FormTextField } from './FormTextField';
 const FIELD_NAMES = ['expansionIds', 'duration', 'location', 'variant', 'notes'];
 
 interface MoreDetailsProps extends Omit<PlayFormValues, 'participants'> {
+  firstParticipantId: string | undefined;
   /** Further controls, after the fields. */
   children: ReactNode;
 }
@@ -50,7 +51,7 @@ export const MoreDetails = memo(function MoreDetails(props: MoreDetailsProps): R
   );
 });
 
-function DetailFields({ children, ...fields }: MoreDetailsProps): ReactNode {
+function DetailFields({ firstParticipantId, children, ...fields }: MoreDetailsProps): ReactNode {
   const { updateValues } = usePlayFormContext();
   const view = useLibraryView();
   const game = fields.gameId === null ? undefined : view.getGame(fields.gameId);
@@ -108,12 +109,8 @@ function DetailFields({ children, ...fields }: MoreDetailsProps): ReactNode {
         value={fields.resultIgnored}
         onChange={(resultIgnored) => setFields({ resultIgnored })}
       />
-      {fields.sheetLabels.length === 0 && (
-        <Button
-          icon="table"
-          label="Add score sheet"
-          onPress={() => updateValues((values) => addScoreSheet(values, game))}
-        />
+      {fields.sheetLabels.length === 0 && firstParticipantId !== undefined && (
+        <AddScoreSheetButton game={game} firstParticipantId={firstParticipantId} />
       )}
       {children}
     </View>

@@ -1,7 +1,7 @@
 import type { PlayTimer } from '@tracker/core/library';
 import { pauseTimer, startTimer, stopTimer } from '@tracker/core/playForm';
-import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../../../state/services';
 import { Button } from '../../../../ui/controls/Button';
@@ -14,29 +14,36 @@ import { ElapsedTime } from './ElapsedTime';
 export const TimerCard = memo(function TimerCard({ timer }: { timer: PlayTimer }): ReactNode {
   const { colors } = useAppTheme();
   const { clock } = useServices();
-  const { updateValues } = usePlayFormContext();
+  const { updateValues, scrollIntoView } = usePlayFormContext();
+  const ref = useRef<View>(null);
   const isPaused = timer.resumedAtMs === null;
   const toggleLabel = isPaused ? 'Resume' : 'Pause';
   const toggleTimer = isPaused ? startTimer : pauseTimer;
 
+  useEffect(() => {
+    if (ref.current) scrollIntoView(ref.current);
+  }, [scrollIntoView]);
+
   return (
-    <Card style={{ backgroundColor: colors.primaryContainer }}>
-      <Row isWrapping gap="xs" style={styles.row}>
-        <ElapsedTime timer={timer} style={styles.time} />
-        <Button
-          icon={isPaused ? 'play' : 'pause'}
-          label={toggleLabel}
-          accessibilityLabel={`${toggleLabel} timer`}
-          onPress={() => updateValues((values) => toggleTimer(values, clock.now()))}
-        />
-        <Button
-          icon="square"
-          label="Stop"
-          accessibilityLabel="Stop timer"
-          onPress={() => updateValues((values) => stopTimer(values, clock.now()))}
-        />
-      </Row>
-    </Card>
+    <View ref={ref} collapsable={false}>
+      <Card style={{ backgroundColor: colors.primaryContainer }}>
+        <Row isWrapping gap="xs" style={styles.row}>
+          <ElapsedTime timer={timer} style={styles.time} />
+          <Button
+            icon={isPaused ? 'play' : 'pause'}
+            label={toggleLabel}
+            accessibilityLabel={`${toggleLabel} timer`}
+            onPress={() => updateValues((values) => toggleTimer(values, clock.now()))}
+          />
+          <Button
+            icon="square"
+            label="Stop"
+            accessibilityLabel="Stop timer"
+            onPress={() => updateValues((values) => stopTimer(values, clock.now()))}
+          />
+        </Row>
+      </Card>
+    </View>
   );
 });
 

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLibraryView } from '../../../../state/library';
 import { interceptBackButton } from '../../../../ui/controls/backButton';
 import { IconButton } from '../../../../ui/controls/IconButton';
-import { formatNumber, joinDetails, NO_VALUE } from '../../../../ui/format';
+import { formatNumber, joinDetails } from '../../../../ui/format';
 import { Row } from '../../../../ui/layout/Row';
 import { Text } from '../../../../ui/Text';
 import { spacing } from '../../../../ui/theme';
@@ -65,7 +65,7 @@ function RunningSum({ text }: { text: string }): ReactNode {
   return (
     <Row gap="xs" role="status">
       <Text variant="titleMedium" numberOfLines={1} ellipsizeMode="head" style={styles.expression}>
-        {text.replaceAll('-', '−') || NO_VALUE}
+        {text.replaceAll('-', '−') || 'No score'}
       </Text>
       {sum !== null && (
         <Text variant="titleMedium" color="primary">{`= ${formatNumber(sum)}`}</Text>
