@@ -15,8 +15,10 @@ export type StackParams = {
   PlayDetail: { playId: string; isJustSaved?: boolean };
   LogPlay: (NewPlayOptions & { draftId?: string }) | undefined;
   EditPlay: { playId: string };
+  SharePlay: { playId: string };
 
   Collection: undefined;
+  Suggestions: undefined;
   GameDetail: { gameId: string };
   AddGame: { next?: 'log-play' } | undefined;
   EditGame: { gameId: string };

@@ -4,6 +4,7 @@ import { playFormScreens } from '../features/plays/form/screens';
 import { playScreens } from '../features/plays/screens';
 import { settingsScreens } from '../features/settings/screens';
 import { statsScreens } from '../features/stats/screens';
+import { yearInReviewScreens } from '../features/stats/yearInReview/screens';
 
 export const SCREENS = {
   ...playScreens,
@@ -11,5 +12,6 @@ export const SCREENS = {
   ...collectionScreens,
   ...playerScreens,
   ...statsScreens,
+  ...yearInReviewScreens,
   ...settingsScreens,
 };

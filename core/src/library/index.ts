@@ -1,4 +1,5 @@
 export * from './commands/clear';
+export * from './commands/covers';
 export * from './commands/games';
 export * from './commands/merge';
 export * from './commands/players';

@@ -1,6 +1,6 @@
 import type { LibraryView } from '../library';
 import { getYearRange } from '../rules';
-import { countPlays, type PlayCount } from './figures';
+import { compareWins, countPlays, type PlayCount } from './figures';
 import { listDistinctTexts } from './filterOptions';
 import { listPlayedGames } from './gameTallies';
 import { computeHIndex, listPlayDays, type PlayDay } from './hobby';
@@ -18,6 +18,8 @@ export interface YearInReview extends Overview {
   /** One of `playsPerMonth.months`: the earliest of equally busy months. */
   busiestMonth: MonthCount;
   topLocation: { location: string; plays: PlayCount } | null;
+  /** The first of Top winners; null when that place is tied or nobody has won. */
+  topWinner: PlayerRecord | null;
   /** Null with no Me, or when Me did not play that year. */
   myRecord: PlayerRecord | null;
 }
@@ -48,6 +50,12 @@ export function computeYearInReview(
     busiestMonth,
     topLocation:
       location === undefined ? null : { location, plays: countPlays(view, { ...range, location }) },
+    topWinner: findTopWinner(overview.topWinners.ranked),
     myRecord: overview.players.find(({ playerId }) => playerId === view.me?.id) ?? null,
   };
+}
+
+function findTopWinner([leader, runnerUp]: readonly PlayerRecord[]): PlayerRecord | null {
+  if (!leader || leader.overall.wins.count === 0) return null;
+  return runnerUp && compareWins(leader.overall, runnerUp.overall) === 0 ? null : leader;
 }

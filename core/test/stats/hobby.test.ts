@@ -73,8 +73,22 @@ describe('computeYearInReview', () => {
       busiestDay: { date: '2023-05-06' },
       busiestMonth: { startMs: Date.parse('2023-05-01T00:00:00Z'), count: 2 },
       topLocation: { location: 'Home' },
+      topWinner: { playerId: ana.id },
       myRecord: { overall: { winPercent: 67 } },
     });
+  });
+
+  it('names no top winner when the first place is tied', () => {
+    const duels = [
+      [ana, ben],
+      [ben, ana],
+      [ana, ben],
+      [ben, ana],
+    ];
+    const tiedView = createView(
+      duels.map((players) => outlineWin(players, { playedAt: '2023-05-06T12:00:00Z' })),
+    );
+    expect(computeYearInReview(tiedView, 2023, TODAY)?.topWinner).toBeNull();
   });
 
   it('is absent for a year without plays', () => {

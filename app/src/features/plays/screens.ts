@@ -4,6 +4,7 @@ import { createJsonCodec, type ScreenDefinitions } from '../../navigation/screen
 import { PlayDetailScreen } from './detail/PlayDetailScreen';
 import { FilteredPlaysScreen } from './history/FilteredPlaysScreen';
 import { PlaysScreen } from './history/PlaysScreen';
+import { SharePlayScreen } from './share/SharePlayScreen';
 
 export const playScreens = {
   Plays: { path: '', component: PlaysScreen },
@@ -13,4 +14,5 @@ export const playScreens = {
     codecs: { filter: createJsonCodec(playFilterSchema, {}) },
   },
   PlayDetail: { path: 'play/:playId', component: PlayDetailScreen },
+  SharePlay: { path: 'play/:playId/share', component: SharePlayScreen, hidesTabBar: true },
 } satisfies ScreenDefinitions;

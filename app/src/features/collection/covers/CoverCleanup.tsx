@@ -1,3 +1,4 @@
+import { reconcileCovers } from '@tracker/core/library';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
 
@@ -10,14 +11,19 @@ import { useLibrary, useLibraryState } from '../../../state/library';
  */
 export function CoverCleanup(): null {
   const library = useLibrary();
+  const games = useLibraryState((state) => state.games);
   const covers = useLibraryState((state) => state.covers);
   const isRemoteEnabled = useLibraryState((state) => state.preferences.areRemoteCoversEnabled);
+
+  useEffect(() => {
+    library.transact(reconcileCovers).catch(logFailure);
+  }, [library, games]);
 
   useEffect(() => {
     // As a transaction, it cannot run between a photo being written and its key being published.
     library
       .transact(({ state }) => coverStore.deletePhotosExcept(state.covers.values()))
-      .catch((error: unknown) => console.warn('Cover cleanup failed; it reruns at launch', error));
+      .catch(logFailure);
   }, [library, covers]);
 
   useEffect(() => {
@@ -25,4 +31,8 @@ export function CoverCleanup(): null {
   }, [isRemoteEnabled]);
 
   return null;
+}
+
+function logFailure(error: unknown): void {
+  console.warn('Cover cleanup failed and will run again at the next launch', error);
 }

@@ -55,7 +55,7 @@ export function GameFields({ gameId }: { gameId: string }): ReactNode {
         {...useFieldBinding<CollectionStatus>('game.status')}
       />
       <CoverField
-        game={{ id: gameId, name, coverUrl: storedGame?.coverUrl ?? null }}
+        game={{ id: gameId, name: name.trim() || '?', coverUrl: storedGame?.coverUrl ?? null }}
         {...useFieldBinding<CoverEdit>('coverEdit')}
       />
       <Disclosure label="More details" isExpanded={isExpanded} onChange={setIsExpanded}>

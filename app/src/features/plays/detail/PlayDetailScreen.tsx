@@ -42,6 +42,7 @@ function PlayDetail({
     <Screen
       title="Play"
       actions={[
+        { icon: 'share-2', label: 'Share', onPress: () => openScreen('SharePlay', { playId }) },
         { icon: 'pencil', label: 'Edit', onPress: () => openScreen('EditPlay', { playId }) },
         { icon: 'trash', label: 'Delete', onPress: () => setIsDeleting(true) },
       ]}

@@ -1,0 +1,108 @@
+import type { Game } from '@tracker/core/model';
+import { computeGameStats } from '@tracker/core/stats';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useOpenScreen } from '../../../navigation/hooks';
+import type { RouteProps } from '../../../navigation/screenDefinition';
+import { useLibraryView } from '../../../state/library';
+import { useViewQuery } from '../../../state/useViewQuery';
+import { Button } from '../../../ui/controls/Button';
+import { formatDuration, joinDetails } from '../../../ui/format';
+import { STATUS_LABELS } from '../../../ui/labels';
+import { Card } from '../../../ui/layout/Card';
+import { ListRow } from '../../../ui/layout/ListRow';
+import { NotFoundScreen } from '../../../ui/layout/NotFoundScreen';
+import { Row } from '../../../ui/layout/Row';
+import { Screen } from '../../../ui/layout/Screen';
+import { GameCover } from '../../../ui/records/GameCover';
+import { Text } from '../../../ui/Text';
+import { formatPlayerRange } from '../gameText';
+import { DeleteGameDialog } from './DeleteGameDialog';
+import { ExpansionsSection } from './ExpansionsSection';
+import { GameFacts } from './GameFacts';
+import { GameStatistics } from './GameStatistics';
+
+export function GameDetailScreen({ route }: RouteProps<'GameDetail'>): ReactNode {
+  const game = useLibraryView().findGame(route.params.gameId);
+  return game ? <GameDetail game={game} /> : <NotFoundScreen recordName="game" />;
+}
+
+function GameDetail({ game }: { game: Game }): ReactNode {
+  const gameId = game.id;
+  const view = useLibraryView();
+  const openScreen = useOpenScreen();
+  const stats = useViewQuery(computeGameStats, gameId);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const [lastPlay] = stats.recentPlays;
+
+  return (
+    <Screen
+      title="Game"
+      actions={[
+        { icon: 'pencil', label: 'Edit', onPress: () => openScreen('EditGame', { gameId }) },
+        { icon: 'trash', label: 'Delete', onPress: () => setIsDeleting(true) },
+      ]}
+    >
+      <GameHeading game={game} />
+      <Row isWrapping>
+        {lastPlay && (
+          <Button
+            mode="contained"
+            icon="repeat"
+            label="Play again"
+            onPress={() => openScreen('LogPlay', { repeatPlayId: lastPlay.id })}
+            style={styles.action}
+          />
+        )}
+        <Button
+          mode={lastPlay ? 'outlined' : 'contained'}
+          icon="plus"
+          label="Log play"
+          onPress={() => openScreen('LogPlay', { gameId })}
+          style={styles.action}
+        />
+      </Row>
+      {lastPlay && <GameStatistics stats={stats} />}
+      <ExpansionsSection gameId={gameId} expansions={stats.expansions} />
+      <GameFacts game={game} stats={stats} />
+      {view.games.size > 1 && (
+        <Card>
+          <ListRow
+            icon="merge"
+            title="Merge with another game"
+            onPress={() => openScreen('MergeGame', { gameId })}
+          />
+        </Card>
+      )}
+      {isDeleting && <DeleteGameDialog game={game} onDismiss={() => setIsDeleting(false)} />}
+    </Screen>
+  );
+}
+
+function GameHeading({ game }: { game: Game }): ReactNode {
+  const { name, status, playTimeMin } = game;
+  const boxDetails = joinDetails(
+    formatPlayerRange(game),
+    playTimeMin !== null && formatDuration(playTimeMin),
+  );
+  return (
+    <Row gap="lg">
+      <GameCover game={game} size={96} />
+      <View style={styles.headingText}>
+        <Text variant="headlineSmall" headingLevel={2}>
+          {name}
+        </Text>
+        <Text variant="labelLarge" color="primary">
+          {STATUS_LABELS[status]}
+        </Text>
+        {boxDetails !== '' && <Text color="onSurfaceVariant">{boxDetails}</Text>}
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+  headingText: { flex: 1 },
+});

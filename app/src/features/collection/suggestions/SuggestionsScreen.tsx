@@ -1,0 +1,100 @@
+import { type Suggestion, type SuggestionRequest, suggestGames } from '@tracker/core/stats';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useOpenScreen } from '../../../navigation/hooks';
+import { useLibraryView } from '../../../state/library';
+import { useLocalDay } from '../../../state/useLocalDay';
+import { Button } from '../../../ui/controls/Button';
+import { formatCount } from '../../../ui/format';
+import { EmptyState } from '../../../ui/layout/EmptyState';
+import { List } from '../../../ui/layout/List';
+import { ListRow } from '../../../ui/layout/ListRow';
+import { Screen } from '../../../ui/layout/Screen';
+import { GameCover } from '../../../ui/records/GameCover';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
+import { describeReason } from './reasonText';
+import { RequestFields } from './RequestFields';
+
+const EMPTY_REQUEST: SuggestionRequest = { playerIds: [], guestCount: 0, availableMinutes: null };
+
+export function SuggestionsScreen(): ReactNode {
+  const view = useLibraryView();
+  const openScreen = useOpenScreen();
+  const { today } = useLocalDay();
+  const [request, setRequest] = useState(EMPTY_REQUEST);
+  const deferredRequest = useDeferredValue(request);
+  const suggestions = useMemo(
+    () => suggestGames(view, deferredRequest, today),
+    [view, deferredRequest, today],
+  );
+
+  return (
+    <Screen title="What shall we play?" layout="fill">
+      <List
+        data={suggestions}
+        keyExtractor={({ game }) => game.id}
+        renderItem={({ item }) => <SuggestionRow suggestion={item} request={deferredRequest} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <RequestFields request={request} onChange={setRequest} />
+            {suggestions.length > 0 && (
+              <Text variant="titleLarge" headingLevel={2} aria-live="polite">
+                {formatCount(suggestions.length, 'game fits', 'games fit')}
+              </Text>
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            title="No owned game fits"
+            message="Allow more time, change who is here, or add a game that you own."
+          >
+            <Button mode="outlined" label="Add game" onPress={() => openScreen('AddGame')} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
+
+interface SuggestionRowProps {
+  suggestion: Suggestion;
+  request: SuggestionRequest;
+}
+
+function SuggestionRow({ suggestion: { game, reasons }, request }: SuggestionRowProps): ReactNode {
+  const view = useLibraryView();
+  const openScreen = useOpenScreen();
+  const gameId = game.id;
+  const playerIds = request.playerIds.length > 0 ? [...request.playerIds] : undefined;
+  return (
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <ListRow
+          title={game.name}
+          leading={<GameCover game={game} />}
+          onPress={() => openScreen('GameDetail', { gameId })}
+        >
+          {reasons.map((reason) => (
+            <Text key={reason.kind} variant="bodySmall" color="onSurfaceVariant">
+              {describeReason(view, reason)}
+            </Text>
+          ))}
+        </ListRow>
+      </View>
+      <Button
+        label="Log"
+        accessibilityLabel={`Log ${game.name}`}
+        onPress={() => openScreen('LogPlay', { gameId, playerIds })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: spacing.lg, paddingBottom: spacing.xs, gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1 },
+});
