@@ -10,6 +10,7 @@ import { FieldError } from '../ui/fields/Field';
 import { validateWithSchema } from '../ui/fields/formik';
 import { Screen, type ScreenProps } from '../ui/layout/Screen';
 import { ConfirmDialog } from '../ui/overlays/ConfirmDialog';
+import { useBlockTouches } from '../ui/overlays/TouchBlocker';
 import { useSingleFlight } from '../ui/useSingleFlight';
 import { useStackNavigation } from './hooks';
 
@@ -33,6 +34,7 @@ export function FormScreen<Values extends FormikValues, Output>({
 }: FormScreenProps<Values, Output>): ReactNode {
   const navigation = useStackNavigation();
   const runCommand = useCommand();
+  const blockTouches = useBlockTouches();
   const [isSaved, setIsSaved] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
@@ -48,7 +50,10 @@ export function FormScreen<Values extends FormikValues, Output>({
   usePreventRemove(form.dirty && !isSaved, ({ data }) => setBlockedAction(data.action));
 
   // Leaving waits for the render that lifts the guard above.
-  const leaveScreen = useEffectEvent(onSaved);
+  const leaveScreen = useEffectEvent(() => {
+    blockTouches();
+    onSaved();
+  });
   useEffect(() => {
     if (isSaved) leaveScreen();
   }, [isSaved]);

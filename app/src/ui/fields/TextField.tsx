@@ -62,8 +62,8 @@ export function TextField({ label, onChange, error, action, ...props }: TextFiel
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
   outline: { borderRadius: radius.control },
-  content: { minHeight: 48, minWidth: 0, paddingLeft: spacing.md },
+  content: { minHeight: 48, minWidth: 0, paddingHorizontal: spacing.md },
   multiline: { minHeight: 96, paddingTop: spacing.md, paddingBottom: spacing.md },
-  besideAction: { marginRight: MIN_TOUCH_SIZE, paddingRight: 0 },
+  besideAction: { marginRight: MIN_TOUCH_SIZE - spacing.md },
   action: { position: 'absolute', right: 0 },
 });
