@@ -5,8 +5,6 @@ import * as z from 'zod';
 const MIN_AUTH_SECRET_LENGTH = 16;
 const MAX_PORT = 65_535;
 
-export const portSchema = z.coerce.number().int().min(0).max(MAX_PORT);
-
 const listSchema = z
   .string()
   .transform((text) => text.split(',').map((item) => item.trim()))
@@ -20,7 +18,7 @@ const configSchema = z.object({
     .string()
     .min(MIN_AUTH_SECRET_LENGTH, `must have at least ${MIN_AUTH_SECRET_LENGTH} characters`),
   HOST: z.string().default('127.0.0.1'),
-  PORT: portSchema.default(3000),
+  PORT: z.coerce.number().int().min(0).max(MAX_PORT).default(3000),
   TRUSTED_PROXIES: listSchema.pipe(
     z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IPs or CIDR ranges')),
   ),
@@ -30,11 +28,12 @@ const configSchema = z.object({
 
 export type Config = z.output<typeof configSchema>;
 
+type Settings = Record<string, string | undefined>;
+
 export class ConfigError extends Error {}
 
 /** Throws a `ConfigError` that names each missing or invalid setting, and never its value. */
-export function parseConfig(environment: Record<string, string | undefined>): Config {
-  const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+export function parseConfig(settings: Settings): Config {
   const result = configSchema.safeParse(settings);
   if (result.success) return result.data;
 
@@ -45,7 +44,8 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
   throw new ConfigError(problems.join('; '));
 }
 
-/** Adds the settings in `.env`, if it exists, to `process.env`. The environment takes precedence. */
-export function loadEnvironmentFile(): void {
+/** The non-empty variables of the environment and, below those in precedence, of `.env`. */
+export function loadSettings(): Settings {
   if (existsSync('.env')) process.loadEnvFile('.env');
+  return Object.fromEntries(Object.entries(process.env).filter(([, value]) => value));
 }

@@ -1,4 +1,4 @@
-export { loadEnvironmentFile, portSchema } from './config';
+export { loadSettings } from './config';
 export { createPostgresServer } from './createPostgresServer';
 export { createServer, type ServerServices } from './createServer';
 export type { Mail, Mailer } from './mail/mailer';

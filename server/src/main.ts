@@ -5,15 +5,14 @@ import { fileURLToPath } from 'node:url';
 
 import type { FastifyInstance } from 'fastify';
 
-import { ConfigError, loadEnvironmentFile, parseConfig } from './config';
+import { ConfigError, loadSettings, parseConfig } from './config';
 import { createPostgresServer } from './createPostgresServer';
 import { createSmtpMailer } from './mail/smtpMailer';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 async function startServer(): Promise<void> {
-  loadEnvironmentFile();
-  const config = parseConfig(process.env);
+  const config = parseConfig(loadSettings());
   const server = await createPostgresServer({
     config,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
