@@ -7,7 +7,7 @@ import { createDeviceServices } from './src/platform/deviceServices';
 import { sessionStore } from './src/platform/sessionStore';
 import { createApp } from './src/shell/createApp';
 
-const baseUrl = (process.env.EXPO_PUBLIC_API_URL as string | undefined) || DEFAULT_API_URL;
+const baseUrl = process.env.EXPO_PUBLIC_API_URL || DEFAULT_API_URL;
 
 const account = baseUrl
   ? {

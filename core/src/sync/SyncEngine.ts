@@ -88,7 +88,7 @@ export class SyncEngine {
   sync(): Promise<void> {
     this.queuedSync ??= this.runExclusively(() => {
       this.queuedSync = null;
-      return this.runSync();
+      return this.runSync().finally(() => this.publishStatus());
     });
     return this.queuedSync;
   }
@@ -169,7 +169,6 @@ export class SyncEngine {
       this.failure = result.error;
       this.retryTimer.scheduleNext();
     }
-    this.publishStatus();
   }
 
   /** The failure of a task that the user asked for goes to the caller, and is not retried. */

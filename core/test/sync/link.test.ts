@@ -133,6 +133,18 @@ describe('Replace', () => {
     expect(listUnits(library.getState())).toEqual(listTestUnits(LOCAL_RECORDS));
   });
 
+  test('wipes nothing if it is canceled during the download', async () => {
+    const { library, engine, transport } = await startAwaitingChoice();
+    transport.pull.mockImplementationOnce(async () => {
+      engine.cancelActiveRun();
+      return buildPage(ACCOUNT_RECORDS);
+    });
+
+    await engine.replaceDevice();
+
+    expect(listUnits(library.getState())).toEqual(listTestUnits(LOCAL_RECORDS));
+  });
+
   test('wipes nothing if a play is saved during the download', async () => {
     const { library, engine, transport } = await startAwaitingChoice();
     const newPlay = buildGuestPlay('saved during the download');

@@ -8,12 +8,10 @@ import {
   buildReceipt,
   CURSOR,
   GAME,
-  logPlay,
   NEXT_CURSOR,
   signInAndSync,
   startEngine,
   startSyncedEngine,
-  waitForIdle,
 } from './harness';
 
 const EARLIER = '2024-01-01T00:00:00.000Z';

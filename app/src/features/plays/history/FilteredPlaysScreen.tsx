@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStackNavigation } from '../../../navigation/hooks';
 import type { RouteProps } from '../../../navigation/screenDefinition';
 import { useLibraryView } from '../../../state/library';
+import { useViewQuery } from '../../../state/useViewQuery';
 import { Button } from '../../../ui/controls/Button';
 import { formatCount, formatDateRange, joinDetails } from '../../../ui/format';
 import { EmptyState } from '../../../ui/layout/EmptyState';
@@ -13,7 +14,6 @@ import { Screen } from '../../../ui/layout/Screen';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { PlayList } from './PlayList';
-import { useViewQuery } from '../../../state/useViewQuery';
 
 const DEFAULT_PARAMS = { title: 'Plays', filter: {} };
 

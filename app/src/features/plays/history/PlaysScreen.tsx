@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useOpenScreen } from '../../../navigation/hooks';
 import { QuarantineNotice } from '../../../shell/QuarantineNotice';
 import { useLibraryView } from '../../../state/library';
+import { useViewQuery } from '../../../state/useViewQuery';
 import { AddButton } from '../../../ui/controls/AddButton';
 import { Button } from '../../../ui/controls/Button';
 import { Chip } from '../../../ui/controls/Chip';
@@ -16,7 +17,6 @@ import { DraftList } from '../form/drafts/DraftList';
 import { HistoryFilters } from './HistoryFilters';
 import { NoPlaysYet } from './NoPlaysYet';
 import { PlayList } from './PlayList';
-import { useViewQuery } from '../../../state/useViewQuery';
 
 export function PlaysScreen(): ReactNode {
   const view = useLibraryView();

@@ -7,9 +7,9 @@ import { WRITE_FAILED_MESSAGE } from '../../../state/useCommand';
 import { Button } from '../../../ui/controls/Button';
 import { formatCount } from '../../../ui/format';
 import { Card } from '../../../ui/layout/Card';
+import { ListRow } from '../../../ui/layout/ListRow';
 import { Notice } from '../../../ui/layout/Notice';
 import { Row } from '../../../ui/layout/Row';
-import { ListRow } from '../../../ui/layout/ListRow';
 import { Section } from '../../../ui/layout/Section';
 import { useSnackbar } from '../../../ui/overlays/Snackbar';
 import { Text } from '../../../ui/Text';
@@ -23,7 +23,6 @@ import {
 } from './messages';
 import { RejectedUnits } from './RejectedUnits';
 import { useSyncEngine, useSyncStatus } from './SyncProvider';
-import { useSyncRefresh } from './useSyncRefresh';
 
 export function AccountSection(): ReactNode {
   const engine = useSyncEngine();
@@ -78,7 +77,6 @@ function Account({ engine }: { engine: SyncEngine }): ReactNode {
 function StatusCard({ engine, status }: { engine: SyncEngine; status: SyncStatus }): ReactNode {
   const openScreen = useOpenScreen();
   const showSnackbar = useSnackbar();
-  const { onRefresh } = useSyncRefresh();
   const prompt = findSignInPrompt(status);
 
   async function signOut(): Promise<void> {
@@ -114,8 +112,13 @@ function StatusCard({ engine, status }: { engine: SyncEngine; status: SyncStatus
             onPress={() => openScreen('SignIn')}
           />
         )}
-        {onRefresh && (
-          <Button mode="contained-tonal" icon="refresh-cw" label="Sync now" onPress={onRefresh} />
+        {!prompt && (
+          <Button
+            mode="contained-tonal"
+            icon="refresh-cw"
+            label="Sync now"
+            onPress={() => engine.sync()}
+          />
         )}
         <Button
           label={status.kind === 'session-expired' ? 'Stay signed out' : 'Sign out'}

@@ -31,7 +31,8 @@ function StatusBanner({ engine }: { engine: SyncEngine }): ReactNode {
     const action = { label: prompt.actionLabel, onPress: (): void => openScreen('SignIn') };
     return <MessageBanner message={prompt.message} action={action} />;
   }
-  if (status.progress && !(status.failure && status.progress.unitCount === 0)) {
+  // A retry keeps the failure in view until it has transferred something.
+  if (status.progress && (!status.failure || status.progress.unitCount > 0)) {
     return (
       <View style={[styles.progress, { backgroundColor: colors.surface }]}>
         <SyncProgressBar progress={status.progress} />

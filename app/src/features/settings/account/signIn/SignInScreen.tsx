@@ -1,6 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { countDuplicates } from '@tracker/core/library';
 import type { SyncEngine, SyncStatus } from '@tracker/core/sync';
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
