@@ -73,12 +73,12 @@ describe('plays', () => {
 });
 
 describe('games and players', () => {
-  test('a name matches whatever its case and outer spaces', async () => {
-    const { library } = await openTestLibrary({ games: [buildGame('AZUL')] });
+  test('a name matches whatever its case and spacing', async () => {
+    const { library } = await openTestLibrary({ games: [buildGame('SKY TEAM')] });
     const { view } = await importFiles(library, [
-      buildBgStatsFile({ games: [{ name: ' Azul ' }] }),
+      buildBgStatsFile({ games: [{ name: ' Sky\u00a0 Team ' }] }),
     ]);
-    expect(listNames(view.games)).toEqual(['AZUL']);
+    expect(listNames(view.games)).toEqual(['SKY TEAM']);
   });
 
   test('a BoardGameGeek id matches under another name', async () => {

@@ -4,6 +4,7 @@ import {
   flattenUnits,
   getUnitKey,
   getUnitRef,
+  type ParticipantRow,
   type Unit,
   type UnitRef,
 } from '../../model';
@@ -12,12 +13,24 @@ export const BACKUP_FORMAT = 'board-game-session-tracker';
 export const BACKUP_VERSION = 1;
 
 export function serializeBackup(view: LibraryView, nowMs: number): string {
+  const changes = flattenUnits(listBackupUnits(view));
   return JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedAt: new Date(nowMs).toISOString(),
-    ...flattenUnits(listBackupUnits(view)),
+    ...changes,
+    participants: changes.participants.map(omitUnsetDetails),
   });
+}
+
+/** These rarely set fields would otherwise be a tenth of the file, whose size is limited. */
+function omitUnsetDetails(row: ParticipantRow): Partial<ParticipantRow> {
+  return {
+    ...row,
+    place: row.place ?? undefined,
+    role: row.role ?? undefined,
+    startPlayer: row.startPlayer || undefined,
+  };
 }
 
 /** Live and merged units, and every deleted unit that they refer to. */

@@ -13,6 +13,8 @@ const REQUIRED_COLUMNS = ['objectname', 'objectid', 'own'];
 const WISHLIST_COLUMNS = ['wishlist', 'preordered', 'want', 'wanttobuy', 'wanttoplay'];
 const STATUS_COLUMNS = ['own', 'prevowned', 'fortrade', ...WISHLIST_COLUMNS];
 const HEADER_SEARCH_ROW_COUNT = 20;
+/** What a spreadsheet program can add to a whole number, as in `8,203.00`. */
+const NUMBER_FORMATTING_PATTERN = /[.,]00?$|[\s.,]/g;
 
 export function readBggCollectionXml(root: XmlElement): ImportSource {
   return convertRows(listChildren(root, 'item').map(flattenItem));
@@ -69,7 +71,8 @@ function convertRows(rows: readonly CollectionRow[]): ImportSource {
 }
 
 function convertGame(name: string, row: CollectionRow): SourceGame {
-  const { objectid = '', itemtype = '', rating = '' } = row;
+  const { itemtype = '', rating = '' } = row;
+  const objectId = row.objectid?.replace(NUMBER_FORMATTING_PATTERN, '') ?? '';
   const statuses = listStatuses({
     owned: isAnyFlagSet(row, ['own']),
     previously_owned: isAnyFlagSet(row, ['prevowned']),
@@ -79,8 +82,8 @@ function convertGame(name: string, row: CollectionRow): SourceGame {
     name,
     // The second id records that the game has received its collection details.
     sourceIds: [
-      ...createSourceIds('bgg', objectid),
-      ...createSourceIds('bgg-collection', objectid),
+      ...createSourceIds('bgg', objectId),
+      ...createSourceIds('bgg-collection', objectId),
     ],
     isExpansion: /expansion/i.test(itemtype),
     copies: [

@@ -67,5 +67,5 @@ export function findChild(parent: XmlElement | undefined, name: string): XmlElem
 }
 
 export function getChildText(parent: XmlElement | undefined, name: string): string {
-  return findChild(parent, name)?.text.trim() ?? '';
+  return findChild(parent, name)?.text.trim().replace(/\r\n?/g, '\n') ?? '';
 }

@@ -1,6 +1,6 @@
 import type { LibraryView } from '@tracker/core/library';
 import { getCalendarDate } from '@tracker/core/rules';
-import { serializeBackup } from '@tracker/core/transfer/backup';
+import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES, serializeBackup } from '@tracker/core/transfer/backup';
 
 import { shareFile } from '../../../platform/shareFile';
 import type { SharedFile } from '../../../platform/shareFile.types';
@@ -13,11 +13,20 @@ type RunExport = () => Promise<boolean>;
 
 /** Needs neither navigation nor a lazy chunk, so it still works when a screen has crashed. */
 export function useExportBackup(): RunExport {
-  return useExport((view, nowMs) => ({
-    name: `board-game-backup-${getCalendarDate(nowMs)}.json`,
-    mimeType: 'application/json',
-    content: serializeBackup(view, nowMs),
-  }));
+  const showSnackbar = useSnackbar();
+  return useExport((view, nowMs) => {
+    const content = serializeBackup(view, nowMs);
+    if (content.length > MAX_FILE_BYTES) {
+      showSnackbar(
+        `This backup is over the ${MAX_FILE_MEGABYTES} MB that Import can read. Back up to an account as well.`,
+      );
+    }
+    return {
+      name: `board-game-backup-${getCalendarDate(nowMs)}.json`,
+      mimeType: 'application/json',
+      content,
+    };
+  });
 }
 
 export function useExportCsv(): RunExport {
