@@ -8,6 +8,11 @@ export const pickFiles: PickFiles = async () => {
   const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
   return (assets ?? []).map(({ name, uri }) => {
     const file = new File(uri);
-    return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    return { name, sizeBytes: file.size, readBytes: () => readAndDelete(file) };
   });
 };
+
+/** `file` is the picker's copy in the cache, which would otherwise outlive Delete all data. */
+function readAndDelete(file: File): Promise<Uint8Array> {
+  return file.bytes().finally(() => file.delete());
+}

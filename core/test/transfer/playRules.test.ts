@@ -53,6 +53,10 @@ describe('values', () => {
       ['0', '4'],
     ],
     [['0'], ['0']],
+    [
+      ['21,7', '5--2'],
+      ['21.7', '7'],
+    ],
   ])('the scores %j read as %j', async (scores, expectedScores) => {
     const { plays } = await importPlays({ players: scores.map((score) => ({ score })) });
     expect(plays[0]?.participants.map(({ score }) => score)).toEqual(expectedScores);

@@ -3,7 +3,8 @@ import { parseScore } from '../../rules';
 /** Null if `text` is blank, words or out of range. */
 export function readScore(text = ''): string | null {
   if (text === '') return null;
-  const result = parseScore(text);
+  // BG Stats stores a sum as it was keyed in, including the subtraction of a negative number.
+  const result = parseScore(text.replace(/(\d)--(?=\d)/g, '$1+'));
   return result.ok ? result.value : null;
 }
 

@@ -60,7 +60,8 @@ export async function readBgStats(
   });
 
   const leftBehind = { Photos: String(photoCount), Challenges: String(file.challenges.length) };
-  for (const subject of formatNoteLines(leftBehind)) notices.push({ kind: 'left-behind', subject });
+  const subject = formatNoteLines(leftBehind).join(', ');
+  if (subject) notices.push({ kind: 'left-behind', subject });
 
   return {
     games: [...catalog.games.values()],
@@ -129,7 +130,7 @@ function convertScoreSheet(
     return section.rows.map(({ label, negative, scores }) => ({
       label: [prefix, label].filter(Boolean).join(': '),
       isNegative: negative,
-      scores: columnKeys.map((key = '') => scores[key] ?? ''),
+      scores: columnKeys.map((key = '') => scores.get(key) ?? ''),
     }));
   });
 }

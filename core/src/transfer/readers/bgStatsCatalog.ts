@@ -81,7 +81,7 @@ function convertGames(rows: BgStatsGame[], tags: BgStatsCatalog['tags']): Map<st
 function convertGame(row: BgStatsGame, tags: BgStatsCatalog['tags']): SourceGame {
   return {
     id: row.uuid,
-    name: row.name,
+    name: row.name.trim() || row.bggName,
     sourceIds: [...createSourceIds('bgstats', row.uuid), ...createSourceIds('bgg', row.bggId)],
     isExpansion: row.isExpansion && !row.isBaseGame,
     scoringMode: getScoringMode(row),

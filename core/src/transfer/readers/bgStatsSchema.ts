@@ -86,6 +86,7 @@ export const bgStatsGameSchema = z.object({
   uuid: text,
   name: text,
   bggId: text,
+  bggName: text,
   urlThumb: text,
   cooperative: flag,
   highestWins: flag.prefault(true),
@@ -115,12 +116,15 @@ const playerScoreSchema = z.object({
   metaData: createEmbeddedSchema(z.object({ scoreUuid: text })),
 });
 
+const sheetCellsSchema = z
+  .record(z.string(), text)
+  .catch({})
+  .transform((cells) => new Map(Object.entries(cells)));
+
 const sheetSectionsSchema = createListSchema(
   z.object({
     label: text,
-    rows: createListSchema(
-      z.object({ label: text, negative: flag, scores: z.record(z.string(), text).catch({}) }),
-    ),
+    rows: createListSchema(z.object({ label: text, negative: flag, scores: sheetCellsSchema })),
   }),
 );
 

@@ -18,9 +18,6 @@ export function ImportChoices({ plan, options, onChange }: ImportChoicesProps): 
   const { fallbackDay = '', shouldRestoreDeletedPlays = false } = options;
   return (
     <>
-      {plan.counts.plays.added > 0 && (
-        <MeChooser plan={plan} onChange={(meId) => onChange({ ...options, meId })} />
-      )}
       {plan.undatedPlayCount > 0 && (
         <Card isPadded>
           <Text variant="bodyLarge">
@@ -42,6 +39,9 @@ export function ImportChoices({ plan, options, onChange }: ImportChoicesProps): 
             onChange={(value) => onChange({ ...options, shouldRestoreDeletedPlays: value })}
           />
         </Card>
+      )}
+      {plan.counts.plays.added > 0 && (
+        <MeChooser plan={plan} onChange={(meId) => onChange({ ...options, meId })} />
       )}
     </>
   );

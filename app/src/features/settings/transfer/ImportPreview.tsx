@@ -103,6 +103,7 @@ export function ImportPreview({
     <Screen title="Import" footer={renderFooter()}>
       <RefusedFileNotices files={input.refusedFiles} />
       <FileSummary input={input} plan={plan} />
+      <ImportChoices plan={plan} options={options} onChange={setOptions} />
       {sheets.map(({ name, grid, mapping }, index) => (
         <Section key={index} title={sheets.length > 1 ? `Columns of ${name}` : 'Columns'}>
           <SheetMappingEditor
@@ -113,7 +114,6 @@ export function ImportPreview({
         </Section>
       ))}
       <SamplePlays view={plan.sampleView} />
-      <ImportChoices plan={plan} options={options} onChange={setOptions} />
       {plan.hasRemoteCovers && (
         <Card isPadded>
           <RemoteCoversRow value={areRemoteCoversEnabled} onChange={setAreRemoteCoversEnabled} />

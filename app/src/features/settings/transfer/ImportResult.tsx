@@ -37,7 +37,7 @@ export function ImportResult({ receipt, canUndo }: ImportResultProps): ReactNode
     try {
       await library.transact((transaction) => undoImport(transaction, receipt), setUndoProgress);
       showSnackbar('Import undone');
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       showSnackbar(describeImportError(error));
       setUndoProgress(null);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   type ImportFile,
   type ImportInput,
@@ -5,7 +6,6 @@ import {
   type ProgressReporter,
   readFiles,
 } from '@tracker/core/transfer';
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 
 import { Button } from '../../../ui/controls/Button';
