@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Row } from '../layout/Row';
-import { MEEPLE_PATH } from '../Meeples';
+import { MEEPLE_PATH } from '../meeplePath';
 import { Text, type TextProps } from '../Text';
 import { spacing, useAppTheme } from '../theme';
 
