@@ -76,11 +76,8 @@ export class SyncRun {
     });
   }
 
-  pushUnits(units: readonly Unit[]): Promise<SyncResult<PushReceipt>> {
-    const { lastPulledAt } = this.state.syncState;
-    return this.sendRequest((token) =>
-      this.transport.push(token, flattenUnits(units), lastPulledAt),
-    );
+  pushUnits(units: readonly Unit[], since: string | null): Promise<SyncResult<PushReceipt>> {
+    return this.sendRequest((token) => this.transport.push(token, flattenUnits(units), since));
   }
 
   pullPage(since: string | null): Promise<SyncResult<PullPage>> {

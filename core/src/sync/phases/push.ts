@@ -2,18 +2,27 @@ import type { Transaction } from '../../library';
 import { countUnitRows, getUnitKey, getUnitRef, type RejectedUnit, type Unit } from '../../model';
 import { dispatchAccountEvent } from '../accountEvents';
 import { listSendableUnits } from '../queue';
-import { SyncError, type SyncRun } from '../SyncRun';
+import { SyncError, type SyncResult, type SyncRun } from '../SyncRun';
+import type { PushReceipt } from '../transport';
 
 export const DEFAULT_BATCH_ROWS = 4000;
 export const REDUCED_BATCH_ROWS = 200;
 
 const TOO_LARGE_REASON = 'Too large for the server';
 
+interface SentBatch {
+  units: readonly Unit[];
+  rejected: readonly RejectedUnit[];
+  /** The cursor past this batch, if the server gave one. */
+  cursor?: string;
+}
+
 /** Sends the queue in batches of whole units, and acknowledges each batch as it is accepted. */
 export async function pushPendingUnits(run: SyncRun, initialMaxRows: number): Promise<void> {
   const units = listSendableUnits(run.state);
   let maxRows = initialMaxRows;
   let sentCount = 0;
+  let sentBatch: SentBatch | null = null;
 
   while (sentCount < units.length) {
     const batch = takeBatch(units, sentCount, maxRows);
@@ -24,10 +33,15 @@ export async function pushPendingUnits(run: SyncRun, initialMaxRows: number): Pr
         totalUnitCount: units.length,
       });
     }
-    const outcome = await pushBatch(run, batch);
-    if (outcome === 'acknowledged') sentCount += batch.length;
+    // This batch uploads while the previous one is acknowledged.
+    const request = run.pushUnits(batch, sentBatch?.cursor ?? run.state.syncState.lastPulledAt);
+    if (sentBatch) await acknowledgeBatch(run, sentBatch);
+
+    sentBatch = readPushResult(batch, await request);
+    if (sentBatch) sentCount += batch.length;
     else maxRows = reduceRowLimit(batch);
   }
+  if (sentBatch) await acknowledgeBatch(run, sentBatch);
 }
 
 /** Takes at least one unit, even if that unit alone exceeds `maxRows`. */
@@ -47,26 +61,22 @@ function reduceRowLimit(oversizedBatch: readonly Unit[]): number {
   return rowCount > REDUCED_BATCH_ROWS ? REDUCED_BATCH_ROWS : Math.floor(rowCount / 2);
 }
 
-async function pushBatch(
-  run: SyncRun,
-  batch: readonly Unit[],
-): Promise<'acknowledged' | 'too-large'> {
-  const result = await run.pushUnits(batch);
-  if (result.ok) {
-    const { rejected, serverTime: cursor } = result.value;
-    await run.transact((transaction) => {
-      acknowledgeUnits(transaction, batch, rejected);
-      if (cursor) dispatchAccountEvent(transaction, { type: 'cursor-advanced', cursor });
-    });
-    return 'acknowledged';
-  }
-
+/** Null if `units` was too large for one request and can be split. */
+function readPushResult(units: readonly Unit[], result: SyncResult<PushReceipt>): SentBatch | null {
+  if (result.ok) return { units, rejected: result.value.rejected, cursor: result.value.serverTime };
   if (result.error.kind !== 'payload-too-large') throw new SyncError(result.error);
-  if (batch.length > 1) return 'too-large';
+  if (units.length > 1) return null;
+  return {
+    units,
+    rejected: units.map((unit) => ({ ...getUnitRef(unit), reason: TOO_LARGE_REASON })),
+  };
+}
 
-  const rejected = batch.map((unit) => ({ ...getUnitRef(unit), reason: TOO_LARGE_REASON }));
-  await run.transact((transaction) => acknowledgeUnits(transaction, batch, rejected));
-  return 'acknowledged';
+function acknowledgeBatch(run: SyncRun, { units, rejected, cursor }: SentBatch): Promise<void> {
+  return run.transact((transaction) => {
+    acknowledgeUnits(transaction, units, rejected);
+    if (cursor) dispatchAccountEvent(transaction, { type: 'cursor-advanced', cursor });
+  });
 }
 
 function acknowledgeUnits(
