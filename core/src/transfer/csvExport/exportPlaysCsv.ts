@@ -46,7 +46,6 @@ function listPlayRows(view: LibraryView, play: ResolvedPlay): ExportRow[] {
     'Game ID': play.gameId,
   };
   return play.participants.map((participant, index) => ({
-    ...playCells,
     Player: participant.playerId === null ? 'Guest' : view.getPlayer(participant.playerId).name,
     Score: participant.score === null ? null : Number(participant.score),
     Rank: ranks[index] ?? null,
@@ -58,6 +57,7 @@ function listPlayRows(view: LibraryView, play: ResolvedPlay): ExportRow[] {
     'Start player': formatFlag(participant.startPlayer),
     'Score sheet': formatScoreParts(play, index),
     'Player ID': participant.playerId,
+    ...playCells,
   }));
 }
 

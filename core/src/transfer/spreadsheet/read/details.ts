@@ -1,4 +1,4 @@
-import type { SourceParticipant } from '../../source';
+import type { SourceEntity, SourceParticipant } from '../../source';
 import { isGuestName, splitValues } from '../cells/names';
 import { parseFlag, parsePlace, parseStartPlayer, parseWon } from '../cells/values';
 import { parseExportedList } from '../exportFormat';
@@ -83,8 +83,17 @@ function parseScorePart(text: string): ScorePart {
 }
 
 export function convertParticipant(participant: SheetParticipant): SourceParticipant {
-  const { name, username = '', exportedId, seatHeader, scoreParts, ...fields } = participant;
-  if (exportedId) return { ...fields, player: { name, id: exportedId } };
+  const { score, isWinner, place, team, role, firstPlay, startPlayer } = participant;
+  const player = identifyPlayer(participant);
+  return { player, score, isWinner, place, team, role, firstPlay, startPlayer };
+}
+
+function identifyPlayer({
+  name,
+  username = '',
+  exportedId,
+}: SheetParticipant): SourceEntity | null {
+  if (exportedId) return { name, id: exportedId };
   const playerName = name || username;
-  return { ...fields, player: isGuestName(playerName) ? null : { name: playerName } };
+  return isGuestName(playerName) ? null : { name: playerName };
 }

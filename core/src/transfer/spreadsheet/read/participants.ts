@@ -36,7 +36,7 @@ function readSeat(row: SheetRow, seat: Seat): SheetParticipant[] {
   const { column, place } = seat;
   if (isPlayerColumnMeaning(column.meaning)) return readPlayerColumn(row, seat, column.meaning);
   if (column.meaning === 'player') {
-    return readSingleName(row, seat).map((player) => ({ ...player, seatHeader: column.header }));
+    return readSingleName(row, seat).map((player) => ({ seatHeader: column.header, ...player }));
   }
 
   const cell = row.getCell(column);
@@ -46,7 +46,7 @@ function readSeat(row: SheetRow, seat: Seat): SheetParticipant[] {
     return [];
   }
   const team = column.meaning === 'teamPlayers' ? getColumnTitle(column) : undefined;
-  return parsePlayerList(cell).map((player) => ({ ...player, place, team }));
+  return parsePlayerList(cell).map((player) => ({ place, team, ...player }));
 }
 
 function readPlayerColumn(
