@@ -52,7 +52,7 @@ export function mergeGames(transaction: Transaction, request: MergeRequest): Mer
 
 function combineGames(survivor: Game, duplicate: Game): Game {
   const statuses = [survivor.status, duplicate.status];
-  // The bounds are taken as a pair, since one from each game could put the minimum over the maximum.
+  // Taken as a pair, since a bound from each game could put minPlayers over maxPlayers.
   const hasPlayerRange = survivor.minPlayers !== null || survivor.maxPlayers !== null;
   const { minPlayers, maxPlayers } = hasPlayerRange ? survivor : duplicate;
   return {

@@ -1,7 +1,7 @@
-/** Comma-separated phrases for each value, which is how word lists are written in this folder. */
-export type Vocabulary<Value extends string> = Record<Value, string>;
+/** Comma-separated phrases for each value. */
+type Vocabulary<Value extends string> = Record<Value, string>;
 
-/** Inverts `vocabulary` into a map from each phrase, in the form `getKey` gives it, to its value. */
+/** Inverts `vocabulary` into a map from `getKey(phrase)` to the phrase's value. */
 export function indexVocabulary<Value extends string>(
   vocabulary: Vocabulary<Value>,
   getKey: (phrase: string) => string,

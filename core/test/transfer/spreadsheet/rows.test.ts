@@ -42,7 +42,7 @@ describe('a bad row', () => {
     expect(plan.notices).toContainEqual({ kind, subject: expect.stringMatching(/^Row 3: /) });
   });
 
-  it('does not swallow the rows after a stray quotation mark', async () => {
+  it('does not affect the rows after a stray quotation mark', async () => {
     const { summaries } = await importSheet([HEADER, '2024-01-14,"Go,1,2,Bo', ...LINES.slice(1)]);
     expect(summaries).toEqual(['2024-01-14 "Go: Ada 1, Bo 2 won', ...SUMMARIES]);
   });

@@ -32,7 +32,7 @@ function chooseDelimiter(text: string): string {
   return best?.delimiter ?? ',';
 }
 
-/** A stray quotation mark would swallow the rows after it, so its line is split as plain text. */
+/** A stray quotation mark would make the following rows one field, so its line is split as is. */
 function parseRows(text: string, delimiter: string): Grid {
   let rows: string[][] = [];
   let remainingText = text;

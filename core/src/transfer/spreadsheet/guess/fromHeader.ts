@@ -58,7 +58,7 @@ export function guessFromHeader(column: ColumnGuess): ColumnMeaning | undefined 
   return typeof rule === 'function' ? rule(column) : rule;
 }
 
-/** Digits suffice: dates in an unknown form are then listed, and not dropped without a word. */
+/** Digits suffice: dates in an unknown format are then reported instead of ignored. */
 function guessDate({ cells }: ColumnGuess): ColumnMeaning {
   return cells.some((cell) => /\d/.test(cell) && !isPlace(cell)) ? 'date' : 'labeledNote';
 }

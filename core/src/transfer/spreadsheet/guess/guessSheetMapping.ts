@@ -1,7 +1,7 @@
 import type { Result } from '../../../model';
 import { ImportError } from '../../ImportError';
 import { isWrittenDate } from '../cells/dates';
-import { findHeaderTerm, getHeaderKey, parseHeader } from '../cells/headers';
+import { findHeaderTerm, getHeaderKey } from '../cells/headers';
 import { isSummaryRow } from '../cells/summaryRows';
 import { EXPORT_COLUMNS, type ExportHeader } from '../exportFormat';
 import { type Grid, isMostly, listFilledCells, SAMPLE_SIZE, sampleColumns } from '../grid';

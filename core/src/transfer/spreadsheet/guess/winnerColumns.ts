@@ -41,7 +41,7 @@ export function guessWinnerColumns(columns: ColumnGuess[], rows: Grid): void {
   if (column) column.meaning = 'winners';
 }
 
-/** True if the other name columns hold the rest of the table. Teams and seat numbers do not count. */
+/** True if the winners are players, and the other name columns hold the remaining players. */
 function complementsSeats(winnerColumn: ColumnGuess, columns: ColumnGuess[]): boolean {
   const seatColumns = listSeatColumns(columns);
   if (seatColumns.length === 0 || hasRowPerPlayer(columns)) return false;

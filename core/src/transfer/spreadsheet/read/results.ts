@@ -7,7 +7,7 @@ import type { SheetParticipant } from './details';
 import { findRowWith, type PlayRows } from './playRows';
 import type { SheetRow } from './SheetRow';
 
-/** Marks the winners among `participants`, and returns the scoring mode if the sheet implies one. */
+/** Marks the winners among `participants`. Returns the scoring mode if the sheet implies one. */
 export function applyResult(
   rows: PlayRows,
   participants: SheetParticipant[],
@@ -94,7 +94,7 @@ function findWinners(name: string, participants: SheetParticipant[]): SheetParti
   return abbreviated.length === 1 ? abbreviated : [];
 }
 
-/** Both of two players; of more, those who share the highest or lowest score, if only one is shared. */
+/** Both of two players; of more, those tied at the top or the bottom, unless both are tied. */
 function findTiedWinners(participants: SheetParticipant[]): SheetParticipant[] {
   if (participants.length === 2) return participants;
   const scores = parseScores(participants) ?? [];

@@ -24,6 +24,8 @@ export function fillSharedDates(grid: Grid, layout: SheetLayout, notices: Import
     lastDate = date || lastDate;
     if (date || !lastDate || !readCell(row, gameIndex)) return row;
     notices.push({ kind: 'shared-date', subject: `Row ${rowIndex + 1}: ${lastDate}` });
-    return row.map((cell, index) => (index === dateIndex ? lastDate : cell));
+    const datedRow = [...row];
+    datedRow[dateIndex] = lastDate;
+    return datedRow;
   });
 }

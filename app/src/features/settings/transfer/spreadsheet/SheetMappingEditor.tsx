@@ -26,7 +26,7 @@ interface SheetMappingEditorProps {
   onChange: (mapping: SheetMapping) => void;
 }
 
-/** The questions that a spreadsheet leaves open, and the changeable meaning of each filled column. */
+/** A spreadsheet's open questions, and the changeable meaning of each filled column. */
 export function SheetMappingEditor({
   grid,
   mapping,
