@@ -20,7 +20,7 @@ const AWKWARD_TEXTS = ['=1+1', "'=x", '-', '—', '@a', 'Guest', 'Total', 'None'
 
 const textArbitrary = fc
   .oneof(
-    fc.constantFrom(...AWKWARD_TEXTS, 'Ada (2)', 'Mum & Dad', '011', 'Zoë'),
+    fc.constantFrom(...AWKWARD_TEXTS, 'Ada (2)', 'Mum & Dad', '011', 'A\r\nB', 'Zoë'),
     fc.string({ maxLength: 8 }),
   )
   .map((text) => text.trim())

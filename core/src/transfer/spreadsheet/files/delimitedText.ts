@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { ImportError } from '../../ImportError';
 import { countKnownHeaders } from '../cells/headers';
-import type { Grid } from '../grid';
+import type { Grid, Row } from '../grid';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const PREVIEW_LENGTH = 20_000;
@@ -14,8 +14,9 @@ const FULL_ROW_COUNT = 10;
 
 /** Parses CSV or TSV text, whichever of the usual delimiters it has. */
 export function parseDelimitedText(text: string): Grid {
-  const normalizedText = text.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
-  const grid = parseRows(normalizedText, chooseDelimiter(normalizedText));
+  // Rows are split at LF, so that line endings can be mixed and a CRLF inside a cell is kept.
+  const normalizedText = text.replace(/^\uFEFF/, '').replace(/\r(?!\n)/g, '\n');
+  const grid = parseRows(normalizedText, chooseDelimiter(normalizedText)).map(trimRowEnd);
   if (isLastRowTruncated(grid)) throw createTruncationError(grid.length);
   return grid;
 }
@@ -24,7 +25,11 @@ export function parseDelimitedText(text: string): Grid {
 function chooseDelimiter(text: string): string {
   const preview = text.slice(0, PREVIEW_LENGTH);
   const [best] = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(preview, { delimiter, preview: PREVIEW_ROW_COUNT });
+    const { data } = Papa.parse<string[]>(preview, {
+      delimiter,
+      newline: '\n',
+      preview: PREVIEW_ROW_COUNT,
+    });
     const splitRows = data.filter((row) => row.length > 1);
     const headerCount = Math.max(0, ...splitRows.map(countKnownHeaders));
     return { delimiter, score: splitRows.length + headerCount };
@@ -53,6 +58,10 @@ function parseRows(text: string, delimiter: string): Grid {
   throw new ImportError(
     `More than ${MAX_QUOTE_ERRORS} rows, such as row ${rows.length}, have a misplaced quotation mark. Save the sheet as .xlsx and try again.`,
   );
+}
+
+function trimRowEnd(row: Row): Row {
+  return row.map((cell, index) => (index === row.length - 1 ? cell.trimEnd() : cell));
 }
 
 function isLastRowTruncated(grid: Grid): boolean {
