@@ -11,6 +11,7 @@ import type { SignInService } from './auth/signInService';
 import type { Config } from './config';
 import { sendError } from './http/errors';
 import { createLoggerOptions } from './http/logging';
+import { allowEmptyJsonBodies } from './http/request';
 import { SECURITY_HEADERS } from './http/securityHeaders';
 import { isScreenRequest, registerWebApp } from './http/webApp';
 import { type Authenticator, registerSyncRoutes } from './sync/routes';
@@ -77,6 +78,7 @@ export async function createServer(services: ServerServices): Promise<FastifyIns
 }
 
 function registerApiRoutes(api: FastifyInstance, services: ServerServices): void {
+  allowEmptyJsonBodies(api);
   api.addHook('onRequest', (_request, reply, done) => {
     reply.header('Cache-Control', 'no-store');
     done();

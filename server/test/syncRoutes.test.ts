@@ -91,8 +91,8 @@ test.each(['yesterday', '', '2024-02-30T00:00:00Z'])('since = %j gets 400', asyn
   expect(reply.statusCode).toBe(400);
 });
 
-test('a push of more than 10,000 rows gets a 413 that names the limit', async () => {
-  const reply = await pushChanges({ games: Array(10_001).fill({}) });
+test('a push of more than 10,000 rows gets 413 before its rows are validated', async () => {
+  const reply = await pushChanges({ games: Array(10_001).fill(0) });
 
   expect(reply).toMatchObject({ statusCode: 413, body: expect.stringContaining('10000') });
 });
@@ -104,6 +104,14 @@ test('a page is compressed for a client that accepts gzip', async () => {
   const reply = await server.inject({ url: '/sync', headers });
 
   expect(JSON.parse(gunzipSync(reply.rawPayload).toString())).toEqual(await pullPage());
+});
+
+test('a request without a body may still declare a JSON content type', async () => {
+  const headers = { ...session.headers, 'content-type': 'application/json' };
+
+  expect((await server.inject({ method: 'DELETE', url: '/account', headers })).statusCode).toBe(
+    204,
+  );
 });
 
 test('a page may not be cached', async () => {

@@ -1,9 +1,22 @@
 import { HTTP_STATUS } from '@tracker/api';
 import { describeValidationError } from '@tracker/core/model';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 
 import { HttpError, UnauthorizedError } from './errors';
+
+/** Many clients declare JSON on every request, and Fastify refuses one that then has no body. */
+export function allowEmptyJsonBodies(server: FastifyInstance): void {
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      if (body === '') done(null);
+      else void parseJson(request, body, done);
+    },
+  );
+}
 
 export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input);

@@ -1,6 +1,6 @@
 import { API_PATHS, HTTP_STATUS, pullQuerySchema, pushRequestSchema } from '@tracker/api';
-import type { RawChanges } from '@tracker/core/model';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import * as z from 'zod';
 
 import { HttpError, UnauthorizedError } from '../http/errors';
 import { parseInput, readBearerToken } from '../http/request';
@@ -9,6 +9,8 @@ import type { SyncService } from './syncService';
 
 /** Bounds the validation work and the `rejected` list that a body of tiny rows could cause. */
 const MAX_PUSH_ROW_COUNT = 10_000;
+
+const pushEnvelopeSchema = z.object({ changes: z.record(z.string(), z.unknown()) });
 
 /** Resolves to the token's userId, or to null if the token is unknown or expired. */
 export type Authenticator = (token: string) => Promise<string | null>;
@@ -43,8 +45,8 @@ export function registerSyncRoutes(
 
   const pushOptions = { onRequest: [authenticateRequest, createUploadLimiter()] };
   server.post(API_PATHS.sync, pushOptions, async (request) => {
+    assertRowLimit(request.body);
     const { changes, since = null } = parseInput(pushRequestSchema, request.body);
-    assertRowLimit(changes);
     const receipt = await sync.push(request.userId, changes, since);
     if (!receipt) throw new UnauthorizedError();
     return receipt.rejected.length > 0 ? receipt : { ...receipt, rejected: undefined };
@@ -56,8 +58,11 @@ export function registerSyncRoutes(
   });
 }
 
-function assertRowLimit(changes: RawChanges): void {
-  const rowCount = Object.values(changes).reduce((count, rows) => count + rows.length, 0);
+/** Runs before the rows are validated, because validation allocates an issue for each bad one. */
+function assertRowLimit(body: unknown): void {
+  const { changes } = parseInput(pushEnvelopeSchema, body);
+  const tables = Object.values(changes).filter((rows) => Array.isArray(rows));
+  const rowCount = tables.reduce((count, rows) => count + rows.length, 0);
   if (rowCount > MAX_PUSH_ROW_COUNT) {
     const message = `changes: ${rowCount} rows exceed the limit of ${MAX_PUSH_ROW_COUNT}`;
     throw new HttpError(HTTP_STATUS.payloadTooLarge, message);
