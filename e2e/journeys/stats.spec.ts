@@ -33,7 +33,7 @@ const RECORDS = {
 const test = base.extend<{ stats: StatsPage }>({
   stats: async ({ app: { page } }, use) => {
     await page.clock.install({ time: '2024-06-15T12:00:00Z' });
-    // Only the graph's own test pays for compiling CanvasKit; the others show that none depends on it.
+    // The CanvasKit request is left pending, since no figure may wait for the graph's line.
     await page.route('**/canvaskit.wasm', () => undefined);
     const stats = new StatsPage(page);
     await stats.open('/stats', RECORDS);
@@ -95,7 +95,9 @@ test('a past year and the order of Top winners survive a reload', async ({ stats
 
   await stats.page.reload();
 
-  await expect(stats.getFigures('Top winners').first()).toHaveAccessibleName('Ana: +1, 4 wins, 3 expected · too early to tell');
+  await expect(stats.getFigures('Top winners').first()).toHaveAccessibleName(
+    'Ana: +1, 4 wins, 3 expected · too early to tell',
+  );
 });
 
 test('a drill-down carries the group filter', async ({ stats }) => {
@@ -129,7 +131,9 @@ test('a tap on the drawn graph opens that month', async ({ stats }) => {
 
 test('the months stay readable when the graph fails to load', async ({ stats }) => {
   await stats.page.route('**/canvaskit.wasm', (route) => route.abort());
-  const loadFailure = stats.page.waitForEvent('console', (message) => message.text().includes('RuntimeError'));
+  const loadFailure = stats.page.waitForEvent('console', (message) =>
+    message.text().includes('Failed to fetch'),
+  );
   await stats.page.reload();
   await loadFailure;
 
@@ -149,7 +153,7 @@ test('a milestone in the hobby numbers opens the games that reached it', async (
   await stats.getButton(/^Hobby numbers/).click();
   await expect(stats.getButton(/^H-index: 2/)).toBeVisible();
 
-  await stats.getButton('5 times: 1').click();
+  await stats.getButton('Games played 5+ times: 1').click();
 
   await expect(stats.getButton(/^Game /)).toHaveText([/Game B5 plays/]);
 });

@@ -24,7 +24,9 @@ export class StatsPage extends AppPage {
 
   async tapGraphMonth(monthIndex: number, monthCount: number) {
     const width = await this.getGraph().evaluate((element) => element.clientWidth);
-    await this.getGraph().tap({ position: { x: (width * (monthIndex + 0.5)) / monthCount, y: 20 } });
+    await this.getGraph().tap({
+      position: { x: (width * (monthIndex + 0.5)) / monthCount, y: 20 },
+    });
   }
 
   /** The date headings of a drill-down. */

@@ -17,7 +17,7 @@ import { spacing, useAppTheme } from '../theme';
 import { GridLines, MonthAxis, PLOT_HEIGHT, ValueAxis } from './axes';
 import { computeAxisTicks } from './geometry';
 import { GraphLine } from './GraphLine';
-import { MonthColumn } from './MonthColumn';
+import { MonthColumn, ValueMarker } from './marks';
 import { MonthTable } from './MonthTable';
 
 /** Keeps the line's canvas within 4,096 device pixels, the texture limit of older phones. */
@@ -89,8 +89,7 @@ function Plot({ months, unit, onOpenMonth }: PlotProps): ReactNode {
             <MonthColumn
               key={month.startMs}
               count={month.count}
-              barHeight={(month.count / maxValue) * PLOT_HEIGHT}
-              isLabeled={monthWidth >= MIN_LABELED_MONTH_WIDTH}
+              maxValue={maxValue}
               onPress={() => onOpenMonth(month)}
             />
           ))}
@@ -105,6 +104,15 @@ function Plot({ months, unit, onOpenMonth }: PlotProps): ReactNode {
               />
             </ErrorBoundary>
           )}
+          {monthWidth >= MIN_LABELED_MONTH_WIDTH &&
+            months.map(({ startMs, count }, index) => (
+              <ValueMarker
+                key={startMs}
+                count={count}
+                maxValue={maxValue}
+                center={(index + 0.5) * monthWidth}
+              />
+            ))}
         </View>
         <MonthAxis months={months} monthWidth={monthWidth} />
       </View>

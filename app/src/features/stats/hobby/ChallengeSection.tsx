@@ -37,7 +37,7 @@ function ChallengeRow({ row }: { row: Challenge['rows'][number] }): ReactNode {
       onPress={() => openPlays(name, row.plays.filter)}
       style={styles.row}
     >
-      <Text variant="labelLarge" numberOfLines={2} style={styles.name}>
+      <Text variant="labelLarge" numberOfLines={3} style={styles.name}>
         {name}
       </Text>
       <Text variant="labelMedium" color="onSurfaceVariant">

@@ -18,7 +18,7 @@ import type { RouteProps } from '../../../navigation/screenDefinition';
 import { useLibraryView } from '../../../state/library';
 import { Button } from '../../../ui/controls/Button';
 import { YearStepper } from '../../../ui/controls/YearStepper';
-import { StatGrid, StatTile } from '../../../ui/figures/StatTile';
+import { FigureRow } from '../../../ui/figures/FigureRow';
 import { formatNumber } from '../../../ui/format';
 import { Card } from '../../../ui/layout/Card';
 import { EmptyState } from '../../../ui/layout/EmptyState';
@@ -66,12 +66,12 @@ export function HobbyNumbersScreen({ route: { params } }: RouteProps<'HobbyNumbe
           />
         }
         second={
-          <Section title="Games played at least" explanation={DEFINITIONS.milestones}>
-            <StatGrid>
+          <Section title="Milestones" explanation={DEFINITIONS.milestones}>
+            <Card>
               {listMilestoneGames(games).map(({ minPlayCount, games: { length } }) => (
-                <StatTile
+                <FigureRow
                   key={minPlayCount}
-                  label={`${minPlayCount} times`}
+                  label={`Games played ${minPlayCount}+ times`}
                   value={formatNumber(length)}
                   onPress={
                     length > 0
@@ -81,7 +81,7 @@ export function HobbyNumbersScreen({ route: { params } }: RouteProps<'HobbyNumbe
                   }
                 />
               ))}
-            </StatGrid>
+            </Card>
           </Section>
         }
       />
