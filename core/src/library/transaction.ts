@@ -37,7 +37,8 @@ export function putUnit(transaction: Transaction, unit: Unit, origin: ChangeOrig
 
   if (dequal(state[ref.table].get(ref.id), unit.record)) return;
   const records: Map<string, Unit['record']> = draft[ref.table];
-  records.set(ref.id, unit.record);
+  // immer searches each new value for nested drafts, unless the value is frozen.
+  records.set(ref.id, Object.freeze(unit.record));
 
   if (unit.table !== 'plays') return;
   const previousPlay = state.plays.get(ref.id);

@@ -53,7 +53,8 @@ const scoreSheetRowSchema = z.object({
 export type ScoreSheetRow = z.output<typeof scoreSheetRowSchema>;
 
 function areIdsDistinct(ids: readonly (string | null)[]): boolean {
-  return ids.every((id, index) => id === null || ids.indexOf(id) === index);
+  const presentIds = ids.filter((id) => id !== null);
+  return new Set(presentIds).size === presentIds.length;
 }
 
 /** A play with its participants and expansion links, which are stored and synced as one unit. */

@@ -22,13 +22,13 @@ export function AddPlayerScreen(): ReactNode {
     isMe: playerCount === 0,
     archived: false,
   };
-  return <PlayerForm title="Add Player" playerId={playerId} initialValues={initialValues} />;
+  return <PlayerForm title="Add player" playerId={playerId} initialValues={initialValues} />;
 }
 
 export function EditPlayerScreen({ route }: RouteProps<'EditPlayer'>): ReactNode {
   const player = useLibraryView().findPlayer(route.params.playerId);
   if (!player) return <NotFoundScreen recordName="player" />;
-  return <PlayerForm title="Edit Player" playerId={player.id} initialValues={player} />;
+  return <PlayerForm title="Edit player" playerId={player.id} initialValues={player} />;
 }
 
 interface PlayerFormProps {
