@@ -3,6 +3,12 @@ import iosPreset from 'jest-expo/ios/jest-preset.js';
 
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
+const BABEL_OPTIONS = {
+  presets: ['babel-preset-expo'],
+  // The preset leaves `import()` to Metro.
+  plugins: ['@babel/plugin-transform-dynamic-import'],
+};
+
 /** Name prefixes of the packages that ship ES modules or untranspiled source. */
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -25,7 +31,7 @@ const TRANSFORMED_PACKAGES = [
 
 function createProject({ watchPlugins, ...preset }) {
   const [transformer, options] = preset.transform[SCRIPT_PATTERN];
-  const babel = [transformer, { ...options, presets: ['babel-preset-expo'] }];
+  const babel = [transformer, { ...options, ...BABEL_OPTIONS }];
   return {
     ...preset,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],

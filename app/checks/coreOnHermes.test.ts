@@ -1,7 +1,7 @@
+import { buildBggPlaysFile, buildBgStatsFile } from '@tracker/core/testing';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { buildWorkbook } from '../../core/test/transfer/spreadsheet/harness';
-import { buildBggPlaysFile, buildBgStatsFile } from '../../core/test/transfer/support';
 import type { Operations } from './coreProgram';
 import { bundleForHermes, runOnHermes } from './hermes/runOnHermes';
 
