@@ -9,15 +9,18 @@ const BABEL_OPTIONS = {
   plugins: ['@babel/plugin-transform-dynamic-import'],
 };
 
-/** Name prefixes of the packages that ship ES modules or untranspiled source. */
+/** Prefixes of what ships as ES modules or source. Transforming is most of a cold run's time. */
 const TRANSFORMED_PACKAGES = [
-  'react-native',
+  'react-native/',
+  'react-native-(graph|mmkv|reanimated|view-shot|worklets)',
+  'react-native-.*/jest/',
+  'react-native-.*\\.tsx?$',
   '@react-native',
   '@react-navigation',
   'standard-navigation',
   'expo',
   '@expo',
-  '@shopify',
+  '@shopify/react-native-skia',
   'lucide-react-native',
   'color',
   'immer',

@@ -36,7 +36,7 @@ const ROUTES: [screenName: string, path: string, heading: string | RegExp][] = [
   ['HobbyNumbers', 'stats/hobby-numbers', /numbers/i],
   ['PlayedGames', 'stats/played-games/all', /games/i],
   ['OwnedGames', 'stats/owned-games/all', /owned/i],
-  ['YearInReview', 'stats/year/2024', /2024|review/],
+  ['YearInReview', 'stats/year-in-review/2024', /2024|review/],
 
   ['Settings', 'settings', 'Settings'],
   ['SignIn', 'settings/sign-in', 'Sign in'],

@@ -12,7 +12,17 @@ Object.assign(globalThis, {
   console: { log: print, warn: print, error: print },
 });
 
-// Built into the Hermes that React Native ships.
+// The rest is built into the Hermes that React Native ships.
+class Utf8Encoder {
+  encode(text: string): Uint8Array {
+    const byteString = encodeURIComponent(text).replace(/%(..)/g, (_, hex: string) =>
+      String.fromCharCode(Number.parseInt(hex, 16)),
+    );
+    return Uint8Array.from(byteString, (character) => character.charCodeAt(0));
+  }
+}
+Object.assign(globalThis, { TextEncoder: Utf8Encoder });
+
 for (const { prototype } of [Array, String]) {
   Object.defineProperty(prototype, 'at', {
     value(this: ArrayLike<unknown>, index: number) {

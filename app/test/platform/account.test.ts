@@ -5,7 +5,6 @@ import { AppState } from 'react-native';
 import { sessionStore } from '../../src/platform/sessionStore';
 import { subscribeToSyncTriggers } from '../../src/platform/syncTriggers';
 
-jest.mock('expo-network');
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
   getItemAsync: jest.fn(),

@@ -20,6 +20,8 @@ export async function seedPhone(records: TestRecords) {
 
 /** Starts the app on the phone's real services, as a tap on a link to `path` would. */
 export async function launchApp(path: string, services: Partial<AppServices> = {}) {
+  // `findBy` queries then advance time themselves, so a busy machine cannot time them out.
+  jest.useFakeTimers();
   Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`boardgametracker://${path}`);
   const App = createApp({ ...createDeviceServices(), account: null, ...services });

@@ -6,7 +6,10 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn() }));
 
-// jest-expo's stub of this function returns undefined.
+// jest-expo's stubs of these two functions return neither an id nor a subscription.
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
