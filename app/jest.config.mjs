@@ -3,24 +3,21 @@ import iosPreset from 'jest-expo/ios/jest-preset.js';
 
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
-const BABEL_OPTIONS = {
-  presets: ['babel-preset-expo'],
-  // The preset leaves `import()` to Metro.
-  plugins: ['@babel/plugin-transform-dynamic-import'],
-};
-
-/** Prefixes of what ships as ES modules or source. Transforming is most of a cold run's time. */
-const TRANSFORMED_PACKAGES = [
+/** Path prefixes, under node_modules, of Flow and TypeScript source that needs Expo's preset. */
+const SOURCE_PACKAGES = [
   'react-native/',
-  'react-native-(graph|mmkv|reanimated|view-shot|worklets)',
-  'react-native-.*/jest/',
-  'react-native-.*\\.tsx?$',
-  '@react-native',
-  '@react-navigation',
-  'standard-navigation',
+  '@react-native/',
   'expo',
   '@expo',
+  'react-native-.*(/jest/|\\.tsx?$)',
+];
+
+/** These only need converting to CommonJS, for which SWC is many times faster than Babel. */
+const ES_MODULE_PACKAGES = [
+  'react-native-(graph|mmkv|reanimated|view-shot|worklets)/lib/',
   '@shopify/react-native-skia',
+  '@react-navigation',
+  'standard-navigation',
   'lucide-react-native',
   'color',
   'immer',
@@ -33,13 +30,32 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 function createProject({ watchPlugins, ...preset }) {
-  const [transformer, options] = preset.transform[SCRIPT_PATTERN];
-  const babel = [transformer, { ...options, ...BABEL_OPTIONS }];
+  const [babelJest, presetOptions] = preset.transform[SCRIPT_PATTERN];
+  const babelOptions = {
+    ...presetOptions,
+    presets: ['babel-preset-expo'],
+    // The preset leaves `import()` to Metro.
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  };
+  const transformedPackages = [...SOURCE_PACKAGES, ...ES_MODULE_PACKAGES];
+
   return {
     ...preset,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    transform: { ...preset.transform, [SCRIPT_PATTERN]: babel, '\\.mjs$': babel },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    transform: {
+      [`/node_modules/(${ES_MODULE_PACKAGES.join('|')}).*\\.m?js$`]: [
+        '@swc/jest',
+        {
+          jsc: {
+            parser: { syntax: 'ecmascript', jsx: true },
+            transform: { react: { runtime: 'automatic' } },
+          },
+        },
+      ],
+      ...preset.transform,
+      [SCRIPT_PATTERN]: [babelJest, babelOptions],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
     clearMocks: true,
     // React Native's environment sets these itself, but Skia's does not.
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },

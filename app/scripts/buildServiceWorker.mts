@@ -4,6 +4,8 @@ import { fileURLToPath } from 'node:url';
 import { COVER_ORIGIN } from '@tracker/core/model';
 import { generateSW } from 'workbox-build';
 
+import { REMOTE_COVER_CACHE_NAME } from '../src/platform/remoteCoverCache.types';
+
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../dist', import.meta.url));
 
 /** The URLs of screens. No route matches the API, so its requests are never cached. */
@@ -37,7 +39,7 @@ const { count, warnings } = await generateSW({
       // An opaque response may be an error page, so it must not be kept for ever.
       handler: 'StaleWhileRevalidate',
       options: {
-        cacheName: 'remote-covers',
+        cacheName: REMOTE_COVER_CACHE_NAME,
         expiration: { maxEntries: MAX_CACHED_COVER_COUNT, purgeOnQuotaError: true },
       },
     },

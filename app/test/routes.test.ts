@@ -26,15 +26,15 @@ const ROUTES: [screenName: string, path: string, heading: string | RegExp][] = [
 
   ['Players', 'players', 'Players'],
   ['PlayerDetail', `players/player/${ana.id}`, 'Ana'],
-  ['PlayerGames', `players/player/${ana.id}/games`, /games/i],
-  ['AddPlayer', 'players/add-player', 'Add player'],
-  ['EditPlayer', `players/player/${ana.id}/edit`, 'Edit player'],
+  ['PlayerGames', `players/player/${ana.id}/games`, 'Ana: record by game'],
+  ['AddPlayer', 'players/add-player', /^Add player$/i],
+  ['EditPlayer', `players/player/${ana.id}/edit`, /^Edit player$/i],
   ['MergePlayer', `players/player/${ana.id}/merge`, /^Merge/],
 
   ['Stats', 'stats', 'Stats'],
   ['TopWinners', 'stats/top-winners', 'Top winners'],
   ['HobbyNumbers', 'stats/hobby-numbers', /numbers/i],
-  ['PlayedGames', 'stats/played-games/all', /games/i],
+  ['PlayedGames', 'stats/played-games/all', 'Most played'],
   ['OwnedGames', 'stats/owned-games/all', /owned/i],
   ['YearInReview', 'stats/year-in-review/2024', /2024|review/],
 

@@ -28,6 +28,10 @@ test.beforeEach(async ({ app, page }) => {
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 });
 
+function getGraphCanvas(page: Page) {
+  return page.getByRole('img', { name: /^Graph of/ }).locator('canvas');
+}
+
 function isCached(page: Page, url: string) {
   return page.evaluate(async (cachedUrl) => (await caches.match(cachedUrl)) !== undefined, url);
 }
@@ -54,7 +58,7 @@ test('after one visit, an unvisited screen opens offline with its graph and font
 
   await app.open('/stats');
 
-  await expect(page.getByRole('img', { name: /^Graph of/ }).locator('canvas')).toBeAttached();
+  await expect(getGraphCanvas(page)).toBeAttached();
   expect(failedUrls).toEqual([]);
 });
 
@@ -76,29 +80,38 @@ test('API requests bypass the service worker', async ({ page }) => {
   expect((await responsePromise).fromServiceWorker()).toBe(false);
 });
 
-test('another host is asked only for covers that are turned on, and they are cached', async ({
-  app,
-  context,
-  deployment,
-  page,
-}) => {
+test.describe('remote covers', () => {
   const externalUrls = new Set<string>();
-  await context.route(
-    ({ origin }) => origin !== deployment.url,
-    (route) => {
-      externalUrls.add(route.request().url());
-      return route.fulfill({ path: '../app/public/icons/favicon.png' });
-    },
-  );
-  await page.reload();
-  for (const tab of ['Collection', 'Players', 'Stats', 'Settings'] as const) {
-    await app.selectTab(tab);
-  }
-  expect([...externalUrls]).toEqual([]);
 
-  await page.getByRole('switch', { name: /covers/i }).click();
-  await app.selectTab('Collection');
+  test.beforeEach(async ({ context, deployment }) => {
+    externalUrls.clear();
+    await context.route(
+      ({ origin }) => origin !== deployment.url,
+      (route) => {
+        externalUrls.add(route.request().url());
+        return route.fulfill({ path: '../app/public/icons/favicon.png' });
+      },
+    );
+  });
 
-  await expect.poll(() => isCached(page, COVER_URL)).toBe(true);
-  expect([...externalUrls]).toEqual([COVER_URL]);
+  test('while they are off, no other host is asked for anything', async ({ app, page }) => {
+    await page.reload();
+    for (const tab of ['Collection', 'Players', 'Settings', 'Stats'] as const) {
+      await app.selectTab(tab);
+    }
+    await expect(getGraphCanvas(page)).toBeAttached();
+    expect([...externalUrls]).toEqual([]);
+  });
+
+  test('they are cached only while they are on', async ({ app, page }) => {
+    const coversSwitch = page.getByRole('switch', { name: /covers/i });
+    await app.selectTab('Settings');
+    await coversSwitch.click();
+    await app.selectTab('Collection');
+    await expect.poll(() => isCached(page, COVER_URL)).toBe(true);
+
+    await app.selectTab('Settings');
+    await coversSwitch.click();
+    await expect.poll(() => isCached(page, COVER_URL)).toBe(false);
+  });
 });

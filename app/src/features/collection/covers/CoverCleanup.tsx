@@ -1,8 +1,8 @@
 import { reconcileCovers } from '@tracker/core/library';
-import { Image } from 'expo-image';
 import { useEffect } from 'react';
 
 import { coverStore } from '../../../platform/coverStore';
+import { clearRemoteCoverCache } from '../../../platform/remoteCoverCache';
 import { useLibrary, useLibraryState } from '../../../state/library';
 
 /**
@@ -27,7 +27,7 @@ export function CoverCleanup(): null {
   }, [library, covers]);
 
   useEffect(() => {
-    if (!isRemoteEnabled) void Image.clearDiskCache();
+    if (!isRemoteEnabled) void clearRemoteCoverCache();
   }, [isRemoteEnabled]);
 
   return null;
