@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   buildBggPlaysFile,
   buildBgStatsFile,
@@ -6,7 +8,9 @@ import {
   buildPlayer,
 } from '@tracker/core/testing';
 
+import { AccountPage } from '../pages/AccountPage';
 import { TransferPage } from '../pages/TransferPage';
+import { countStoredPlays } from '../support/accounts';
 import { test as base, expect } from '../support/fixtures';
 
 const test = base.extend<{ transfer: TransferPage }>({
@@ -115,4 +119,24 @@ test('a cut-off file is refused with the cause, and another can be chosen', asyn
 
   await transfer.importFiles(BG_STATS_FILES);
   await expect(transfer.resultMessage).toContainText('Imported 1 play');
+});
+
+test('an undone import never reaches the account, and a kept one does', async ({
+  transfer,
+  page,
+  backend,
+}) => {
+  const email = `${randomUUID()}@example.com`;
+  const account = new AccountPage(page, backend.smtp);
+  await account.open('/settings');
+  await account.signIn(email);
+  await account.expectSynced();
+
+  await transfer.importFiles({ 'plays.xml': buildBggPlaysFile([{ quantity: 5 }]) });
+  await transfer.getButton('Undo').click();
+  await transfer.importFiles(BG_STATS_FILES);
+  await transfer.getButton('Done').click();
+
+  await account.expectSynced();
+  expect(await countStoredPlays(backend, email)).toBe(1);
 });

@@ -1,3 +1,4 @@
+import type { Preferences } from '@tracker/core/library';
 import {
   commitImport,
   type ImportInput,
@@ -42,9 +43,8 @@ export function ImportPreview({
   const view = useLibraryView();
   const { clock } = useServices();
   const preferences = useLibraryState((state) => state.preferences);
-  const [areRemoteCoversEnabled, setAreRemoteCoversEnabled] = useState(
-    preferences.areRemoteCoversEnabled,
-  );
+  const [changedPreferences, setChangedPreferences] = useState<Partial<Preferences>>({});
+  const { areRemoteCoversEnabled } = { ...preferences, ...changedPreferences };
   const [sheets, setSheets] = useState(input.sheets);
   const [options, setOptions] = useState<ImportOptions>({});
   const [commitProgress, setCommitProgress] = useState<number | null>(null);
@@ -65,7 +65,7 @@ export function ImportPreview({
     setCommitProgress(0);
     await yieldToUi();
     try {
-      onCommitted(await commitImport(library, plan, { areRemoteCoversEnabled }, setCommitProgress));
+      onCommitted(await commitImport(library, plan, changedPreferences, setCommitProgress));
     } catch (error) {
       setCommitError(error);
       setCommitProgress(null);
@@ -116,7 +116,10 @@ export function ImportPreview({
       <SamplePlays view={plan.sampleView} />
       {plan.hasRemoteCovers && (
         <Card isPadded>
-          <RemoteCoversRow value={areRemoteCoversEnabled} onChange={setAreRemoteCoversEnabled} />
+          <RemoteCoversRow
+            value={areRemoteCoversEnabled}
+            onChange={(value) => setChangedPreferences({ areRemoteCoversEnabled: value })}
+          />
         </Card>
       )}
       <ImportNotices notices={plan.notices} />
