@@ -7,7 +7,7 @@ import type { DetailMeaning } from '../meanings';
 import type { DetailColumn } from './seats';
 import type { SheetRow } from './SheetRow';
 
-export interface ScorePart {
+interface ScorePart {
   label: string;
   score: string;
 }
