@@ -152,6 +152,14 @@ describe('collection', () => {
     expect(listNames(view.stored.expansions)).toEqual(['Azul: Mosaic']);
   });
 
+  test('an item labeled as a game matches the expansion that is already here', async () => {
+    const { library } = await importIntoEmptyLibrary(
+      'objectname,objectid,own,itemtype\nAzul,1,1,standalone\nAzul: Mosaic,2,1,expansion',
+    );
+    const file = buildBggCollectionFile([{ name: 'Azul: Mosaic', id: 2, status: { own: 1 } }]);
+    expect(listNames((await importFiles(library, [file])).view.games)).toEqual(['Azul']);
+  });
+
   test('an item with no status and no plays is skipped and listed', async () => {
     const file = buildBggCollectionFile([{ name: 'Azul', id: 1, status: { own: 0 } }]);
     const { view, plan } = await importIntoEmptyLibrary(file);
