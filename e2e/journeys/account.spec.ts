@@ -35,9 +35,7 @@ test('acceptance check 10: a play logged offline reaches a second device', async
   tablet,
   email,
 }) => {
-  await phone.open('/settings', DEVICE_LIBRARY);
-  await phone.signIn(email);
-  await phone.expectSynced();
+  await phone.openBackedUp(DEVICE_LIBRARY, email);
   await tablet.open('/plays');
   await tablet.getButton('Sign in to restore').click();
   await tablet.completeSignIn(email);
@@ -99,9 +97,7 @@ test('another account gets nothing before Merge, even after a reload', async ({
   backend,
   email,
 }) => {
-  await phone.open('/settings', DEVICE_LIBRARY);
-  await phone.signIn(`previous-${email}`);
-  await phone.expectSynced();
+  await phone.openBackedUp(DEVICE_LIBRARY, `previous-${email}`);
   await phone.getButton('Sign out').click();
 
   await phone.signIn(email);
@@ -120,9 +116,7 @@ test('five queued plays survive a 401 and sync after the next sign-in', async ({
   backend,
   email,
 }) => {
-  await phone.open('/settings', DEVICE_LIBRARY);
-  await phone.signIn(email);
-  await phone.expectSynced();
+  await phone.openBackedUp(DEVICE_LIBRARY, email);
   await phone.page.context().setOffline(true);
   for (let playCount = 0; playCount < 5; playCount++) await phone.repeatNewestPlay();
 
@@ -142,9 +136,7 @@ test("Delete account empties the server and keeps the device's plays", async ({
   backend,
   email,
 }) => {
-  await phone.open('/settings', DEVICE_LIBRARY);
-  await phone.signIn(email);
-  await phone.expectSynced();
+  await phone.openBackedUp(DEVICE_LIBRARY, email);
 
   await phone.getButton('Delete account').click();
   await phone.getDialogButton('Delete account').click();

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import type { TestRecords } from '@tracker/core/testing';
 import type { Backend } from '@tracker/server/testing';
 
 import { AppPage } from './AppPage';
@@ -34,6 +35,13 @@ export class AccountPage extends AppPage {
     await this.selectTab('Settings');
     await this.getSection('Backup and sync').getByRole('button', { name: 'Sign in' }).click();
     await this.completeSignIn(email);
+  }
+
+  /** Opens Settings on a device that holds `records`, and backs them up to an empty account. */
+  async openBackedUp(records: TestRecords, email: string) {
+    await this.open('/settings', records);
+    await this.signIn(email);
+    await this.expectSynced();
   }
 
   async expectSynced() {
