@@ -9,10 +9,11 @@ import {
   type PlayCount,
   type WinRecord,
 } from './figures';
-import { listDistinctTexts, listTableSizes } from './filterOptions';
+import { listTableSizes } from './filterOptions';
 import { type PlayTime, tallyGames } from './gameTallies';
 import { listPlayerRecords, type PlayerRecord } from './playerRecords';
 import type { PlayFilter } from './playFilter';
+import { listRoleRecords, type RoleRecord } from './roleRecords';
 import {
   computeAverageScore,
   computeTypicalWinningScore,
@@ -21,7 +22,7 @@ import {
   type ScoreFigure,
 } from './scoreStats';
 import { filterPlays, selectPlays } from './selection';
-import { rankWinners } from './topWinners';
+import { findOutrightLeader, rankWinners } from './topWinners';
 
 const RECENT_PLAY_COUNT = 5;
 
@@ -37,10 +38,6 @@ export interface TableSizeStats {
   typicalWinningScore: ScoreFigure | null;
   /** `minutes` is the median duration. */
   typicalTime: PlayTime | null;
-}
-
-export interface RoleRecord extends WinRecord {
-  role: string;
 }
 
 /** A figure with too little data is null, or an empty list. */
@@ -76,7 +73,7 @@ export function computeGameStats(view: LibraryView, gameId: string): GameStats {
     time: tallyGames(selection).time,
     players: [...records].sort((left, right) => compareWins(left.overall, right.overall)),
     aboveExpected: rankWinners(records, 'above-expected').ranked,
-    champion: findChampion(records),
+    champion: findOutrightLeader(records, 'competitive'),
     averageScore: computeAverageScore(view, filter),
     bestScore: findRecordScore(view, gameId),
     typicalWinningScore: computeTypicalWinningScore(view, filter),
@@ -90,15 +87,6 @@ export function computeGameStats(view: LibraryView, gameId: string): GameStats {
       plays: countPlays(view, { gameId, expansionId: expansion.id }),
     })),
   };
-}
-
-/** The most competitive wins from three such plays up, then the better rate. A tie has no champion. */
-function findChampion(records: readonly PlayerRecord[]): PlayerRecord | null {
-  const [leader, runnerUp] = records
-    .filter(({ competitive }) => competitive.plays.count >= MIN_RANKED_PLAY_COUNT)
-    .sort((left, right) => compareWins(left.competitive, right.competitive));
-  if (!leader || leader.competitive.wins.count === 0) return null;
-  return runnerUp && compareWins(leader.competitive, runnerUp.competitive) === 0 ? null : leader;
 }
 
 function computeTableSizeStats(
@@ -117,21 +105,6 @@ function computeTableSizeStats(
     typicalWinningScore: computeTypicalWinningScore(view, filter),
     typicalTime: minutes === null ? null : { minutes, plays: timedPlays },
   };
-}
-
-function listRoleRecords(view: LibraryView, gameId: string): RoleRecord[] {
-  const filter: PlayFilter = { gameId, subset: 'counted' };
-  const seats = filterPlays(view, filter).flatMap(({ participants }) => participants);
-  const roles = seats.map(({ role }) => role);
-  return listDistinctTexts(view, roles)
-    .map((role) => ({
-      role,
-      ...createWinRecord(
-        countPlays(view, { ...filter, role }),
-        countPlays(view, { ...filter, winningRole: role }),
-      ),
-    }))
-    .sort(compareWins);
 }
 
 function computeStartPlayerRecord(view: LibraryView, gameId: string): WinRecord | null {

@@ -26,6 +26,7 @@ export {
 } from './playerRecords';
 export * from './playerStats';
 export { type PlayFilter, playFilterSchema } from './playFilter';
+export type { RoleRecord } from './roleRecords';
 export type { RecordScore, ScoreFigure } from './scoreStats';
 export { filterPlays } from './selection';
 export type { Streaks } from './streaks';

@@ -31,3 +31,15 @@ export function rankWinners(records: readonly PlayerRecord[], order: WinnerOrder
     notEnoughPlays: records.filter((record) => !hasEnoughPlays(record)).sort(COMPARATORS[order]),
   };
 }
+
+/** The most wins of `kind` from three such plays up, then the better rate; null on a tie or no win. */
+export function findOutrightLeader(
+  records: readonly PlayerRecord[],
+  kind: 'overall' | 'competitive',
+): PlayerRecord | null {
+  const [leader, runnerUp] = records
+    .filter((record) => record[kind].plays.count >= MIN_RANKED_PLAY_COUNT)
+    .sort((left, right) => compareWins(left[kind], right[kind]));
+  if (!leader || leader[kind].wins.count === 0) return null;
+  return runnerUp && compareWins(leader[kind], runnerUp[kind]) === 0 ? null : leader;
+}

@@ -1,6 +1,6 @@
 import type { LibraryView } from '../library';
 import { getYearRange } from '../rules';
-import { compareWins, countPlays, type PlayCount } from './figures';
+import { countPlays, type PlayCount } from './figures';
 import { listDistinctTexts } from './filterOptions';
 import { listPlayedGames } from './gameTallies';
 import { computeHIndex, listPlayDays, type PlayDay } from './hobby';
@@ -8,6 +8,7 @@ import type { MonthCount } from './monthlySeries';
 import { computeOverview, type Overview } from './overview';
 import type { PlayerRecord } from './playerRecords';
 import { filterPlays } from './selection';
+import { findOutrightLeader } from './topWinners';
 
 export interface YearInReview extends Overview {
   year: number;
@@ -50,12 +51,7 @@ export function computeYearInReview(
     busiestMonth,
     topLocation:
       location === undefined ? null : { location, plays: countPlays(view, { ...range, location }) },
-    topWinner: findTopWinner(overview.topWinners.ranked),
+    topWinner: findOutrightLeader(overview.players, 'overall'),
     myRecord: overview.players.find(({ playerId }) => playerId === view.me?.id) ?? null,
   };
-}
-
-function findTopWinner([leader, runnerUp]: readonly PlayerRecord[]): PlayerRecord | null {
-  if (!leader || leader.overall.wins.count === 0) return null;
-  return runnerUp && compareWins(leader.overall, runnerUp.overall) === 0 ? null : leader;
 }

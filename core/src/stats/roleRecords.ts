@@ -1,0 +1,42 @@
+import type { LibraryView } from '../library';
+import { compareWins, createWinRecord, NarrowedCount, type WinRecord } from './figures';
+import type { IndexedPlay } from './playIndex';
+import { selectPlays } from './selection';
+import { getTextFolder } from './textFolder';
+
+export interface RoleRecord extends WinRecord {
+  /** In its latest spelling. */
+  role: string;
+}
+
+/** Sets, because a play counts once however many of its seats share the role. */
+interface RoleTally {
+  role: string;
+  plays: Set<IndexedPlay>;
+  wins: Set<IndexedPlay>;
+}
+
+/** By wins, then rate. */
+export function listRoleRecords(view: LibraryView, gameId: string): RoleRecord[] {
+  const { plays, filter } = selectPlays(view, { gameId, subset: 'counted' });
+  const foldCachedText = getTextFolder(view);
+  const tallies = new Map<string, RoleTally>();
+  for (const play of plays) {
+    for (const { role, isWinner } of play.record.participants) {
+      const key = foldCachedText(role);
+      if (role === null || key === '') continue;
+      const tally = tallies.get(key) ?? { role, plays: new Set(), wins: new Set() };
+      tallies.set(key, tally);
+      tally.plays.add(play);
+      if (isWinner) tally.wins.add(play);
+    }
+  }
+
+  return Array.from(tallies.values(), (tally) => ({
+    role: tally.role,
+    ...createWinRecord(
+      new NarrowedCount(tally.plays.size, filter, { role: tally.role }),
+      new NarrowedCount(tally.wins.size, filter, { winningRole: tally.role }),
+    ),
+  })).sort(compareWins);
+}
