@@ -5,7 +5,7 @@ import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/test/**', 'e2e/**', 'bench/**'];
+const TEST_FILES = ['**/test/**', 'app/checks/**', 'e2e/**', 'bench/**'];
 
 /** Limits `files` to importing the workspaces in `allowedWorkspaces`, and never test support. */
 function restrictImports(files, allowedWorkspaces, extraPatterns = []) {

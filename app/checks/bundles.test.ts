@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { APP_DIRECTORY, createScratchDirectory, runExpoTool } from './expoCli';
+import { createScratchDirectory, runExpoTool } from './expoCli';
 
 const PLATFORMS = ['ios', 'android'];
 const HERMES_BYTECODE_MAGIC = 'c61fbc03c103191f';

@@ -23,7 +23,13 @@ export function FailureScreen({ title, message, error, children }: FailureScreen
         </EmptyState>
       </View>
       {error instanceof Error && (
-        <Text selectable variant="bodySmall" color="onSurfaceVariant" style={styles.details}>
+        <Text
+          selectable
+          numberOfLines={2}
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          style={styles.details}
+        >
           {String(error)}
         </Text>
       )}

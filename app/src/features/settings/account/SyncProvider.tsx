@@ -10,6 +10,7 @@ import {
 } from 'react';
 
 import { subscribeToSyncTriggers } from '../../../platform/syncTriggers';
+import { LoadingScreen } from '../../../shell/LoadingScreen';
 import { useLibrary } from '../../../state/library';
 import { useServices } from '../../../state/services';
 
@@ -58,6 +59,6 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
     if (engine) return subscribeToSyncTriggers(() => void engine.sync());
   }, [engine]);
 
-  if (account && !engine) return null;
+  if (account && !engine) return <LoadingScreen />;
   return <SyncEngineContext value={engine}>{children}</SyncEngineContext>;
 }
