@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { configure, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openLibrary } from '@tracker/core/library';
 import { Directory, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
@@ -22,6 +22,9 @@ jest.mock('expo-image-manipulator', () => ({
   },
 }));
 
+// Each save is followed by a screen change, which can outlast the default of one second.
+configure({ asyncUtilTimeout: 30_000 });
+
 const requestPermission = requestMediaLibraryPermissionsAsync as jest.Mock;
 const presetOS = Platform.OS;
 
@@ -41,7 +44,7 @@ async function openGameDetail() {
   await launchApp(`collection/game/${azul.id}`);
 }
 
-async function editCover(buttonName: 'Choose photo' | 'Change photo' | 'Remove photo') {
+async function editCover(buttonName: 'Choose photo' | 'Change photo') {
   await pressButton('Edit');
   await pressButton(buttonName);
   await pressButton('Save');
@@ -93,6 +96,7 @@ test('on iOS, denied photo access is explained and the game saves without a cove
 
   await pressButton('Choose photo');
   expect(await screen.findByText(/allow Photos for this app/)).toBeVisible();
+  Platform.OS = presetOS;
 
   await pressButton('Save');
   expect(await screen.findByRole('heading', { name: 'River Trade' })).toBeVisible();

@@ -6,6 +6,11 @@ import type { AppPage } from '../pages/AppPage';
 import { expect, test } from '../support/fixtures';
 
 const FELT_RGBA = [0x17, 0x45, 0x2f, 0xff];
+/** 412 points, the fewest that give 1080 pixels at the scale factor below. */
+const EXPECTED_WIDTH = 1081;
+
+// A fractional scale factor, as many Android phones have.
+test.use({ deviceScaleFactor: 2.625 });
 
 const game = buildGame('River Trade');
 const ana = buildPlayer('Ana');
@@ -44,7 +49,7 @@ test('a play’s result is previewed and shared as a PNG', async ({ app, page })
 
   expect(await downloadPicture(app)).toEqual({
     name: 'play-2024-06-01.png',
-    width: 1080,
+    width: EXPECTED_WIDTH,
     lastPixel: FELT_RGBA,
   });
 });
@@ -58,7 +63,7 @@ test('an earlier year’s review is previewed and shared as a PNG', async ({ app
 
   expect(await downloadPicture(app)).toEqual({
     name: 'year-in-review-2021.png',
-    width: 1080,
+    width: EXPECTED_WIDTH,
     lastPixel: FELT_RGBA,
   });
 });

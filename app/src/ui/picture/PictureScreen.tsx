@@ -39,6 +39,8 @@ export function PictureScreen({
   const exportViewRef = useRef<View>(null);
   const [previewWidth, setPreviewWidth] = useState(0);
   const [isSharing, startSharing] = useTransition();
+  // A fractional width would leave a blank column at the edge of the capture.
+  const exportWidth = Math.ceil(EXPORT_WIDTH_PIXELS / pixelRatio);
   const themedPicture = <ThemeProvider theme={lightTheme}>{picture}</ThemeProvider>;
 
   async function shareOrReportFailure(): Promise<void> {
@@ -75,7 +77,7 @@ export function PictureScreen({
       {children}
       {/* A capture has its view's pixel size, so a hidden copy is drawn at the export width. */}
       <View aria-hidden style={styles.clipped}>
-        <ScaledView ref={exportViewRef} width={EXPORT_WIDTH_PIXELS / pixelRatio}>
+        <ScaledView ref={exportViewRef} width={exportWidth}>
           {themedPicture}
         </ScaledView>
       </View>

@@ -62,7 +62,9 @@ function TableChips({ request, onChange }: RequestFieldsProps): ReactNode {
             key={player.id}
             role="checkbox"
             label={player.name}
-            avatar={<PlayerAvatar player={player} size={24} />}
+            avatar={
+              playerIds.includes(player.id) ? undefined : <PlayerAvatar player={player} size={24} />
+            }
             isSelected={playerIds.includes(player.id)}
             onPress={() => togglePlayer(player)}
           />

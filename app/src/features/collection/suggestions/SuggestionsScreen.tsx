@@ -1,5 +1,5 @@
 import { type Suggestion, type SuggestionRequest, suggestGames } from '@tracker/core/stats';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOpenScreen } from '../../../navigation/hooks';
@@ -64,7 +64,10 @@ interface SuggestionRowProps {
   request: SuggestionRequest;
 }
 
-function SuggestionRow({ suggestion: { game, reasons }, request }: SuggestionRowProps): ReactNode {
+const SuggestionRow = memo(function SuggestionRow({
+  suggestion: { game, reasons },
+  request,
+}: SuggestionRowProps): ReactNode {
   const view = useLibraryView();
   const openScreen = useOpenScreen();
   const gameId = game.id;
@@ -91,7 +94,7 @@ function SuggestionRow({ suggestion: { game, reasons }, request }: SuggestionRow
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { padding: spacing.lg, paddingBottom: spacing.xs, gap: spacing.sm },
