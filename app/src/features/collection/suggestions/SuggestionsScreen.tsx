@@ -71,7 +71,8 @@ const SuggestionRow = memo(function SuggestionRow({
   const view = useLibraryView();
   const openScreen = useOpenScreen();
   const gameId = game.id;
-  const playerIds = request.playerIds.length > 0 ? [...request.playerIds] : undefined;
+  const seats = [...request.playerIds, ...new Array<null>(request.guestCount).fill(null)];
+  const playerIds = seats.length > 0 ? seats : undefined;
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
