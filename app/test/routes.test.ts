@@ -1,7 +1,8 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { createHttpAuthClient, createHttpSyncTransport } from '@tracker/api';
 import { createMemorySessionStore } from '@tracker/core/testing';
+import { addNetworkStateListener } from 'expo-network';
 
 import { SCREENS } from '../src/navigation/screens';
 import { launchApp, seedPhone } from './support/launchApp';
@@ -60,4 +61,19 @@ test.each(ROUTES)('%s opens from a link', async (_, path, heading) => {
   await seedPhone(records);
   await launchApp(path, { account });
   expect(await screen.findAllByRole('heading', { name: heading })).not.toHaveLength(0);
+});
+
+test('a crash above the navigator offers an export and can be retried', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  jest.mocked(addNetworkStateListener).mockImplementationOnce(() => {
+    throw new Error('Native module failure');
+  });
+  await seedPhone(records);
+  await launchApp('plays', { account });
+  expect(await screen.findByRole('button', { name: 'Export JSON' })).toBeOnTheScreen();
+  consoleError.mockRestore();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('heading', { name: 'Plays' })).toBeOnTheScreen();
 });
