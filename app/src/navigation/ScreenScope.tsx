@@ -5,7 +5,7 @@ import { SyncBanner } from '../features/settings/account/SyncBanner';
 import { coveredScreen } from '../platform/coveredScreen';
 import { ScreenErrorBoundary } from '../shell/ScreenErrorBoundary';
 import { LibraryViewProvider } from '../state/library';
-import { ScreenFrameContext } from '../ui/layout/screenFrame';
+import { ScreenBannerContext, ScreenFrameContext } from '../ui/layout/screenFrame';
 import { useStackNavigation } from './hooks';
 
 interface ScreenScopeProps {
@@ -30,16 +30,17 @@ export function ScreenScope({
       onBack: canGoBack ? (): void => navigation.goBack() : undefined,
       hasTabBarBelow,
       isListPane,
-      banner: isVisible && !isListPane && <SyncBanner />,
     }),
-    [navigation, canGoBack, hasTabBarBelow, isListPane, isVisible],
+    [navigation, canGoBack, hasTabBarBelow, isListPane],
   );
 
   return (
     <View style={[styles.fill, !isVisible && coveredScreen.style]}>
       <ScreenFrameContext value={frame}>
         <LibraryViewProvider isActive={isVisible}>
-          <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+          <ScreenBannerContext value={isVisible && !isListPane && <SyncBanner />}>
+            <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+          </ScreenBannerContext>
         </LibraryViewProvider>
       </ScreenFrameContext>
     </View>

@@ -8,7 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useAppTheme } from '../theme';
-import { ScreenFrameContext } from './screenFrame';
+import { ScreenBanner, ScreenFrameContext } from './screenFrame';
 import { type HeaderAction, ScreenHeader } from './ScreenHeader';
 
 const CONTENT_MAX_WIDTHS = { column: 680, wide: 1200 };
@@ -34,7 +34,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const { colors } = useAppTheme();
-  const { hasTabBarBelow, isListPane, banner } = use(ScreenFrameContext);
+  const { hasTabBarBelow, isListPane } = use(ScreenFrameContext);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = hasTabBarBelow ? 0 : insets.bottom;
@@ -46,7 +46,7 @@ export function Screen({
     >
       <ScreenHeader title={title} actions={actions} />
       {/* In a form, a banner that comes and goes would move the field under the user's finger. */}
-      {!footer && banner}
+      {!footer && <ScreenBanner />}
       {layout === 'fill' ? (
         <View style={styles.fill}>{children}</View>
       ) : (

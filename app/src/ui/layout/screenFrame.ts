@@ -1,4 +1,4 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 
 /** What a `Screen` needs to know of the navigator around it. */
 export interface ScreenFrame {
@@ -6,11 +6,17 @@ export interface ScreenFrame {
   /** The tab bar, when there is one, takes the bottom inset. */
   hasTabBarBelow: boolean;
   isListPane: boolean;
-  /** An app-wide message, shown under the header. */
-  banner?: ReactNode;
 }
 
 export const ScreenFrameContext = createContext<ScreenFrame>({
   hasTabBarBelow: false,
   isListPane: false,
 });
+
+/** Separate from the frame, which every list row reads, because it changes with each navigation. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
+/** The app-wide message under a screen's header. */
+export function ScreenBanner(): ReactNode {
+  return use(ScreenBannerContext);
+}

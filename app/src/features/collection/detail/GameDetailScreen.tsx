@@ -12,6 +12,7 @@ import { formatDuration, joinDetails } from '../../../ui/format';
 import { STATUS_LABELS } from '../../../ui/labels';
 import { Card } from '../../../ui/layout/Card';
 import { ListRow } from '../../../ui/layout/ListRow';
+import { Deferred } from '../../../ui/layout/Deferred';
 import { NotFoundScreen } from '../../../ui/layout/NotFoundScreen';
 import { Row } from '../../../ui/layout/Row';
 import { Screen } from '../../../ui/layout/Screen';
@@ -64,17 +65,19 @@ function GameDetail({ game }: { game: Game }): ReactNode {
         />
       </Row>
       {lastPlay && <GameStatistics stats={stats} />}
-      <ExpansionsSection gameId={gameId} expansions={stats.expansions} />
-      <GameFacts game={game} stats={stats} />
-      {view.games.size > 1 && (
-        <Card>
-          <ListRow
-            icon="merge"
-            title="Merge with another game"
-            onPress={() => openScreen('MergeGame', { gameId })}
-          />
-        </Card>
-      )}
+      <Deferred>
+        <ExpansionsSection gameId={gameId} expansions={stats.expansions} />
+        <GameFacts game={game} stats={stats} />
+        {view.games.size > 1 && (
+          <Card>
+            <ListRow
+              icon="merge"
+              title="Merge with another game"
+              onPress={() => openScreen('MergeGame', { gameId })}
+            />
+          </Card>
+        )}
+      </Deferred>{' '}
       {isDeleting && <DeleteGameDialog game={game} onDismiss={() => setIsDeleting(false)} />}
     </Screen>
   );

@@ -6,6 +6,7 @@ import { Disclosure } from '../../../ui/controls/Disclosure';
 import { StatGrid, StatTile } from '../../../ui/figures/StatTile';
 import { formatHours, formatNumber, formatWeekdayDate, NO_VALUE } from '../../../ui/format';
 import { Card } from '../../../ui/layout/Card';
+import { Deferred } from '../../../ui/layout/Deferred';
 import { Section } from '../../../ui/layout/Section';
 import { PlayRow } from '../../plays/history/PlayRow';
 import { RolesSection, StartPlayerCard } from './RolesSection';
@@ -36,19 +37,21 @@ export function GameStatistics({ stats }: { stats: GameStats }): ReactNode {
       </StatGrid>
       {stats.champion && <ChampionCard record={stats.champion} />}
       <WinsSection stats={stats} />
-      <ScoresSection stats={stats} />
-      <Disclosure label="More statistics" isExpanded={isExpanded} onChange={setIsExpanded}>
-        <TableSizesSection tableSizes={stats.tableSizes} />
-        <RolesSection roles={stats.roles} />
-        {stats.startPlayer && <StartPlayerCard record={stats.startPlayer} />}
-      </Disclosure>
-      <Section title="Last plays">
-        <Card>
-          {recentPlays.map((play) => (
-            <PlayRow key={play.id} play={play} title={formatWeekdayDate(play.playedAtMs)} />
-          ))}
-        </Card>
-      </Section>
+      <Deferred>
+        <ScoresSection stats={stats} />
+        <Disclosure label="More statistics" isExpanded={isExpanded} onChange={setIsExpanded}>
+          <TableSizesSection tableSizes={stats.tableSizes} />
+          <RolesSection roles={stats.roles} />
+          {stats.startPlayer && <StartPlayerCard record={stats.startPlayer} />}
+        </Disclosure>
+        <Section title="Last plays">
+          <Card>
+            {recentPlays.map((play) => (
+              <PlayRow key={play.id} play={play} title={formatWeekdayDate(play.playedAtMs)} />
+            ))}
+          </Card>
+        </Section>
+      </Deferred>
     </>
   );
 }

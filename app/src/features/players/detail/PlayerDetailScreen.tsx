@@ -12,6 +12,7 @@ import { Button } from '../../../ui/controls/Button';
 import { StatGrid, StatTile } from '../../../ui/figures/StatTile';
 import { formatCount, formatNumber, formatWinRate, joinDetails } from '../../../ui/format';
 import { MonthlyGraph } from '../../../ui/graph/MonthlyGraph';
+import { Deferred } from '../../../ui/layout/Deferred';
 import { EmptyState } from '../../../ui/layout/EmptyState';
 import { NotFoundScreen } from '../../../ui/layout/NotFoundScreen';
 import { Row } from '../../../ui/layout/Row';
@@ -90,20 +91,24 @@ function PlayerDetail({ player }: { player: Player }): ReactNode {
       ) : (
         <>
           <TopGamesCard stats={stats} />
-          <Section title="Wins over time">
-            <MonthlyGraph
-              series={stats.winsPerMonth}
-              unit="win"
-              onOpenPlays={(filter) => openPlays('Wins', filter)}
-            />
-          </Section>
-          <HeadToHeadSection player={player} opponents={stats.opponents} />
-          <RecordSection stats={stats} />
-          <CompanySection stats={stats} />
-          <GamesSection stats={stats} />
+          <Deferred>
+            <Section title="Wins over time">
+              <MonthlyGraph
+                series={stats.winsPerMonth}
+                unit="win"
+                onOpenPlays={(filter) => openPlays('Wins', filter)}
+              />
+            </Section>
+            <HeadToHeadSection player={player} opponents={stats.opponents} />
+            <RecordSection stats={stats} />
+            <CompanySection stats={stats} />
+            <GamesSection stats={stats} />
+          </Deferred>
         </>
       )}
-      <PlayerActions player={player} hasPlays={plays.count > 0} />
+      <Deferred>
+        <PlayerActions player={player} hasPlays={plays.count > 0} />
+      </Deferred>
     </Screen>
   );
 }

@@ -21,6 +21,7 @@ import { YearStepper } from '../../../ui/controls/YearStepper';
 import { FigureRow } from '../../../ui/figures/FigureRow';
 import { formatNumber } from '../../../ui/format';
 import { Card } from '../../../ui/layout/Card';
+import { Deferred } from '../../../ui/layout/Deferred';
 import { EmptyState } from '../../../ui/layout/EmptyState';
 import { Screen } from '../../../ui/layout/Screen';
 import { Section } from '../../../ui/layout/Section';
@@ -85,8 +86,10 @@ export function HobbyNumbersScreen({ route: { params } }: RouteProps<'HobbyNumbe
           </Section>
         }
       />
-      <YearSections scope={scope} initialYear={latestYear} />
-      <LongestUnplayedSection />
+      <Deferred>
+        <YearSections scope={scope} initialYear={latestYear} />
+        <LongestUnplayedSection />
+      </Deferred>
     </Screen>
   );
 }

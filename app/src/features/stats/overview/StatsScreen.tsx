@@ -9,6 +9,7 @@ import { useOpenPlays } from '../../../navigation/useOpenPlays';
 import { useLibraryView } from '../../../state/library';
 import { Button } from '../../../ui/controls/Button';
 import { MonthlyGraph } from '../../../ui/graph/MonthlyGraph';
+import { Deferred } from '../../../ui/layout/Deferred';
 import { EmptyState } from '../../../ui/layout/EmptyState';
 import { Screen } from '../../../ui/layout/Screen';
 import { Section } from '../../../ui/layout/Section';
@@ -71,34 +72,38 @@ function Figures({ overview, scope, params }: FiguresProps): ReactNode {
       <Columns
         first={<MostPlayedSection overview={overview} onShowGames={showPlayedGames} />}
         second={
-          <TopWinnersSection
-            players={overview.players}
-            order={scope.winnerOrder}
-            onShowAll={() => openScreen('TopWinners', params)}
-          />
+          <Deferred>
+            <TopWinnersSection
+              players={overview.players}
+              order={scope.winnerOrder}
+              onShowAll={() => openScreen('TopWinners', params)}
+            />
+          </Deferred>
         }
       />
-      <Section title="Plays per month" explanation={DEFINITIONS.playsPerMonth}>
-        <MonthlyGraph
-          series={overview.playsPerMonth}
-          unit="play"
-          onOpenPlays={(filter) => openPlays('Plays per month', filter)}
+      <Deferred>
+        <Section title="Plays per month" explanation={DEFINITIONS.playsPerMonth}>
+          <MonthlyGraph
+            series={overview.playsPerMonth}
+            unit="play"
+            onOpenPlays={(filter) => openPlays('Plays per month', filter)}
+          />
+        </Section>
+        <Columns
+          first={
+            <NewToMeSection
+              overview={overview}
+              onShowGames={() => openScreen('PlayedGames', { ...params, list: 'new-to-me' })}
+            />
+          }
+          second={
+            <>
+              <CollectionSection counts={overview.collection} />
+              <MoreStatsLinks scope={scope} params={params} />
+            </>
+          }
         />
-      </Section>
-      <Columns
-        first={
-          <NewToMeSection
-            overview={overview}
-            onShowGames={() => openScreen('PlayedGames', { ...params, list: 'new-to-me' })}
-          />
-        }
-        second={
-          <>
-            <CollectionSection counts={overview.collection} />
-            <MoreStatsLinks scope={scope} params={params} />
-          </>
-        }
-      />
+      </Deferred>
     </>
   );
 }
