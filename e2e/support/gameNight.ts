@@ -5,7 +5,10 @@ import { buildGame, buildPlay, buildPlayer } from '@tracker/core/testing';
 export const riverTrade = buildGame('River Trade');
 export const golf = buildGame('Golf', { scoringMode: 'lowest' });
 export const outbreak = buildGame('Outbreak', { scoringMode: 'coop' });
-export const [ana, ben, cy, dee] = ['Ana', 'Ben', 'Cy', 'Dee'].map((name) => buildPlayer(name));
+const ana = buildPlayer('Ana');
+export const ben = buildPlayer('Ben');
+const cy = buildPlayer('Cy');
+const dee = buildPlayer('Dee');
 
 const olderPlay = buildPlay('older play', golf, [
   { playerId: ana.id, isWinner: true },

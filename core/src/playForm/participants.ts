@@ -88,6 +88,12 @@ export function setStartPlayer(values: PlayFormValues, participantId: string): P
   return { ...values, participants };
 }
 
+/** `randomFraction` is from 0 inclusive to 1 exclusive. */
+export function pickStartPlayer(values: PlayFormValues, randomFraction: number): PlayFormValues {
+  const participant = values.participants[Math.floor(randomFraction * values.participants.length)];
+  return participant ? setStartPlayer(values, participant.id) : values;
+}
+
 export function hasScore({ score }: ParticipantValues): boolean {
   return score.trim() !== '';
 }

@@ -8,7 +8,7 @@ import {
   listRecentGroups,
   listRecentLocations,
   selectGame,
-  setStartPlayer,
+  pickStartPlayer,
 } from '../../src/playForm';
 import { buildExpansion, buildGame, buildPlay, createTestId } from '../support';
 import {
@@ -147,13 +147,9 @@ describe('changing the players', () => {
     ]);
   });
 
-  it('leaves one start player', () => {
-    const first = setStartPlayer(values, getParticipant(values, 0).id);
-    expect(listField(setStartPlayer(first, getParticipant(values, 1).id), 'startPlayer')).toEqual([
-      false,
-      true,
-      false,
-    ]);
+  it('leaves one start player after a second pick', () => {
+    const picked = pickStartPlayer(pickStartPlayer(values, 0), 0.99);
+    expect(listField(picked, 'startPlayer')).toEqual([false, false, true]);
   });
 });
 

@@ -1,4 +1,3 @@
-import type { PlayFormValues } from '@tracker/core/library';
 import { hasScore, listTeamNames } from '@tracker/core/playForm';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,14 +12,11 @@ import { FinishingOrderButton } from './participants/FinishingOrder';
 import { ParticipantList } from './participants/ParticipantList';
 import { ResultControls } from './participants/ResultControls';
 import { ScoreSheet } from './scores/ScoreSheet';
-
-interface PlayFieldsProps {
-  playId: string;
-  values: PlayFormValues;
-}
+import { useValuesContext } from './state/contexts';
 
 /** What most plays need comes first; `MoreDetails` folds the rest. */
-export function PlayFields({ playId, values }: PlayFieldsProps): ReactNode {
+export function PlayFields({ playId }: { playId: string }): ReactNode {
+  const values = useValuesContext();
   const { participants, ...playValues } = values;
   const { gameId, scoringMode, timer, sheetLabels } = values;
   const hasParticipants = participants.length > 0;

@@ -1,6 +1,6 @@
-import type { PlayDraft } from '@tracker/core/library';
+import type { PlayFormValues } from '@tracker/core/library';
 import { discardPlayDraft, sortPlayDrafts } from '@tracker/core/playForm';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useIsShownInDetailPane, useOpenScreen } from '../../../../navigation/hooks';
@@ -20,27 +20,38 @@ export function DraftList(): ReactNode {
   return (
     <ScrollView style={styles.scroller}>
       <View role="group" aria-label="Drafts" style={styles.list}>
-        {sortPlayDrafts(drafts.values()).map((draft) => (
-          <DraftRow key={draft.id} draft={draft} />
+        {sortPlayDrafts(drafts.values()).map(({ id, originalPlay, values }) => (
+          <DraftRow
+            key={id}
+            draftId={id}
+            isNewPlay={originalPlay === null}
+            gameId={values.gameId}
+            timer={values.timer}
+          />
         ))}
       </View>
     </ScrollView>
   );
 }
 
-function DraftRow({ draft }: { draft: PlayDraft }): ReactNode {
+interface DraftRowProps extends Pick<PlayFormValues, 'gameId' | 'timer'> {
+  draftId: string;
+  isNewPlay: boolean;
+}
+
+const DraftRow = memo(function DraftRow(props: DraftRowProps): ReactNode {
+  const { draftId, isNewPlay, gameId, timer } = props;
   const view = useLibraryView();
   const { colors } = useAppTheme();
   const openScreen = useOpenScreen();
   const runCommand = useCommand();
-  const isOpen = useIsShownInDetailPane(draft.id) && draft.originalPlay === null;
+  const isOpen = useIsShownInDetailPane(draftId) && isNewPlay;
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const { gameId, timer } = draft.values;
   const title = gameId === null ? 'New play' : view.getGame(gameId).name;
 
   function resumeDraft(): void {
-    if (draft.originalPlay) openScreen('EditPlay', { playId: draft.id });
-    else openScreen('LogPlay', { draftId: draft.id });
+    if (isNewPlay) openScreen('LogPlay', { draftId });
+    else openScreen('EditPlay', { playId: draftId });
   }
 
   return (
@@ -49,7 +60,7 @@ function DraftRow({ draft }: { draft: PlayDraft }): ReactNode {
         <ListRow
           icon={timer ? 'timer' : 'pencil'}
           title={title}
-          description={describeDraft(draft)}
+          description={describeDraft(props)}
           trailing={timer && <ElapsedTime timer={timer} />}
           onPress={isOpen ? undefined : resumeDraft}
         />
@@ -59,17 +70,17 @@ function DraftRow({ draft }: { draft: PlayDraft }): ReactNode {
       )}
       {isDiscarding && (
         <DiscardDraftDialog
-          isNewPlay={draft.originalPlay === null}
-          onConfirm={() => runCommand((transaction) => discardPlayDraft(transaction, draft.id))}
+          isNewPlay={isNewPlay}
+          onConfirm={() => runCommand((transaction) => discardPlayDraft(transaction, draftId))}
           onDismiss={() => setIsDiscarding(false)}
         />
       )}
     </Card>
   );
-}
+});
 
-function describeDraft({ originalPlay, values: { timer } }: PlayDraft): string {
-  if (originalPlay) return 'Continue editing';
+function describeDraft({ isNewPlay, timer }: DraftRowProps): string {
+  if (!isNewPlay) return 'Continue editing';
   if (!timer) return 'Continue draft';
   return timer.resumedAtMs === null ? 'Paused' : 'In progress';
 }

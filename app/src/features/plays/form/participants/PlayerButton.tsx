@@ -9,6 +9,7 @@ import { joinDetails } from '../../../../ui/format';
 import { PlayerAvatar } from '../../../../ui/records/PlayerAvatar';
 import { Text } from '../../../../ui/Text';
 import { MIN_TOUCH_SIZE, spacing } from '../../../../ui/theme';
+import { useAnnouncement } from '../../../../ui/useAnnouncement';
 import { usePlayFormContext } from '../state/contexts';
 import { PlayPlayerPicker } from './PlayPlayerPicker';
 
@@ -25,7 +26,7 @@ interface PlayerButtonProps {
 export function PlayerButton({ participant, name, isFirstPlay }: PlayerButtonProps): ReactNode {
   const view = useLibraryView();
   const { fontScale } = useWindowDimensions();
-  const { updateValues, closeKeypad } = usePlayFormContext();
+  const { isNewPlay, updateValues, closeKeypad } = usePlayFormContext();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { playerId, startPlayer, place, team, role } = participant;
   const summary = joinDetails(
@@ -35,6 +36,7 @@ export function PlayerButton({ participant, name, isFirstPlay }: PlayerButtonPro
     team.trim(),
     role.trim(),
   );
+  useAnnouncement(isNewPlay && startPlayer ? `${name} starts` : undefined);
 
   function openPicker(): void {
     closeKeypad();
@@ -88,6 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,
+    paddingRight: spacing.xs,
   },
   text: { flex: 1 },
 });

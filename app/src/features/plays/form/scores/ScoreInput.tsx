@@ -5,6 +5,9 @@ import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from '../../../../ui/theme';
 import { usePlayFormContext, useScoreFocusContext } from '../state/contexts';
 
+/** The approximate width of a digit in the large font. Longer text than fits takes the small one. */
+const DIGIT_WIDTH = 11;
+
 interface ScoreInputProps extends ScoreCell {
   /** The accessible name. */
   label: string;
@@ -28,6 +31,7 @@ export const ScoreInput = memo(function ScoreInput({
   const fieldName = getCellFieldName(cell);
   const isActive = activeCell !== null && getCellFieldName(activeCell) === fieldName;
   const isInvalid = errors[fieldName] !== undefined;
+  const scoreFont = text.length * DIGIT_WIDTH > width ? fonts.bodySmall : fonts.bodyLarge;
 
   // Also runs when `text` changes, because pressing a keypad key can take the focus.
   useEffect(() => {
@@ -60,8 +64,8 @@ export const ScoreInput = memo(function ScoreInput({
         styles.input,
         {
           width: width * fontScale,
-          fontFamily: fonts.bodyLarge.fontFamily,
-          fontSize: text === '' ? fonts.bodyMedium.fontSize : fonts.bodyLarge.fontSize,
+          fontFamily: scoreFont.fontFamily,
+          fontSize: text === '' ? fonts.bodyMedium.fontSize : scoreFont.fontSize,
           color: colors.onSurface,
           backgroundColor: colors.surface,
           borderColor: colors.outline,

@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { PlayFormValues } from '@tracker/core/library';
 import { evaluateSum, getCellText, type ScoreCell, validateScore } from '@tracker/core/playForm';
 import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,20 +11,17 @@ import { Row } from '../../../../ui/layout/Row';
 import { Text } from '../../../../ui/Text';
 import { spacing } from '../../../../ui/theme';
 import { getDistinctName } from '../participants/distinctName';
-import { usePlayFormContext } from '../state/contexts';
+import { usePlayFormContext, useValuesContext } from '../state/contexts';
 import { KeypadKeys } from './KeypadKeys';
 
 interface ScoreKeypadProps {
-  values: PlayFormValues;
   cell: ScoreCell;
   saveButton: ReactNode;
 }
 
 /** Replaces the system's number pad, which has no minus. It shrinks the form, so it covers no row. */
-export function ScoreKeypad({ values, cell, saveButton }: ScoreKeypadProps): ReactNode {
-  const view = useLibraryView();
+export function ScoreKeypad({ cell, saveButton }: ScoreKeypadProps): ReactNode {
   const { closeKeypad } = usePlayFormContext();
-  const participant = values.participants.find(({ id }) => id === cell.participantId);
 
   // Android's Back closes the keypad first, as it does the system keyboard.
   useFocusEffect(useCallback(() => interceptBackButton(closeKeypad), [closeKeypad]));
@@ -33,19 +29,28 @@ export function ScoreKeypad({ values, cell, saveButton }: ScoreKeypadProps): Rea
   return (
     <View role="group" aria-label="Score keypad" style={styles.keypad}>
       <Row gap="xs">
-        <View style={styles.display}>
-          <Text variant="labelMedium" color="onSurfaceVariant" numberOfLines={1}>
-            {joinDetails(
-              participant && getDistinctName(view, participant, values.participants),
-              cell.rowIndex !== null && values.sheetLabels[cell.rowIndex],
-            )}
-          </Text>
-          <RunningSum text={getCellText(values, cell)} />
-        </View>
+        <KeypadDisplay cell={cell} />
         <IconButton icon="keyboard-off" label="Hide keypad" onPress={closeKeypad} />
         {saveButton}
       </Row>
       <KeypadKeys cell={cell} />
+    </View>
+  );
+}
+
+function KeypadDisplay({ cell }: { cell: ScoreCell }): ReactNode {
+  const view = useLibraryView();
+  const values = useValuesContext();
+  const participant = values.participants.find(({ id }) => id === cell.participantId);
+  return (
+    <View style={styles.display}>
+      <Text variant="labelMedium" color="onSurfaceVariant" numberOfLines={1}>
+        {joinDetails(
+          participant && getDistinctName(view, participant, values.participants),
+          cell.rowIndex !== null && values.sheetLabels[cell.rowIndex],
+        )}
+      </Text>
+      <RunningSum text={getCellText(values, cell)} />
     </View>
   );
 }

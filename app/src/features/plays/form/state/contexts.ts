@@ -5,8 +5,8 @@ import type { HostInstance } from 'react-native';
 
 import { useRequiredContext } from '../../../../state/useRequiredContext';
 
-// Neither context holds the form's values. They reach each memoized part as props, so that a score
-// key renders only the rows that it changes; Formik's own context would render every field.
+// The contexts are split by how often they change, so that a score key renders only the rows that it
+// changes. Formik's own context would render every field.
 
 export type UpdateValues = (getNextValues: (values: PlayFormValues) => PlayFormValues) => void;
 
@@ -34,6 +34,12 @@ export interface ScoreFocus {
 
 export const PlayFormContext = createContext<PlayFormContextValue | null>(null);
 export const ScoreFocusContext = createContext<ScoreFocus | null>(null);
+export const ValuesContext = createContext<PlayFormValues | null>(null);
+
+/** Renders the caller on every key; pass parts of the result to memoized components. */
+export function useValuesContext(): PlayFormValues {
+  return useRequiredContext(ValuesContext);
+}
 
 export function usePlayFormContext(): PlayFormContextValue {
   return useRequiredContext(PlayFormContext);

@@ -14,9 +14,9 @@ import { useSingleFlight } from '../../../../ui/useSingleFlight';
 import type { RejectedSave, UpdateValues } from './contexts';
 import { useDraftStorage } from './useDraftStorage';
 
-export type FormStatus = 'editing' | 'saved' | 'discarded';
+type FormStatus = 'editing' | 'saved' | 'discarded';
 
-export interface PlayFormState {
+interface PlayFormState {
   status: FormStatus;
   values: PlayFormValues;
   errors: PlayFormErrors;
