@@ -122,7 +122,7 @@ test('Game Detail shows the game’s figures', async ({ collection }) => {
   await expect(collection.getButton(/^Ana: \+0.5, 2 wins, 1.5 expected/)).toBeVisible();
 });
 
-test('acceptance 9: deleting a game with plays offers a status change', async ({ app }) => {
+test('acceptance check 9: deleting a game with plays offers a status change', async ({ app }) => {
   await app.open(RIVER_TRADE_PATH, records);
   await app.getButton('Delete').click();
   await app.getDialogButton('Previously owned').click();
@@ -131,7 +131,7 @@ test('acceptance 9: deleting a game with plays offers a status change', async ({
   await expect(app.getButton('Plays: 3')).toBeVisible();
 });
 
-test('acceptance 9: a game is deleted with its plays only after a typed confirmation', async ({
+test('acceptance check 9: a game is deleted with its plays only after a typed confirmation', async ({
   collection,
 }) => {
   await collection.open(RIVER_TRADE_PATH, records);
