@@ -10,6 +10,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Crown from 'lucide-react-native/icons/crown';
@@ -20,7 +22,6 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Flag from 'lucide-react-native/icons/flag';
 import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LibraryBig from 'lucide-react-native/icons/library-big';
@@ -64,6 +65,8 @@ export const ICONS = {
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
   'chevron-up': ChevronUp,
+  'chevrons-left': ChevronsLeft,
+  'chevrons-right': ChevronsRight,
   'circle-alert': CircleAlert,
   clock: Clock,
   crown: Crown,
@@ -74,7 +77,6 @@ export const ICONS = {
   flag: Flag,
   image: Image,
   info: Info,
-  keyboard: Keyboard,
   'keyboard-off': KeyboardOff,
   'layout-grid': LayoutGrid,
   'library-big': LibraryBig,
@@ -105,14 +107,6 @@ export const ICONS = {
   'user-plus': UserPlus,
   users: Users,
   x: X,
-  // The names by which the date and time pickers request their icons.
-  'calendar-blank': Calendar,
-  'clock-outline': Clock,
-  close: X,
-  'keyboard-outline': Keyboard,
-  'menu-down': ChevronDown,
-  'menu-up': ChevronUp,
-  'pencil-outline': Pencil,
 } as const;
 
 export type IconName = keyof typeof ICONS;

@@ -1,12 +1,9 @@
-import { getCalendarDate, parseCalendarDate } from '@tracker/core/rules';
 import { type ReactNode, useState } from 'react';
 
-import { lazyComponent } from '../lazyComponent';
+import { CalendarDialog } from '../calendar/CalendarDialog';
 import { formatDateText, getDatePattern, isCalendarDate, parseDateText } from './dateText';
 import { ParsedTextField } from './ParsedTextField';
 import type { TextFieldProps } from './TextField';
-
-const CalendarModal = lazyComponent(async () => (await import('./pickerModals')).CalendarModal);
 
 /** A date, typed or picked. `value` is `YYYY-MM-DD`, or the text as typed while that is invalid. */
 export function DateField(props: TextFieldProps): ReactNode {
@@ -29,12 +26,13 @@ export function DateField(props: TextFieldProps): ReactNode {
         }}
       />
       {isPickerOpen && (
-        <CalendarModal
-          value={isValid ? parseCalendarDate(value) : null}
+        <CalendarDialog
+          title={label}
+          value={isValid ? value : null}
           onDismiss={() => setIsPickerOpen(false)}
-          onConfirm={(date) => {
+          onSelect={(date) => {
             setIsPickerOpen(false);
-            onChange(getCalendarDate(date));
+            onChange(date);
           }}
         />
       )}

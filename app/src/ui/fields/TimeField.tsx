@@ -1,11 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
-import { lazyComponent } from '../lazyComponent';
+import { ClockDialog } from '../calendar/ClockDialog';
 import { formatTimeText, getDeviceClock, parseTimeText } from './dateText';
 import { ParsedTextField } from './ParsedTextField';
 import type { TextFieldProps } from './TextField';
-
-const ClockModal = lazyComponent(async () => (await import('./pickerModals')).ClockModal);
 
 /** A time, typed or picked. `value` is `HH:mm`, or the text as typed while that is invalid. */
 export function TimeField(props: TextFieldProps): ReactNode {
@@ -26,7 +24,8 @@ export function TimeField(props: TextFieldProps): ReactNode {
         }}
       />
       {isPickerOpen && (
-        <ClockModal
+        <ClockDialog
+          title={label}
           value={time}
           onDismiss={() => setIsPickerOpen(false)}
           onConfirm={(pickedTime) => {

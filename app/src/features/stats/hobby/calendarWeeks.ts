@@ -1,15 +1,11 @@
 import { getCalendarDate } from '@tracker/core/rules';
 import type { PlayCount, PlayDay } from '@tracker/core/stats';
-import { daysInWeek, monthsInYear } from 'date-fns/constants';
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { getCalendars, Weekday } from 'expo-localization';
+import { monthsInYear } from 'date-fns/constants';
 
+import { listMonthWeeks, type MonthDay } from '../../../ui/calendar/monthWeeks';
 import type { ColorName } from '../../../ui/theme';
 
-export interface CalendarDay {
-  date: Date;
-  /** False for the days of the neighboring months that complete the first and last week. */
-  isInMonth: boolean;
+export interface CalendarDay extends MonthDay {
   plays: PlayCount | undefined;
 }
 
@@ -19,30 +15,17 @@ export interface CalendarMonth {
   weeks: CalendarDay[][];
 }
 
-/** The months of `year`, in weeks that start on the weekday of the device's locale. */
+/** The months of `year`, with the plays of each day. */
 export function buildCalendar(year: number, playDays: readonly PlayDay[]): CalendarMonth[] {
   const playsByDate = new Map(playDays.map(({ date, plays }) => [date, plays]));
-  // Expo numbers weekdays from 1 for Sunday; Date numbers them from 0.
-  const firstWeekday = (getCalendars()[0].firstWeekday ?? Weekday.MONDAY) - 1;
 
   return Array.from({ length: monthsInYear }, (_, monthIndex) => {
     const firstDate = new Date(year, monthIndex);
-    const leadingDayCount = (firstDate.getDay() - firstWeekday + daysInWeek) % daysInWeek;
-    const weekCount = Math.ceil((leadingDayCount + getDaysInMonth(firstDate)) / daysInWeek);
-    const weeks = Array.from({ length: weekCount }, (_week, weekIndex) =>
-      Array.from({ length: daysInWeek }, (_day, dayIndex) => {
-        const date = new Date(
-          year,
-          monthIndex,
-          1 - leadingDayCount + weekIndex * daysInWeek + dayIndex,
-        );
-        const isInMonth = date.getMonth() === monthIndex;
-        return {
-          date,
-          isInMonth,
-          plays: isInMonth ? playsByDate.get(getCalendarDate(date)) : undefined,
-        };
-      }),
+    const weeks = listMonthWeeks(firstDate).map((days) =>
+      days.map((day) => ({
+        ...day,
+        plays: day.isInMonth ? playsByDate.get(getCalendarDate(day.date)) : undefined,
+      })),
     );
     return { firstDate, weeks, playDayCount: weeks.flat().filter(({ plays }) => plays).length };
   });
