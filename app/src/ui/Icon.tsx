@@ -16,7 +16,12 @@ export function Icon({ name, label, size = 20, color }: IconProps): ReactNode {
   const { colors } = useAppTheme();
   const Glyph = ICONS[name];
   return (
-    <View role={label ? 'img' : undefined} aria-label={label} aria-hidden={!label}>
+    <View
+      accessible={Boolean(label)}
+      role={label ? 'img' : undefined}
+      aria-label={label}
+      aria-hidden={!label}
+    >
       <Glyph size={size} color={color ?? colors.onSurfaceVariant} />
     </View>
   );

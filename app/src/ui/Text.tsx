@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type AppTheme, type ColorName, useAppTheme } from './theme';
 
+/** As in the system's own text styles, headlines scale less than body text: up to this size. */
+const MAX_SCALED_FONT_SIZE = 36;
+
 export interface TextProps extends NativeTextProps {
-  variant?: `${keyof AppTheme['fonts']}`;
+  variant?: Exclude<`${keyof AppTheme['fonts']}`, 'default'>;
   color?: ColorName;
   /** Marks the text as a heading of this level. */
   headingLevel?: 1 | 2 | 3;
@@ -14,16 +17,26 @@ export function Text({
   variant = 'bodyMedium',
   color = 'onSurface',
   headingLevel,
+  numberOfLines,
   style,
   ...props
 }: TextProps): ReactNode {
   const { fonts, colors } = useAppTheme();
+  const font = fonts[variant];
   return (
     <NativeText
       role={headingLevel ? 'heading' : undefined}
       aria-level={headingLevel}
-      style={[fonts[variant], { color: colors[color] }, style]}
+      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / font.fontSize)}
+      numberOfLines={scaleLineLimit(numberOfLines)}
+      style={[font, { color: colors[color] }, style]}
       {...props}
     />
   );
+}
+
+/** Gives wrapping text more lines at a large font scale, so that no more of it is truncated. */
+function scaleLineLimit(numberOfLines: number | undefined): number | undefined {
+  if (numberOfLines === undefined || numberOfLines === 1) return numberOfLines;
+  return Math.ceil(numberOfLines * PixelRatio.getFontScale());
 }

@@ -1,9 +1,15 @@
+import Color from 'color';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 
+import { Icon } from '../Icon';
 import type { IconName } from '../icons';
-import { MIN_TOUCH_SIZE, radius, useAppTheme } from '../theme';
+import { Row } from '../layout/Row';
+import { Text } from '../Text';
+import { type ColorName, MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from '../theme';
+
+const RIPPLE_OPACITY = 0.16;
 
 interface ButtonProps {
   label: string;
@@ -17,33 +23,64 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
-  label,
-  onPress,
-  mode = 'text',
-  isDestructive = false,
-  isDisabled = false,
-  style,
-  ...props
-}: ButtonProps): ReactNode {
+/** Built on Paper's ripple, because Paper's own button truncates a label instead of wrapping it. */
+export function Button(props: ButtonProps): ReactNode {
+  const { label, onPress, mode = 'text', icon, isDisabled, accessibilityLabel, style } = props;
   const { colors } = useAppTheme();
-  const destructiveTheme = { colors: { primary: colors.error, onPrimary: colors.onError } };
+  const { text, background } = getButtonColors(props);
   return (
-    <PaperButton
-      mode={mode}
-      onPress={() => void onPress()}
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={accessibilityLabel}
       disabled={isDisabled}
-      theme={isDestructive ? destructiveTheme : undefined}
-      style={[styles.button, style]}
-      contentStyle={styles.content}
-      {...props}
+      rippleColor={Color(colors[text]).alpha(RIPPLE_OPACITY).string()}
+      onPress={() => void onPress()}
+      style={[
+        styles.button,
+        mode === 'text' && styles.textButton,
+        mode === 'outlined' && [styles.outlinedButton, { borderColor: colors.outline }],
+        background && { backgroundColor: colors[background] },
+        style,
+      ]}
     >
-      {label}
-    </PaperButton>
+      <Row style={styles.content}>
+        {icon && <Icon name={icon} size={18} color={colors[text]} />}
+        <Text variant="labelLarge" color={text} selectable={false} style={styles.label}>
+          {label}
+        </Text>
+      </Row>
+    </TouchableRipple>
   );
 }
 
+function getButtonColors({ mode, isDestructive, isDisabled }: ButtonProps): {
+  text: ColorName;
+  background?: ColorName;
+} {
+  const isFilled = mode === 'contained' || mode === 'contained-tonal';
+  if (isDisabled) {
+    return { text: 'onSurfaceDisabled', background: isFilled ? 'surfaceDisabled' : undefined };
+  }
+  if (!isFilled) return { text: isDestructive ? 'error' : 'primary' };
+  if (isDestructive) return { text: 'onError', background: 'error' };
+  return mode === 'contained'
+    ? { text: 'onPrimary', background: 'primary' }
+    : { text: 'onSecondaryContainer', background: 'secondaryContainer' };
+}
+
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.control, maxWidth: '100%' },
-  content: { minHeight: MIN_TOUCH_SIZE },
+  button: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: 64,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+  },
+  textButton: { paddingHorizontal: spacing.md },
+  outlinedButton: { borderWidth: 1 },
+  content: { justifyContent: 'center' },
+  label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
 import type { IconName } from '../icons';
 import { MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from '../theme';
 import { Touchable } from './Touchable';
+
+/** At the default text size. */
+const MAX_CHIP_WIDTH = 280;
 
 interface ChipProps {
   label: string;
@@ -28,6 +31,7 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps): ReactNode {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const selectedColors = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
   return (
     <Touchable
@@ -35,7 +39,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, { maxWidth: MAX_CHIP_WIDTH * fontScale }]}
     >
       <View aria-hidden style={styles.decoration}>
         <PaperChip
@@ -80,7 +84,8 @@ const styles = StyleSheet.create({
   target: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: 280,
+    flexShrink: 1,
+    paddingVertical: spacing.xs,
     justifyContent: 'center',
   },
   decoration: { pointerEvents: 'none' },

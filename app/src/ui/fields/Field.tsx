@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../Text';
 import { spacing } from '../theme';
 import { useAnnouncement } from '../useAnnouncement';
+
+/** Fits a date at the default text size. */
+const MIN_PAIRED_FIELD_WIDTH = 152;
 
 interface FieldProps {
   label: string;
@@ -36,10 +39,12 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
 
 /** Places two fields side by side, and stacks them where they would be too narrow. */
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const itemStyle = [styles.pairItem, { flexBasis: MIN_PAIRED_FIELD_WIDTH * fontScale }];
   return (
     <View style={styles.pair}>
-      <View style={styles.pairItem}>{children[0]}</View>
-      <View style={styles.pairItem}>{children[1]}</View>
+      <View style={itemStyle}>{children[0]}</View>
+      <View style={itemStyle}>{children[1]}</View>
     </View>
   );
 }
@@ -47,5 +52,5 @@ export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): R
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  pairItem: { flexGrow: 1, flexBasis: 152 },
+  pairItem: { flexGrow: 1, flexShrink: 1 },
 });

@@ -26,6 +26,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         enterKeyHint="search"
         style={[
           styles.input,
+          value !== '' && styles.besideClearButton,
           {
             fontFamily: fonts.bodyLarge.fontFamily,
             fontSize: fonts.bodyLarge.fontSize,
@@ -51,10 +52,12 @@ const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
   input: {
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: MIN_TOUCH_SIZE,
+    paddingLeft: MIN_TOUCH_SIZE,
+    paddingRight: spacing.sm,
     borderRadius: radius.control,
     borderWidth: 1,
   },
+  besideClearButton: { paddingRight: MIN_TOUCH_SIZE },
   icon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 });

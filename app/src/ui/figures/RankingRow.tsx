@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Touchable } from '../controls/Touchable';
 import { Row } from '../layout/Row';
@@ -7,6 +7,8 @@ import { Text } from '../Text';
 import { spacing, useAppTheme } from '../theme';
 
 const BAR_HEIGHT = 6;
+/** At the default text size. With less room, the value moves under the name. */
+const MIN_NAME_WIDTH = 88;
 
 interface RankingRowProps {
   name: string;
@@ -31,6 +33,7 @@ export function RankingRow({
   onPress,
 }: RankingRowProps): ReactNode {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={detail ? `${name}: ${value}, ${detail}` : `${name}: ${value}`}
@@ -39,8 +42,12 @@ export function RankingRow({
     >
       {leading}
       <View style={styles.body}>
-        <Row>
-          <Text variant="titleSmall" numberOfLines={2} style={styles.name}>
+        <Row isWrapping style={styles.figures}>
+          <Text
+            variant="titleSmall"
+            numberOfLines={2}
+            style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+          >
             {name}
           </Text>
           <Text variant="titleSmall">{value}</Text>
@@ -73,6 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   body: { flex: 1, gap: spacing.xs },
-  name: { flex: 1 },
+  figures: { rowGap: 0 },
+  name: { flexGrow: 1, flexShrink: 1 },
   bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
 });

@@ -29,6 +29,6 @@ export function FactList({ facts }: FactListProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', gap: spacing.lg },
-  value: { flex: 1, textAlign: 'right' },
+  fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

@@ -48,16 +48,18 @@ function MergeScreen({ kind, record }: { kind: RecordKind; record: NamedRecord }
 
   return (
     <Screen title={`Merge ${kind.noun}`} layout="fill">
-      <View style={styles.header}>
-        <Text variant="bodyLarge">
-          Which {kind.noun} is the same as {record.name}?
-        </Text>
+      <View style={styles.search}>
         <SearchField label={`Search ${kind.table}`} value={query} onChange={setQuery} />
       </View>
       <List
         data={matches}
         scrollResetKey={deferredQuery}
         keyExtractor={({ id }) => id}
+        ListHeaderComponent={
+          <Text variant="bodyLarge" style={styles.question}>
+            Which {kind.noun} is the same as {record.name}?
+          </Text>
+        }
         renderItem={({ item }) => (
           <ListRow
             title={item.name}
@@ -90,5 +92,6 @@ function MergeScreen({ kind, record }: { kind: RecordKind; record: NamedRecord }
 }
 
 const styles = StyleSheet.create({
-  header: { padding: spacing.lg, paddingBottom: spacing.sm, gap: spacing.sm },
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  question: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
