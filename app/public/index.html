@@ -36,6 +36,20 @@
       #root {
         display: flex;
       }
+      /* Inset, because cards and lists clip what is drawn outside a control. */
+      :focus-visible {
+        outline-offset: -3px;
+      }
+      /* A new screen's heading takes the focus, but is not a control. */
+      [role='heading']:focus-visible {
+        outline: none;
+      }
+      /* Paper's ripple and switch use inline transitions. */
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition-duration: 0s !important;
+        }
+      }
       noscript {
         display: block;
         padding: 72px 16px;

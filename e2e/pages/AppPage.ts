@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { TestRecords } from '@tracker/core/testing';
 
 import { seedLibrary } from '../support/seedLibrary';
@@ -11,6 +11,22 @@ export class AppPage {
   async open(path: string, records?: TestRecords) {
     if (records) await seedLibrary(this.page, records);
     await this.page.goto(path);
+  }
+
+  /** Goes to `path` as Back or Forward would, which is much faster than loading the page. */
+  async changeUrl(path: string) {
+    await this.page.evaluate((url) => {
+      history.pushState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, path);
+  }
+
+  /** Asserts that the header and the document title both name the screen `title`. */
+  async expectScreen(title: string) {
+    await expect(this.page).toHaveTitle(`${title} · Board Game Session Tracker`);
+    await expect(
+      this.page.getByRole('heading', { level: 1, name: title, exact: true }),
+    ).toBeVisible();
   }
 
   async selectTab(name: 'Plays' | 'Collection' | 'Players' | 'Stats' | 'Settings') {

@@ -2,12 +2,12 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-export const NEXT_RELEASE_TITLE = 'Next release';
+export const NEXT_RELEASE_ATTRIBUTE = 'data-next-release';
 
-/** Rewrites the build into that of a release whose only change is the page's title. */
+/** Rewrites the build into that of a release whose only change is an attribute of the page's body. */
 function convertToNextRelease(path: string, body: Buffer) {
   if (path.startsWith('/index.html')) {
-    return body.toString().replace(/(?<=<title>)[^<]+/, NEXT_RELEASE_TITLE);
+    return body.toString().replace('<body', `<body ${NEXT_RELEASE_ATTRIBUTE}`);
   }
   if (path === '/service-worker.js') {
     return body.toString().replace(/(?<=url:"index.html",revision:")/, 'next');

@@ -1,20 +1,24 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { useAppTheme } from '../ui/theme';
-import { useIsWide } from '../ui/useIsWide';
 import { linking } from './linking';
 import type { TabParams } from './params';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
+import { useNavigationLayout } from './useNavigationLayout';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+/** A browser's Back retraces every tab change. Android's returns to the first tab, then exits. */
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
+
 export function AppNavigator(): ReactNode {
   const { dark, colors } = useAppTheme();
-  const isWide = useIsWide();
+  const tabBarPosition = useNavigationLayout() === 'bar' ? 'bottom' : 'left';
   const theme = {
     ...DefaultTheme,
     dark,
@@ -24,9 +28,9 @@ export function AppNavigator(): ReactNode {
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
       <Tabs.Navigator
-        backBehavior="fullHistory"
+        backBehavior={BACK_BEHAVIOR}
         tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+        screenOptions={{ headerShown: false, tabBarPosition }}
       >
         {TABS.map((tab) => (
           <Tabs.Screen key={tab.name} name={`${tab.name}Tab`}>

@@ -5,26 +5,32 @@ import { SyncBanner } from '../features/settings/account/SyncBanner';
 import { coveredScreen } from '../platform/coveredScreen';
 import { ScreenErrorBoundary } from '../shell/ScreenErrorBoundary';
 import { LibraryViewProvider } from '../state/library';
-import { ScreenBannerContext, ScreenFrameContext } from '../ui/layout/screenFrame';
+import {
+  ScreenBannerContext,
+  ScreenFrameContext,
+  type ScreenStatus,
+  ScreenStatusContext,
+} from '../ui/layout/screenFrame';
 import { useStackNavigation } from './hooks';
 
 interface ScreenScopeProps {
-  isVisible: boolean;
-  canGoBack: boolean;
-  hasTabBarBelow: boolean;
+  status: ScreenStatus;
+  canGoBack?: boolean;
+  hasTabBarBelow?: boolean;
   isListPane?: boolean;
   children: ReactNode;
 }
 
 /** Gives one screen its frame, its view of the library and its error boundary. */
 export function ScreenScope({
-  isVisible,
-  canGoBack,
-  hasTabBarBelow,
+  status,
+  canGoBack = false,
+  hasTabBarBelow = false,
   isListPane = false,
   children,
 }: ScreenScopeProps): ReactNode {
   const navigation = useStackNavigation();
+  const isVisible = status !== 'covered';
   const frame = useMemo(
     () => ({
       onBack: canGoBack ? (): void => navigation.goBack() : undefined,
@@ -39,7 +45,9 @@ export function ScreenScope({
       <ScreenFrameContext value={frame}>
         <LibraryViewProvider isActive={isVisible}>
           <ScreenBannerContext value={isVisible && !isListPane && <SyncBanner />}>
-            <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+            <ScreenStatusContext value={status}>
+              <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+            </ScreenStatusContext>
           </ScreenBannerContext>
         </LibraryViewProvider>
       </ScreenFrameContext>

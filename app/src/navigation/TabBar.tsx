@@ -1,19 +1,22 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../ui/controls/Touchable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { radius, spacing, useAppTheme } from '../ui/theme';
-import { useIsWide } from '../ui/useIsWide';
 import type { ScreenName } from './params';
 import { getScreenDefinition, type TabDefinition, TABS } from './tabs';
+import { useNavigationLayout } from './useNavigationLayout';
 
 const RAIL_WIDTH = 84;
 /** Five labels have to fit across a phone, so they scale less than other text. */
 const MAX_LABEL_SCALE = 1.2;
+
+/** iOS has no trait for the `tab` role, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TAB_COLORS = {
   bar: { indicator: 'primaryContainer', active: 'primary', inactive: 'onSurfaceVariant' },
@@ -23,7 +26,7 @@ const TAB_COLORS = {
 /** A bottom bar on a phone, a rail in a wide window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useAppTheme();
-  const isRail = useIsWide();
+  const isRail = useNavigationLayout() !== 'bar';
   const activeRoute = state.routes[state.index];
   const topScreenName = activeRoute && getFocusedRouteNameFromRoute(activeRoute);
   if (!isRail && topScreenName && getScreenDefinition(topScreenName as ScreenName).hidesTabBar) {
@@ -73,7 +76,7 @@ function TabButton({ tab, variant, isActive, onPress }: TabButtonProps): ReactNo
   const color = isActive ? active : inactive;
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={tab.name}
       aria-selected={isActive}
       onPress={onPress}
@@ -82,7 +85,12 @@ function TabButton({ tab, variant, isActive, onPress }: TabButtonProps): ReactNo
       <View style={[styles.indicator, isActive && { backgroundColor: colors[indicator] }]}>
         <Icon name={tab.icon} size={22} color={colors[color]} />
       </View>
-      <Text variant="labelMedium" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <Text
+        variant="labelMedium"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
         {tab.name}
       </Text>
     </Touchable>

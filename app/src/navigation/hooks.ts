@@ -48,7 +48,9 @@ export function useLeaveRecord(): (recordId: string) => void {
   const navigation = useStackNavigation();
   return (recordId) => {
     const topFirstRoutes = [...navigation.getState().routes].reverse();
-    navigation.pop(topFirstRoutes.findIndex(({ params }) => !refersToRecord(params, recordId)));
+    const popCount = topFirstRoutes.findIndex(({ params }) => !refersToRecord(params, recordId));
+    // A tablet's default detail has no route of its own.
+    if (popCount > 0) navigation.pop(popCount);
   };
 }
 

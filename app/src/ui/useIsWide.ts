@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 /** The portrait width of the smallest iPad. */
 const WIDE_BREAKPOINT = 744;
 
-/** Whether the window has room for the navigation rail and two panes. */
+/** Whether the window has room for two columns beside the navigation rail. */
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_BREAKPOINT;
 }

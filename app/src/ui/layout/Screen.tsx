@@ -8,7 +8,9 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useAppTheme } from '../theme';
-import { ScreenBanner, ScreenFrameContext } from './screenFrame';
+import { useFocusScope } from '../useFocusScope';
+import { DocumentTitle } from './DocumentTitle';
+import { ScreenBanner, ScreenFrameContext, ScreenStatusContext } from './screenFrame';
 import { type HeaderAction, ScreenHeader } from './ScreenHeader';
 
 const CONTENT_MAX_WIDTHS = { column: 680, wide: 1200 };
@@ -35,42 +37,53 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { colors } = useAppTheme();
   const { hasTabBarBelow, isListPane } = use(ScreenFrameContext);
+  const isCurrent = use(ScreenStatusContext) === 'current';
+  const focusScopeRef = useFocusScope(isCurrent);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const paddingBottom = hasTabBarBelow ? 0 : insets.bottom;
   const paddingRight = isListPane ? 0 : insets.right;
+  const bodyStyle = {
+    backgroundColor: colors.background,
+    borderColor: colors.outlineVariant,
+    borderRightWidth: isListPane ? 1 : 0,
+    paddingBottom: hasTabBarBelow ? 0 : insets.bottom,
+    paddingRight,
+  };
 
   return (
-    <View
-      style={[styles.fill, { backgroundColor: colors.background, paddingBottom, paddingRight }]}
-    >
-      <ScreenHeader title={title} actions={actions} />
-      {/* In a form, a banner that comes and goes would move the field under the user's finger. */}
-      {!footer && <ScreenBanner />}
-      {layout === 'fill' ? (
-        <View style={styles.fill}>{children}</View>
-      ) : (
-        <KeyboardAwareScrollView
-          ref={scrollRef}
-          bottomOffset={footerHeight + spacing.xxl}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { maxWidth: CONTENT_MAX_WIDTHS[layout] }]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      )}
-      {Boolean(footer) && (
-        <KeyboardStickyView
-          offset={{ opened: hasTabBarBelow ? 0 : insets.bottom }}
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[
-            styles.footer,
-            { backgroundColor: colors.background, borderColor: colors.outlineVariant },
-          ]}
-        >
-          <View style={styles.footerContent}>{footer}</View>
-        </KeyboardStickyView>
-      )}
+    <View ref={focusScopeRef} style={styles.fill}>
+      {isCurrent && title !== '' && <DocumentTitle title={title} />}
+      <View style={{ backgroundColor: colors.felt, paddingTop: insets.top, paddingRight }}>
+        <ScreenHeader title={title} actions={actions} />
+      </View>
+      <View style={[styles.fill, bodyStyle]}>
+        {/* In a form, a banner that comes and goes would move the field under the user's finger. */}
+        {!footer && <ScreenBanner />}
+        {layout === 'fill' ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={footerHeight + spacing.xxl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { maxWidth: CONTENT_MAX_WIDTHS[layout] }]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        )}
+        {Boolean(footer) && (
+          <KeyboardStickyView
+            offset={{ opened: hasTabBarBelow ? 0 : insets.bottom }}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[
+              styles.footer,
+              { backgroundColor: colors.background, borderColor: colors.outlineVariant },
+            ]}
+          >
+            <View style={styles.footerContent}>{footer}</View>
+          </KeyboardStickyView>
+        )}
+      </View>
     </View>
   );
 }

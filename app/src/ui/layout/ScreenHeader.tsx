@@ -1,11 +1,13 @@
 import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, type IconButtonProps } from '../controls/IconButton';
 import { Text } from '../Text';
-import { spacing, useAppTheme } from '../theme';
+import { spacing } from '../theme';
 import { ScreenFrameContext } from './screenFrame';
+
+/** The header does not scroll away, so its title scales less than other text. */
+const MAX_TITLE_SCALE = 1.5;
 
 export type HeaderAction = Omit<IconButtonProps, 'color'>;
 
@@ -15,26 +17,23 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactNode {
-  const { colors } = useAppTheme();
   const { onBack } = use(ScreenFrameContext);
-  const insets = useSafeAreaInsets();
   return (
-    <View style={{ backgroundColor: colors.felt, paddingTop: insets.top }}>
-      <View style={styles.bar}>
-        {onBack && <IconButton icon="arrow-left" label="Back" color="onFelt" onPress={onBack} />}
-        <Text
-          variant={onBack ? 'titleLarge' : 'headlineSmall'}
-          color="onFelt"
-          headingLevel={title === '' ? undefined : 1}
-          numberOfLines={1}
-          style={[styles.title, !onBack && styles.rootTitle]}
-        >
-          {title}
-        </Text>
-        {actions.map((action) => (
-          <IconButton key={action.label} color="onFelt" {...action} />
-        ))}
-      </View>
+    <View style={styles.bar}>
+      {onBack && <IconButton icon="arrow-left" label="Back" color="onFelt" onPress={onBack} />}
+      <Text
+        variant={onBack ? 'titleLarge' : 'headlineSmall'}
+        color="onFelt"
+        headingLevel={title === '' ? undefined : 1}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        style={[styles.title, !onBack && styles.rootTitle]}
+      >
+        {title}
+      </Text>
+      {actions.map((action) => (
+        <IconButton key={action.label} color="onFelt" {...action} />
+      ))}
     </View>
   );
 }

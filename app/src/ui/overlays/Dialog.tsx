@@ -1,12 +1,14 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Dialog as PaperDialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Row } from '../layout/Row';
+import { ScreenStatusContext } from '../layout/screenFrame';
 import { Text } from '../Text';
 import { radius, spacing } from '../theme';
+import { useFocusScope } from '../useFocusScope';
 
 interface DialogProps {
   title: string;
@@ -32,6 +34,8 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const [availableHeight, setAvailableHeight] = useState(useWindowDimensions().height);
   const maxHeight = availableHeight - insets.top - insets.bottom - 2 * spacing.lg;
+  const focusScopeRef = useFocusScope(true);
+  useDismissWhenCovered(onDismiss);
 
   return (
     <Modal
@@ -44,6 +48,7 @@ export function Dialog({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
+          ref={focusScopeRef}
           style={styles.fill}
           onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
         >
@@ -73,6 +78,16 @@ export function Dialog({
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** A link, or a browser's Back or Forward, can cover a screen while its dialog is open. */
+function useDismissWhenCovered(onDismiss: () => void): void {
+  const isVisible = use(ScreenStatusContext) !== 'covered';
+  const [wasVisibleOnOpen] = useState(isVisible);
+  const dismissDialog = useEffectEvent(onDismiss);
+  useEffect(() => {
+    if (wasVisibleOnOpen && !isVisible) dismissDialog();
+  }, [wasVisibleOnOpen, isVisible]);
 }
 
 const styles = StyleSheet.create({

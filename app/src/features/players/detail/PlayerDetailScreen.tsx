@@ -19,6 +19,7 @@ import { Row } from '../../../ui/layout/Row';
 import { Screen } from '../../../ui/layout/Screen';
 import { Section } from '../../../ui/layout/Section';
 import { PlayerAvatar } from '../../../ui/records/PlayerAvatar';
+import { RecordName } from '../../../ui/records/RecordName';
 import { Text } from '../../../ui/Text';
 import { CompanySection } from './CompanySection';
 import { GamesSection, TopGamesCard } from './GamesSection';
@@ -48,9 +49,7 @@ function PlayerDetail({ player }: { player: Player }): ReactNode {
       <Row gap="md">
         <PlayerAvatar player={player} size={64} />
         <View style={styles.name}>
-          <Text variant="headlineSmall" headingLevel={2}>
-            {player.name}
-          </Text>
+          <RecordName name={player.name} headingLevel={2} />
           <Text color="onSurfaceVariant">
             {joinDetails(
               player.isMe && 'Me',

@@ -1,6 +1,7 @@
 import type { Player } from '@tracker/core/model';
 import { computePlayerStats } from '@tracker/core/stats';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { RouteProps } from '../../../navigation/screenDefinition';
 import { useLibraryView } from '../../../state/library';
@@ -8,6 +9,8 @@ import { useViewQuery } from '../../../state/useViewQuery';
 import { List } from '../../../ui/layout/List';
 import { NotFoundScreen } from '../../../ui/layout/NotFoundScreen';
 import { Screen } from '../../../ui/layout/Screen';
+import { RecordName } from '../../../ui/records/RecordName';
+import { spacing } from '../../../ui/theme';
 import { GameRecordRow } from './GameRecordRow';
 
 export function PlayerGamesScreen({ route }: RouteProps<'PlayerGames'>): ReactNode {
@@ -18,12 +21,16 @@ export function PlayerGamesScreen({ route }: RouteProps<'PlayerGames'>): ReactNo
 function PlayerGames({ player }: { player: Player }): ReactNode {
   const { games } = useViewQuery(computePlayerStats, player.id);
   return (
-    <Screen title={`${player.name}: record by game`} layout="fill">
+    <Screen title="Record by game" layout="fill">
       <List
         data={games}
         keyExtractor={({ gameId }) => gameId}
+        ListHeaderComponent={<RecordName name={player.name} headingLevel={2} />}
+        ListHeaderComponentStyle={styles.header}
         renderItem={({ item }) => <GameRecordRow {...item} />}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { padding: spacing.lg, paddingBottom: spacing.sm } });

@@ -1,0 +1,3 @@
+export interface DocumentTitleProps {
+  title: string;
+}
