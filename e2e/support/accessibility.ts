@@ -1,5 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+
+declare global {
+  interface Window {
+    axe: typeof axe;
+  }
+}
 
 const MIN_TARGET_SIZE = 44;
 /** `role="none"` excludes the invisible ends of a dialog's focus trap. */
@@ -25,12 +31,12 @@ function waitForRender(page: Page) {
 }
 
 async function listAxeViolations(page: Page) {
-  // Legacy mode runs the same rules, without a second page for merging the results of frames.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  // Injecting axe takes longer than running it, so it is injected once for each page load.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+    return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  });
 }
 
 function listSmallControls(page: Page) {

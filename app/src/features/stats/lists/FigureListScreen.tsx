@@ -35,7 +35,9 @@ export function FigureListScreen<Item>({
     <View style={styles.header}>
       <Row>
         <View style={styles.summary}>
-          <Text variant="headlineSmall">{headline}</Text>
+          <Text variant="headlineSmall" headingLevel={2}>
+            {headline}
+          </Text>
           <Text color="onSurfaceVariant">{scopeText}</Text>
         </View>
         <ExplanationButton title={title} explanation={explanation} />
