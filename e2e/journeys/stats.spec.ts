@@ -149,10 +149,15 @@ test('never played opens the games that it counts', async ({ stats }) => {
   await expect(stats.getButton(/Never played$/).filter({ hasText: 'Still Sealed' })).toBeVisible();
 });
 
+test('the H-index opens only the games that make it up', async ({ stats }) => {
+  await stats.getButton(/^Hobby numbers/).click();
+  await stats.getButton(/^H-index: 2/).click();
+
+  await expect(stats.getButton(/^Game /)).toHaveText([/Game B5 plays/, /Game A3 plays/]);
+});
+
 test('a milestone in the hobby numbers opens the games that reached it', async ({ stats }) => {
   await stats.getButton(/^Hobby numbers/).click();
-  await expect(stats.getButton(/^H-index: 2/)).toBeVisible();
-
   await stats.getButton('Games played 5+ times: 1').click();
 
   await expect(stats.getButton(/^Game /)).toHaveText([/Game B5 plays/]);

@@ -35,7 +35,7 @@ export type StackParams = {
 
   Stats: StatsParams | undefined;
   TopWinners: StatsParams | undefined;
-  PlayedGames: StatsParams & { list: 'all' | 'new-to-me' | `at-least-${number}` };
+  PlayedGames: StatsParams & { list: 'all' | 'new-to-me' | 'h-index' | `at-least-${number}` };
   OwnedGames: { list: 'all' | 'never-played' | 'longest-unplayed' };
   HobbyNumbers: StatsParams | undefined;
   YearInReview: { year: number };

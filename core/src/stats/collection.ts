@@ -4,10 +4,14 @@ import { sortByName } from '../rules';
 import type { PlayCount } from './figures';
 import { getIndexedGamePlays } from './playIndex';
 
+/** Finite, so that two games with no play compare as equal and not as NaN. */
+const NEVER_PLAYED_MS = Number.MIN_SAFE_INTEGER;
+
 export const COLLECTION_SORTS = ['name', 'play-count', 'last-played'] as const;
 export type CollectionSort = (typeof COLLECTION_SORTS)[number];
 
 export interface GameSummary {
+  name: string;
   game: Game;
   plays: PlayCount;
   lastPlayedAtMs: number | null;
@@ -22,13 +26,13 @@ export interface CollectionCounts {
 
 /** The most recently played first, and games with no play last. */
 export function compareLastPlayed(left: GameSummary, right: GameSummary): number {
-  const never = Number.MIN_SAFE_INTEGER;
-  return (right.lastPlayedAtMs ?? never) - (left.lastPlayedAtMs ?? never);
+  return (right.lastPlayedAtMs ?? NEVER_PLAYED_MS) - (left.lastPlayedAtMs ?? NEVER_PLAYED_MS);
 }
 
 function summarizeGame(view: LibraryView, game: Game): GameSummary {
   const plays = view.getGamePlays(game.id);
   return {
+    name: game.name,
     game,
     plays: { count: plays.length, filter: { gameId: game.id } },
     lastPlayedAtMs: plays[0]?.playedAtMs ?? null,

@@ -2,6 +2,10 @@
 export const DEFINITIONS = {
   totals:
     'Every play in the period counts, even one whose result you chose not to count. Hours add up the plays that have a duration.',
+  gameTotals:
+    'Every play of this game counts, even one whose result you chose not to count. Hours add up the plays that have a duration.',
+  playerTotals:
+    "Every play this player took part in. Win rate is wins divided by plays, cooperative and solo ones included. Plays marked “Don't count the result” are left out of it.",
   mostPlayed:
     'Games by number of plays. Of two with the same number, the one played last is first.',
   winRate:
@@ -14,6 +18,8 @@ export const DEFINITIONS = {
   coop: 'Cooperative plays with two or more players.',
   solo: 'Plays with one player.',
   playsPerMonth: "Plays in each calendar month, in this device's time zone.",
+  winsPerMonth:
+    "Wins in each calendar month, cooperative and solo ones included, from this player's first play to their last.",
   newToMe:
     'Games whose earliest play with you at the table is in this period and marked as your first time. Until a player is marked as Me: games first logged in this period.',
   collection:
@@ -49,4 +55,6 @@ export const DEFINITIONS = {
     "Play ten games ten times each in one calendar year. The year's ten most played games fill the grid, with up to ten plays each.",
   playDays: 'Each day on which you logged a play. Tap a month, then a day, to see its plays.',
   longestUnplayed: 'Games you own and have played, starting with the one that has waited longest.',
+  busiestDay: 'The day of the year with the most plays. A tie goes to the later day.',
+  topLocation: 'The location of the most plays in the year. Plays with no location are left out.',
 } as const;

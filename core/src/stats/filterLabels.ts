@@ -1,11 +1,6 @@
 import type { LibraryView } from '../library';
 import type { PlayFilter, PlaySubset } from './playFilter';
 
-export interface FilterLabel {
-  key: keyof PlayFilter;
-  label: string;
-}
-
 const SUBSET_LABELS: Record<PlaySubset, string> = {
   counted: 'Result counts',
   competitive: 'Competitive',
@@ -24,32 +19,26 @@ export function formatTableSize(tableSize: number): string {
 }
 
 /** Describes the criteria of `filter` other than its search, game, players and dates. */
-export function listFilterLabels(view: LibraryView, filter: PlayFilter): FilterLabel[] {
-  const { expansionId, winnerIds, loserIds, location, tableSize } = filter;
+export function listFilterLabels(view: LibraryView, filter: PlayFilter): string[] {
+  const { gameIds, expansionId, winnerIds, loserIds, location, tableSize } = filter;
   const { role, winningRole, subset, playIds } = filter;
 
   function joinNames(playerIds: string[], separator: string): string {
     return playerIds.map((id) => view.getPlayer(id).name).join(separator);
   }
 
-  const labels: FilterLabel[] = [];
+  const labels: string[] = [];
+  if (gameIds?.length) labels.push(gameIds.map((id) => view.getGame(id).name).join(', '));
   if (expansionId !== undefined) {
-    const name = view.stored.expansions.get(expansionId)?.name ?? 'an unknown expansion';
-    labels.push({ key: 'expansionId', label: `With ${name}` });
+    labels.push(`With ${view.stored.expansions.get(expansionId)?.name ?? 'an unknown expansion'}`);
   }
-  if (winnerIds?.length) {
-    labels.push({ key: 'winnerIds', label: `Won by ${joinNames(winnerIds, ' and ')}` });
-  }
-  if (loserIds?.length) {
-    labels.push({ key: 'loserIds', label: `Not won by ${joinNames(loserIds, ' or ')}` });
-  }
-  if (location !== undefined) labels.push({ key: 'location', label: `At ${location}` });
-  if (tableSize !== undefined) labels.push({ key: 'tableSize', label: formatTableSize(tableSize) });
-  if (role !== undefined) labels.push({ key: 'role', label: `Played as ${role}` });
-  if (winningRole !== undefined) {
-    labels.push({ key: 'winningRole', label: `Won as ${winningRole}` });
-  }
-  if (subset !== undefined) labels.push({ key: 'subset', label: SUBSET_LABELS[subset] });
-  if (playIds !== undefined) labels.push({ key: 'playIds', label: 'Selected plays' });
+  if (winnerIds?.length) labels.push(`Won by ${joinNames(winnerIds, ' and ')}`);
+  if (loserIds?.length) labels.push(`Not won by ${joinNames(loserIds, ' or ')}`);
+  if (location !== undefined) labels.push(`At ${location}`);
+  if (tableSize !== undefined) labels.push(formatTableSize(tableSize));
+  if (role !== undefined) labels.push(`Played as ${role}`);
+  if (winningRole !== undefined) labels.push(`Won as ${winningRole}`);
+  if (subset !== undefined) labels.push(SUBSET_LABELS[subset]);
+  if (playIds !== undefined) labels.push('Selected plays');
   return labels;
 }

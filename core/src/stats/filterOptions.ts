@@ -1,13 +1,13 @@
 import type { LibraryView } from '../library';
 import { groupBy } from '../model';
+import { getCachedFoldText } from './cachedFoldText';
 import type { PlayFilter } from './playFilter';
 import { selectPlays } from './selection';
-import { getTextFolder } from './textFolder';
 import { countSince } from './timeline';
 
 /** The distinct `texts`, ignoring case and accents: the most frequent first, as first spelled. */
 export function listDistinctTexts(view: LibraryView, texts: readonly (string | null)[]): string[] {
-  const groups = groupBy(texts, getTextFolder(view));
+  const groups = groupBy(texts, getCachedFoldText(view));
   groups.delete('');
   return [...groups.values()]
     .sort((left, right) => right.length - left.length)

@@ -14,6 +14,8 @@ export const CHALLENGE_SIZE = 10;
 export interface HIndex {
   /** The largest H for which H games have been played at least H times each. */
   value: number;
+  /** The `value` most played games. */
+  games: GameCount[];
   /** The games whose further plays reach `value + 1` soonest. */
   nextGames: (GameCount & { missingPlayCount: number })[];
   /** Whether `value + 1` also takes a game that has no play yet. */
@@ -45,6 +47,7 @@ export function computeHIndex(games: readonly GameCount[]): HIndex {
   const target = value + 1;
   return {
     value,
+    games: games.slice(0, value),
     nextGames: games
       .slice(0, target)
       .filter(({ plays }) => plays.count < target)

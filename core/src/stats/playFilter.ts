@@ -22,6 +22,8 @@ export const playFilterSchema = z
     from: calendarDateSchema,
     to: calendarDateSchema,
     gameId: z.string(),
+    /** The play is of one of these games. */
+    gameIds: z.array(z.string()),
     expansionId: z.string(),
     /** All of these players took part. */
     playerIds: z.array(z.string()),

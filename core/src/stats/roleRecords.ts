@@ -1,8 +1,8 @@
 import type { LibraryView } from '../library';
+import { getCachedFoldText } from './cachedFoldText';
 import { compareWins, createWinRecord, NarrowedCount, type WinRecord } from './figures';
 import type { IndexedPlay } from './playIndex';
 import { selectPlays } from './selection';
-import { getTextFolder } from './textFolder';
 
 export interface RoleRecord extends WinRecord {
   /** In its latest spelling. */
@@ -19,7 +19,7 @@ interface RoleTally {
 /** By wins, then rate. */
 export function listRoleRecords(view: LibraryView, gameId: string): RoleRecord[] {
   const { plays, filter } = selectPlays(view, { gameId, subset: 'counted' });
-  const foldCachedText = getTextFolder(view);
+  const foldCachedText = getCachedFoldText(view);
   const tallies = new Map<string, RoleTally>();
   for (const play of plays) {
     for (const { role, isWinner } of play.record.participants) {

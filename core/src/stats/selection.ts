@@ -1,6 +1,7 @@
-import type { LibraryView, ResolvedPlay } from '../library';
+import { type LibraryView, type ResolvedPlay, resolveId } from '../library';
 import type { Participant } from '../model';
 import { foldText, getRangeInterval } from '../rules';
+import { getCachedFoldText } from './cachedFoldText';
 import { findNewToMePlays } from './newToMe';
 import type { PlayFilter, PlaySubset } from './playFilter';
 import {
@@ -14,7 +15,6 @@ import {
   type IndexedPlay,
 } from './playIndex';
 import { isScored } from './playKinds';
-import { getTextFolder } from './textFolder';
 import { sliceInterval } from './timeline';
 
 /** The plays of `view` that `filter` selects, newest first. */
@@ -76,7 +76,7 @@ export function selectPlays(view: LibraryView, filter: PlayFilter): PlaySelectio
 
 /** One predicate for each criterion of `filter` other than its game and dates. */
 function createPredicates(view: LibraryView, filter: PlayFilter): PlayPredicate[] {
-  const { expansionId, tableSize, subset, playIds } = filter;
+  const { gameIds, expansionId, tableSize, subset, playIds } = filter;
   const predicates: PlayPredicate[] = [];
   for (const [key, isMatch] of PLAYER_CRITERIA) {
     for (const playerId of filter[key] ?? []) {
@@ -88,6 +88,10 @@ function createPredicates(view: LibraryView, filter: PlayFilter): PlayPredicate[
   if (subset !== undefined) {
     const isInSubset = SUBSET_PREDICATES[subset];
     predicates.push((play) => isInSubset(play, view));
+  }
+  if (gameIds !== undefined) {
+    const gameIdSet = new Set(gameIds.map((id) => resolveId(view.redirects.games, id)));
+    predicates.push(({ game }) => gameIdSet.has(game.id));
   }
   if (expansionId !== undefined) {
     predicates.push(({ record }) => record.expansionIds.includes(expansionId));
@@ -101,7 +105,7 @@ function createPredicates(view: LibraryView, filter: PlayFilter): PlayPredicate[
 
 function createTextPredicates(view: LibraryView, filter: PlayFilter): PlayPredicate[] {
   const { search = '', location, role, winningRole } = filter;
-  const foldCachedText = getTextFolder(view);
+  const foldCachedText = getCachedFoldText(view);
   const predicates: PlayPredicate[] = [];
   if (location !== undefined) {
     const key = foldText(location);
@@ -123,7 +127,7 @@ function createTextPredicates(view: LibraryView, filter: PlayFilter): PlayPredic
 }
 
 function createSearchPredicate(view: LibraryView, foldedQuery: string): PlayPredicate {
-  const foldCachedText = getTextFolder(view);
+  const foldCachedText = getCachedFoldText(view);
   const hasQuery = (text: string | null): boolean => foldCachedText(text).includes(foldedQuery);
   const gameMatches = createGameArray<boolean>(view);
   return ({ game, record }) =>

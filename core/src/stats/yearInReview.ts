@@ -12,7 +12,8 @@ import { findOutrightLeader } from './topWinners';
 
 export interface YearInReview extends Overview {
   year: number;
-  hIndex: number;
+  /** `plays` are those of the games that make up the index. */
+  hIndex: { value: number; plays: PlayCount };
   playDayCount: number;
   /** The latest of equally busy days. */
   busiestDay: PlayDay;
@@ -42,10 +43,12 @@ export function computeYearInReview(
 
   const locations = filterPlays(view, range).map((play) => play.location);
   const [location] = listDistinctTexts(view, locations);
+  const hIndex = computeHIndex(listPlayedGames(view, range));
+  const gameIds = hIndex.games.map(({ gameId }) => gameId);
   return {
     ...overview,
     year,
-    hIndex: computeHIndex(listPlayedGames(view, range)).value,
+    hIndex: { value: hIndex.value, plays: countPlays(view, { ...range, gameIds }) },
     playDayCount: days.length,
     busiestDay,
     busiestMonth,

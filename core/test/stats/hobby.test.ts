@@ -18,6 +18,12 @@ describe('computeHIndex', () => {
     expect(computeHIndex(listGames([10, 6, 5, 4])).value).toBe(4);
   });
 
+  it('lists only the games that make it up', () => {
+    const { games } = computeHIndex(listGames([10, 6, 5, 4, 2, 1]));
+
+    expect(games.map(({ plays }) => plays.count)).toEqual([10, 6, 5, 4]);
+  });
+
   it('lists the fewest plays that would raise it', () => {
     const { nextGames } = computeHIndex(listGames([10, 6, 5, 4, 2, 1]));
 
@@ -89,6 +95,12 @@ describe('computeYearInReview', () => {
       duels.map((players) => outlineWin(players, { playedAt: '2023-05-06T12:00:00Z' })),
     );
     expect(computeYearInReview(tiedView, 2023, TODAY)?.topWinner).toBeNull();
+  });
+
+  it("selects only the plays of the H-index's games", () => {
+    const review = computeYearInReview(createView(outlinePlayCounts([3, 2, 1])), 2024, TODAY);
+
+    expect(review?.hIndex).toMatchObject({ value: 2, plays: { count: 5 } });
   });
 
   it('is absent for a year without plays', () => {

@@ -32,7 +32,7 @@ describe('filterPlays', () => {
     expect(filterPlays(view, { winnerIds: [ben.id] })).toHaveLength(2);
   });
 
-  it.each([{ gameId: 'missing' }, { playerIds: ['missing'] }])(
+  it.each([{ gameId: 'missing' }, { gameIds: ['missing'] }, { playerIds: ['missing'] }])(
     'selects nothing for %o',
     (filter) => {
       expect(filterPlays(createView([outlineWin([ana])]), filter)).toEqual([]);
@@ -57,10 +57,6 @@ describe('listFilterLabels', () => {
       subset: 'competitive',
     });
 
-    expect(labels.map(({ label }) => label)).toEqual([
-      'Won by Ana',
-      'Not won by Ben',
-      'Competitive',
-    ]);
+    expect(labels).toEqual(['Won by Ana', 'Not won by Ben', 'Competitive']);
   });
 });

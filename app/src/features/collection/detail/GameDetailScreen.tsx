@@ -77,7 +77,7 @@ function GameDetail({ game }: { game: Game }): ReactNode {
             />
           </Card>
         )}
-      </Deferred>{' '}
+      </Deferred>
       {isDeleting && <DeleteGameDialog game={game} onDismiss={() => setIsDeleting(false)} />}
     </Screen>
   );

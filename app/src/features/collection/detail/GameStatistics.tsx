@@ -1,4 +1,4 @@
-import type { GameStats } from '@tracker/core/stats';
+import { DEFINITIONS, type GameStats } from '@tracker/core/stats';
 import { type ReactNode, useState } from 'react';
 
 import { useOpenPlays } from '../../../navigation/useOpenPlays';
@@ -23,18 +23,20 @@ export function GameStatistics({ stats }: { stats: GameStats }): ReactNode {
 
   return (
     <>
-      <StatGrid>
-        <StatTile
-          label="Plays"
-          value={formatNumber(plays.count)}
-          onPress={() => openPlays('Plays', plays.filter)}
-        />
-        <StatTile
-          label="Total hours"
-          value={isTimed ? formatHours(time.minutes) : NO_VALUE}
-          onPress={isTimed ? () => openPlays('Total hours', time.plays.filter) : undefined}
-        />
-      </StatGrid>
+      <Section title="Statistics" explanation={DEFINITIONS.gameTotals}>
+        <StatGrid>
+          <StatTile
+            label="Plays"
+            value={formatNumber(plays.count)}
+            onPress={() => openPlays('Plays', plays.filter)}
+          />
+          <StatTile
+            label="Total hours"
+            value={isTimed ? formatHours(time.minutes) : NO_VALUE}
+            onPress={isTimed ? () => openPlays('Total hours', time.plays.filter) : undefined}
+          />
+        </StatGrid>
+      </Section>
       {stats.champion && <ChampionCard record={stats.champion} />}
       <WinsSection stats={stats} />
       <Deferred>

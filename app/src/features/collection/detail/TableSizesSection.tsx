@@ -1,4 +1,4 @@
-import { DEFINITIONS, type TableSizeStats } from '@tracker/core/stats';
+import { DEFINITIONS, formatTableSize, type TableSizeStats } from '@tracker/core/stats';
 import type { ReactNode } from 'react';
 
 import { useOpenPlays } from '../../../navigation/useOpenPlays';
@@ -23,7 +23,7 @@ export function TableSizesSection({ tableSizes }: { tableSizes: TableSizeStats[]
 function TableSizeRow({ stats }: { stats: TableSizeStats }): ReactNode {
   const { tableSize, plays, averageScore, typicalWinningScore, typicalTime } = stats;
   const openPlays = useOpenPlays();
-  const title = formatCount(tableSize, 'player');
+  const title = formatTableSize(tableSize);
   const scores = joinDetails(
     averageScore && `Average score ${formatNumber(averageScore.score)}`,
     typicalWinningScore && `usually won with ${formatNumber(typicalWinningScore.score)}`,

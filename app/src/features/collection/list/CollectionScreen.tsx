@@ -1,4 +1,4 @@
-import { foldText } from '@tracker/core/rules';
+import { filterByName } from '@tracker/core/rules';
 import { type CollectionSort, listCollection } from '@tracker/core/stats';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -50,10 +50,10 @@ function Collection(): ReactNode {
   const [status, setStatus] = useState<keyof typeof STATUS_FILTER_LABELS>('all');
   const [sort, setSort] = useState<CollectionSort>('name');
 
-  const query = foldText(useDeferredValue(search));
+  const query = useDeferredValue(search).trim();
   const summaries = useMemo(() => {
     const sorted = listCollection(view, sort, status === 'all' ? undefined : status);
-    return query === '' ? sorted : sorted.filter(({ game }) => foldText(game.name).includes(query));
+    return filterByName(sorted, query);
   }, [view, sort, status, query]);
 
   function toggleLayout(): Promise<boolean> {

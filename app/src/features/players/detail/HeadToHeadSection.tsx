@@ -47,6 +47,7 @@ export function HeadToHeadSection({ player, opponents }: HeadToHeadSectionProps)
           <CountChip label="Both won" plays={headToHead.bothWon} />
           <CountChip label="Neither won" plays={headToHead.neitherWon} />
           <CountChip label="Co-op" plays={headToHead.coop.plays} />
+          <CountChip label="Co-op wins" plays={headToHead.coop.wins} />
         </ChipRow>
         {opponents.length > 1 && (
           <Button

@@ -1,5 +1,5 @@
 import type { Player } from '@tracker/core/model';
-import { computePlayerStats } from '@tracker/core/stats';
+import { computePlayerStats, DEFINITIONS } from '@tracker/core/stats';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -59,23 +59,25 @@ function PlayerDetail({ player }: { player: Player }): ReactNode {
           </Text>
         </View>
       </Row>
-      <StatGrid>
-        <StatTile
-          label="Plays"
-          value={formatNumber(plays.count)}
-          onPress={() => openPlays('Plays', plays.filter)}
-        />
-        <StatTile
-          label="Wins"
-          value={formatNumber(overall.wins.count)}
-          onPress={() => openPlays('Wins', overall.wins.filter)}
-        />
-        <StatTile
-          label="Win rate"
-          value={formatWinRate(overall.wins.count, overall.plays.count)}
-          onPress={() => openPlays('Win rate', overall.plays.filter)}
-        />
-      </StatGrid>
+      <Section title="Performance" explanation={DEFINITIONS.playerTotals}>
+        <StatGrid>
+          <StatTile
+            label="Plays"
+            value={formatNumber(plays.count)}
+            onPress={() => openPlays('Plays', plays.filter)}
+          />
+          <StatTile
+            label="Wins"
+            value={formatNumber(overall.wins.count)}
+            onPress={() => openPlays('Wins', overall.wins.filter)}
+          />
+          <StatTile
+            label="Win rate"
+            value={formatWinRate(overall.wins.count, overall.plays.count)}
+            onPress={() => openPlays('Win rate', overall.plays.filter)}
+          />
+        </StatGrid>
+      </Section>
 
       {plays.count === 0 ? (
         <EmptyState title="No plays yet">
@@ -91,7 +93,7 @@ function PlayerDetail({ player }: { player: Player }): ReactNode {
         <>
           <TopGamesCard stats={stats} />
           <Deferred>
-            <Section title="Wins over time">
+            <Section title="Wins over time" explanation={DEFINITIONS.winsPerMonth}>
               <MonthlyGraph
                 series={stats.winsPerMonth}
                 unit="win"

@@ -51,7 +51,7 @@ function describeScope(view: LibraryView, filter: PlayFilter): string {
     formatDateRange(filter),
     gameId && view.getGame(gameId).name,
     playerIds.map((id) => view.getPlayer(id).name).join(', '),
-    ...listFilterLabels(view, filter).map(({ label }) => label),
+    ...listFilterLabels(view, filter),
   );
 }
 

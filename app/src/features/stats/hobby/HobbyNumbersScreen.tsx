@@ -63,7 +63,7 @@ export function HobbyNumbersScreen({ route: { params } }: RouteProps<'HobbyNumbe
         first={
           <HIndexSection
             hIndex={computeHIndex(games)}
-            onShowGames={() => openScreen('PlayedGames', { ...params, list: 'all' })}
+            onShowGames={() => openScreen('PlayedGames', { ...params, list: 'h-index' })}
           />
         }
         second={

@@ -1,5 +1,6 @@
 import type { LibraryView } from '@tracker/core/library';
 import {
+  computeHIndex,
   computeOverview,
   DEFINITIONS,
   type GameCount,
@@ -31,12 +32,16 @@ function selectGameList(view: LibraryView, { filter, today }: StatsScope, list: 
     return { title: 'New to me', explanation: DEFINITIONS.newToMe, games, isRanking: false };
   }
   const games = listPlayedGames(view, filter);
+  if (list === 'h-index') {
+    const explanation = DEFINITIONS.hIndex;
+    return { title: 'H-index', explanation, games: computeHIndex(games).games, isRanking: true };
+  }
   const milestone = listMilestoneGames(games).find(
     ({ minPlayCount }) => list === `at-least-${minPlayCount}`,
   );
   return {
     title: milestone ? `${milestone.minPlayCount}+ plays` : 'Most played',
-    explanation: DEFINITIONS.mostPlayed,
+    explanation: milestone ? DEFINITIONS.milestones : DEFINITIONS.mostPlayed,
     games: milestone?.games ?? games,
     isRanking: true,
   };

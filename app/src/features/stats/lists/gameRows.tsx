@@ -5,9 +5,10 @@ import { useOpenScreen } from '../../../navigation/hooks';
 import { useOpenPlays } from '../../../navigation/useOpenPlays';
 import { useLibraryView } from '../../../state/library';
 import { RankingRow } from '../../../ui/figures/RankingRow';
-import { formatCount, formatDate, joinDetails } from '../../../ui/format';
+import { formatCount, joinDetails } from '../../../ui/format';
 import { ListRow } from '../../../ui/layout/ListRow';
 import { GameCover } from '../../../ui/records/GameCover';
+import { formatLastPlayed } from '../../collection/gameText';
 
 const COVER_SIZE = 36;
 
@@ -50,11 +51,11 @@ export function GameCountRow({ gameCount, fullCount, detail }: GameCountRowProps
 /** A game of the collection. A tap opens the game, since it may have no plays to list. */
 export function OwnedGameRow({ summary }: { summary: GameSummary }): ReactNode {
   const openScreen = useOpenScreen();
-  const { game, plays, lastPlayedAtMs } = summary;
-  const description =
-    lastPlayedAtMs === null
-      ? 'Never played'
-      : joinDetails(`Last played ${formatDate(lastPlayedAtMs)}`, formatCount(plays.count, 'play'));
+  const { game, plays } = summary;
+  const description = joinDetails(
+    formatLastPlayed(summary),
+    plays.count > 0 && formatCount(plays.count, 'play'),
+  );
   return (
     <ListRow
       title={game.name}

@@ -15,7 +15,7 @@ export interface Highlight {
   label: string;
   value: string;
   detail: string;
-  explanation?: string;
+  explanation: string;
   /** Selects the plays behind the figure. */
   filter: PlayFilter;
 }
@@ -58,6 +58,7 @@ export function listHighlights(view: LibraryView, review: YearInReview): Highlig
       label: 'Busiest day',
       value: formatDay(busiestDay.date),
       detail: formatCount(busiestDay.plays.count, 'play'),
+      explanation: DEFINITIONS.busiestDay,
       filter: busiestDay.plays.filter,
     });
   }
@@ -66,16 +67,17 @@ export function listHighlights(view: LibraryView, review: YearInReview): Highlig
       label: 'Favourite place',
       value: topLocation.location,
       detail: formatCount(topLocation.plays.count, 'play'),
+      explanation: DEFINITIONS.topLocation,
       filter: topLocation.plays.filter,
     });
   }
-  if (hIndex > 1) {
+  if (hIndex.value > 1) {
     highlights.push({
       label: 'H-index',
-      value: formatNumber(hIndex),
-      detail: `games with ${hIndex}+ plays`,
+      value: formatNumber(hIndex.value),
+      detail: `games with ${hIndex.value}+ plays`,
       explanation: DEFINITIONS.hIndex,
-      filter: review.plays.filter,
+      filter: hIndex.plays.filter,
     });
   }
   return highlights;

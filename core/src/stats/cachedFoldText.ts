@@ -2,9 +2,9 @@ import type { LibraryView } from '../library';
 import { foldText } from '../rules';
 
 /** `foldText`, with null reading as empty text. */
-type TextFolder = (text: string | null) => string;
+type FoldText = (text: string | null) => string;
 
-function createTextFolder(): TextFolder {
+function createCachedFoldText(): FoldText {
   const foldedTexts = new Map<string, string>();
   return (text) => {
     if (text === null) return '';
@@ -18,6 +18,6 @@ function createTextFolder(): TextFolder {
 }
 
 /** Memoized, so that a keystroke in the search field does not normalize every note again. */
-export function getTextFolder(view: LibraryView): TextFolder {
-  return view.retain(createTextFolder);
+export function getCachedFoldText(view: LibraryView): FoldText {
+  return view.retain(createCachedFoldText);
 }
