@@ -46,7 +46,9 @@ const OPERATIONS = {
 
   async exportFile(byteValues: number[], format: 'json' | 'csv') {
     const view = (await importFile(byteValues)).getView();
-    return format === 'json' ? serializeBackup(view, Date.parse(TODAY)) : exportPlaysCsv(view);
+    return format === 'json'
+      ? serializeBackup(view, Date.parse(TODAY))
+      : exportPlaysCsv(view, ignoreProgress);
   },
 };
 

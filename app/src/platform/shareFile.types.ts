@@ -6,3 +6,6 @@ export interface SharedFile {
 
 /** Opens the share sheet on a phone, and starts a download in a browser. */
 export type ShareFile = (file: SharedFile) => Promise<void>;
+
+/** Deletes the app's own copies of the files that it has shared. */
+export type DeleteSharedFiles = () => void;

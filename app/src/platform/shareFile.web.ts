@@ -1,4 +1,4 @@
-import type { ShareFile } from './shareFile.types';
+import type { DeleteSharedFiles, ShareFile } from './shareFile.types';
 
 /** Safari reads the URL only after the user confirms the download. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
@@ -12,3 +12,6 @@ export const shareFile: ShareFile = ({ name, mimeType, content }) => {
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
   return Promise.resolve();
 };
+
+/** A download leaves no copy with the app. */
+export const deleteSharedFiles: DeleteSharedFiles = () => undefined;

@@ -3,7 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { pickFiles } from '../../src/platform/pickFiles';
-import { shareFile } from '../../src/platform/shareFile';
+import { deleteSharedFiles, shareFile } from '../../src/platform/shareFile';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-sharing');
@@ -32,18 +32,24 @@ describe('shareFile', () => {
   test('opens the share sheet on a file that holds the content', async () => {
     await shareFile(backup);
 
-    const file = new File(Paths.cache, backup.name);
+    const file = getLastSharedFile();
     expect(shareAsync).toHaveBeenCalledWith(
-      file.uri,
+      expect.stringContaining(backup.name),
       expect.objectContaining({ mimeType: backup.mimeType }),
     );
     expect(await file.text()).toBe(backup.content);
   });
 
   test('replaces an earlier file of the same name', async () => {
-    const file = createCachedFile('earlier.json', 'a longer, earlier export');
-    await shareFile({ ...backup, name: file.name });
-    expect(await file.text()).toBe(backup.content);
+    await shareFile({ ...backup, content: 'a longer, earlier export' });
+    await shareFile(backup);
+    expect(await getLastSharedFile().text()).toBe(backup.content);
+  });
+
+  test('deleteSharedFiles deletes the copy in the cache', async () => {
+    await shareFile(backup);
+    deleteSharedFiles();
+    expect(getLastSharedFile().exists).toBe(false);
   });
 
   test('rejects when the share sheet fails', async () => {
@@ -51,6 +57,10 @@ describe('shareFile', () => {
     await expect(shareFile(backup)).rejects.toThrow('No activity');
   });
 });
+
+function getLastSharedFile() {
+  return new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '');
+}
 
 function createCachedFile(name: string, text: string) {
   const file = new File(Paths.cache, name);

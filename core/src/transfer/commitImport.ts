@@ -16,6 +16,8 @@ import type { ImportPlan } from './plan/planImport';
 /** What `undoImport` needs to put the library back. */
 export interface ImportReceipt {
   plan: ImportPlan;
+  /** The preferences that the import set. */
+  preferences: Partial<Preferences>;
   previousState: LibraryState;
   resultView: LibraryView;
 }
@@ -35,7 +37,7 @@ export async function commitImport(
     Object.assign(transaction.draft.preferences, preferences);
     return transaction.state;
   }, onProgress);
-  return { plan, previousState, resultView: library.getView() };
+  return { plan, preferences, previousState, resultView: library.getView() };
 }
 
 /**
@@ -44,7 +46,7 @@ export async function commitImport(
  */
 export function undoImport(
   transaction: Transaction,
-  { plan, previousState, resultView }: ImportReceipt,
+  { plan, preferences, previousState, resultView }: ImportReceipt,
 ): void {
   const { state, view, draft } = transaction;
   if (view !== resultView) {
@@ -55,7 +57,10 @@ export function undoImport(
   for (const id of state.keptPlays.keys()) {
     if (!previousState.keptPlays.has(id)) draft.keptPlays.delete(id);
   }
-  Object.assign(draft.preferences, previousState.preferences);
+  const replacedEntries = Object.entries(previousState.preferences).filter(
+    ([name]) => name in preferences,
+  );
+  Object.assign(draft.preferences, Object.fromEntries(replacedEntries));
 }
 
 /** Bypasses `putUnit`, which would keep the imported version of a play as an overwritten one. */

@@ -2,7 +2,7 @@ import { getNameKey } from '../rules';
 
 // Source ids are stored and synced, and record ids derive from them: their form must never change.
 
-type SourceName = 'bgstats' | 'bgg' | 'bgg-collection' | 'bgg-play' | 'bgg-user' | 'csv';
+type SourceName = 'bgstats' | 'bgg' | 'bgg-collection' | 'bgg-play' | 'bgg-user';
 
 /** A one-element list, or an empty one if `value` is a source's way of writing "no id". */
 export function createSourceIds(source: SourceName, value: string): string[] {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { mergeGames, mergePlayers } from '../../src/library';
-import { MAX_NOTES_LENGTH } from '../../src/model';
+import { COVER_ORIGIN, MAX_NOTES_LENGTH } from '../../src/model';
 import {
   buildExpansion,
   buildGame,
@@ -60,12 +60,24 @@ describe('mergeGames', () => {
     expect((await mergeTestGames({}, fields)).game).toMatchObject({ name: 'Catan', ...fields });
   });
 
-  it('keeps both notes, with the second price and acquisition date', async () => {
-    const { game } = await mergeTestGames(
-      { notes: 'Sleeved', pricePaid: '40', acquiredOn: '2021-01-01' },
-      { notes: 'Gift', pricePaid: '12', acquiredOn: '2015-05-05' },
-    );
-    expect(game.notes).toBe('Sleeved\n\nGift\n\nAlso paid: 12\n\nAlso acquired: 2015-05-05');
+  it('keeps both notes', async () => {
+    const { game } = await mergeTestGames({ notes: 'Sleeved' }, { notes: 'Gift' });
+    expect(game.notes).toBe('Sleeved\n\nGift');
+  });
+
+  it.each([
+    ['status', 'previously_owned', 'wishlist', 'Status: Wishlist'],
+    ['scoringMode', 'highest', 'lowest', 'Scoring mode: Lowest wins'],
+    ['minPlayers', 3, 2, 'Min players: 2'],
+    ['maxPlayers', 4, 6, 'Max players: 6'],
+    ['playTimeMin', 60, 90, 'Play time in minutes: 90'],
+    ['acquiredOn', '2021-01-01', '2015-05-05', 'Acquired: 2015-05-05'],
+    ['pricePaid', '40', '0', 'Price paid: 0'],
+    ['scoreSheetRows', ['Roads'], ['Cities', 'Army'], 'Score sheet: Cities, Army'],
+    ['coverUrl', `${COVER_ORIGIN}/a`, `${COVER_ORIGIN}/b`, `Cover: ${COVER_ORIGIN}/b`],
+  ])("moves the duplicate's different %s to the notes", async (field, kept, other, line) => {
+    const { game } = await mergeTestGames({ [field]: kept }, { [field]: other });
+    expect(game).toMatchObject({ [field]: kept, notes: `Merged with Settlers\n${line}` });
   });
 
   it('keeps the source ids of both', async () => {

@@ -1,9 +1,16 @@
 import { describe, expect, test } from 'vitest';
 
 import { clearLibrary, deleteExpansion, deletePlay, listUnits, saveGame } from '../../src/library';
-import { serializeBackup } from '../../src/transfer/backup';
+import { MAX_FILE_BYTES, serializeBackup } from '../../src/transfer/backup';
 import { buildExpansion, buildGame, buildPlay, buildPlayer, openTestLibrary } from '../support';
-import { getRefusalReason, importFiles, importIntoEmptyLibrary, NOW_MS } from './support';
+import {
+  buildBggCollectionFile,
+  buildBggPlaysFile,
+  getRefusalReason,
+  importFiles,
+  importIntoEmptyLibrary,
+  NOW_MS,
+} from './support';
 
 const azul = buildGame('Azul', { notes: 'A gift', pricePaid: '29.5' });
 const mosaic = buildExpansion('Crystal Mosaic', azul);
@@ -29,6 +36,19 @@ describe('export', () => {
     await library.transact(clearLibrary);
     await importFiles(library, [backup]);
     expect(listUnits(library.getState())).toEqual(expectedUnits);
+  });
+
+  test('100,000 four-player plays take under four fifths of the file limit', async () => {
+    const participants = ['Ada', 'Bo', 'Cleo', 'Dov'].map((name) => ({
+      playerId: buildPlayer(name).id,
+      score: '100',
+    }));
+    const plays = Array.from({ length: 100 }, (_, index) =>
+      buildPlay(`play ${index}`, azul, participants),
+    );
+    const { library } = await openTestLibrary({ games: [azul], plays });
+    const bytesPerPlay = serializeBackup(library.getView(), NOW_MS).length / plays.length;
+    expect(bytesPerPlay * 100_000).toBeLessThan(MAX_FILE_BYTES * 0.8);
   });
 
   test('a deleted record that nothing refers to is left out', async () => {
@@ -60,6 +80,15 @@ describe('restore', () => {
     const { library } = await openTestLibrary({ games: [olderGame] });
     const { view } = await importFiles(library, [backup]);
     expect(view.games.get(azul.id)).toEqual(azul);
+  });
+
+  test('a record that was imported from a poorer file takes the version of the backup', async () => {
+    const plays = buildBggPlaysFile([{ item: { objectid: 1 } }]);
+    const collection = buildBggCollectionFile([{ name: 'Azul', id: 1, status: { own: 1 } }]);
+    const backup = serializeBackup((await importIntoEmptyLibrary(plays, collection)).view, NOW_MS);
+    const { library } = await importIntoEmptyLibrary(plays);
+    const { view } = await importFiles(library, [backup]);
+    expect([...view.games.values()]).toMatchObject([{ status: 'owned' }]);
   });
 
   test('a newer edit stays', async () => {

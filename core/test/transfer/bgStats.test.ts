@@ -246,3 +246,10 @@ describe('expansions', () => {
     });
   });
 });
+
+test('a play with an unreadable time keeps its day', async () => {
+  const file = buildBgStatsFile({ plays: [{ playDate: '2023-05-06 8:15:00 nachm.' }] });
+  expect((await importIntoEmptyLibrary(file)).view.plays).toMatchObject([
+    { playedAt: '2023-05-06T12:00:00.000Z' },
+  ]);
+});

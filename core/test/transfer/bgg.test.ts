@@ -189,3 +189,13 @@ describe('collection', () => {
     expect([...view.games.values()]).toMatchObject([{ scoringMode: 'coop' }]);
   });
 });
+
+test.each(['Total,,1,9', 'Yhteensä,,,9', 'All games,230815,2,9', 'Moyenne,115407,0.5,4.5'])(
+  'the totals row "%s" of collection.csv is not a game',
+  async (row) => {
+    const { view } = await importIntoEmptyLibrary(
+      `objectname,objectid,own,numplays\nAzul,230802,1,9\n${row}`,
+    );
+    expect(listNames(view.games)).toEqual(['Azul']);
+  },
+);

@@ -93,3 +93,13 @@ test('undo is refused once the library has changed again', async () => {
   );
   expect(library.getView().plays).toHaveLength(1);
 });
+
+test('undo keeps a preference that was changed after the import', async () => {
+  const { library } = await openTestLibrary();
+  const { receipt } = await importFiles(library, [file]);
+  await library.transact(({ draft }) => {
+    draft.preferences.areRemoteCoversEnabled = true;
+  });
+  await library.transact((transaction) => undoImport(transaction, receipt));
+  expect(library.getState().preferences.areRemoteCoversEnabled).toBe(true);
+});

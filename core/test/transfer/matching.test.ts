@@ -1,6 +1,12 @@
 import { describe, expect, test } from 'vitest';
 
-import { deletePlay, listUnits, saveGame, savePlayer } from '../../src/library';
+import {
+  deleteGameWithPlays,
+  deletePlay,
+  listUnits,
+  saveGame,
+  savePlayer,
+} from '../../src/library';
 import { buildGame, buildPlayer, openTestLibrary } from '../support';
 import {
   buildBggCollectionFile,
@@ -59,6 +65,13 @@ describe('plays', () => {
     expect(view.plays).toMatchObject([{ playedAt: '2023-05-06T20:15:00.000Z' }]);
   });
 
+  test('a play posted to BoardGameGeek after its first import is not imported twice', async () => {
+    const { library } = await importIntoEmptyLibrary(buildBgStatsFile());
+    await importFiles(library, [buildBgStatsFile({ plays: [{ bggId: 77 }] })]);
+    const { view } = await importFiles(library, [buildBggPlaysFile([{ id: 77 }])]);
+    expect(view.plays).toHaveLength(1);
+  });
+
   test('a play deleted here is counted and stays deleted', async () => {
     const { library, file } = await importAndDeletePlay();
     const { plan } = await importFiles(library, [file]);
@@ -108,6 +121,32 @@ describe('games and players', () => {
     await library.transact((transaction) => savePlayer(transaction, { id: ada.id, name: 'Adele' }));
     const { view } = await importFiles(library, [buildBgStatsFile({ plays: [{}, {}] })]);
     expect(listNames(view.players)).toEqual(['Adele', 'Bo']);
+  });
+
+  test('a game and a player that a sheet matched by name still match after a rename', async () => {
+    const [azul, ada] = [buildGame('Azul'), buildPlayer('Ada')];
+    const sheet = 'Date,Game,Winner\n2024-01-05,Azul,Ada';
+    const { library } = await openTestLibrary({ games: [azul], players: [ada] });
+    await importFiles(library, [sheet]);
+    await library.transact((transaction) => {
+      saveGame(transaction, { id: azul.id, name: 'Azul (2017)' });
+      savePlayer(transaction, { id: ada.id, name: 'Adele' });
+    });
+    const { view } = await importFiles(library, [`${sheet}\n2024-01-06,Azul,Ada`]);
+    expect([...listNames(view.games), ...listNames(view.players)]).toEqual([
+      'Azul (2017)',
+      'Adele',
+    ]);
+  });
+
+  test('a game that was deleted and added again by hand takes the new plays', async () => {
+    const { library, view: firstView } = await importIntoEmptyLibrary(buildBgStatsFile());
+    await library.transact((transaction) => {
+      deleteGameWithPlays(transaction, firstView.plays[0]!.gameId);
+      saveGame(transaction, buildGame('AZUL'));
+    });
+    const { view } = await importFiles(library, [buildBgStatsFile({ plays: [{}, {}] })]);
+    expect(listNames(view.games)).toEqual(['AZUL']);
   });
 
   test('the name of a merged player matches the one who was kept', async () => {

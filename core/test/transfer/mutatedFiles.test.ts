@@ -12,6 +12,7 @@ import {
   buildBgStatsFile,
   importFiles,
   importIntoEmptyLibrary,
+  ignoreProgress,
   NOW_MS,
 } from './support';
 
@@ -40,7 +41,7 @@ const { view: exportedView } = await importIntoEmptyLibrary(bgStatsFile);
 
 const FILES = {
   backup: serializeBackup(exportedView, NOW_MS),
-  'CSV export': exportPlaysCsv(exportedView),
+  'CSV export': await exportPlaysCsv(exportedView, ignoreProgress),
   spreadsheet: 'Date,Game,Players,Winner,Minutes\n2023-05-06,Azul,"Ada (50), Bo (40)",Ada,45\n',
   'collection.csv': 'objectname,objectid,own,minplayers,itemtype\nAzul,1,1,2,standalone\n',
   'BG Stats export': bgStatsFile,

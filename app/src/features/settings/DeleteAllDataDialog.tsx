@@ -1,6 +1,7 @@
 import { clearLibrary } from '@tracker/core/library';
 import type { ReactNode } from 'react';
 
+import { deleteSharedFiles } from '../../platform/shareFile';
 import { useLibraryState } from '../../state/library';
 import { useCommand } from '../../state/useCommand';
 import { formatCount } from '../../ui/format';
@@ -16,7 +17,11 @@ export function DeleteAllDataDialog({ onDismiss }: { onDismiss: () => void }): R
   const showSnackbar = useSnackbar();
 
   async function deleteAllData(): Promise<void> {
-    if (await runCommand(clearLibrary)) showSnackbar('All data deleted from this device');
+    const isDeleted = await runCommand((transaction) => {
+      deleteSharedFiles();
+      clearLibrary(transaction);
+    });
+    if (isDeleted) showSnackbar('All data deleted from this device');
     onDismiss();
   }
 

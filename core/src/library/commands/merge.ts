@@ -1,4 +1,5 @@
-import { type CollectionStatus, type Game, MAX_NOTES_LENGTH, MAX_SOURCE_IDS } from '../../model';
+import { type Game, MAX_NOTES_LENGTH, MAX_SOURCE_IDS } from '../../model';
+import { combineStatuses, SCORING_MODE_LABELS, STATUS_LABELS } from '../../rules';
 import { editUnit, type Transaction } from '../transaction';
 
 // A merge writes only its two records. Plays and expansions follow `mergedInto` when they are read.
@@ -11,8 +12,6 @@ export interface MergeRequest {
 
 /** `unavailable`: a record was deleted, or the two were merged, since the user chose them. */
 export type MergeOutcome = 'merged' | 'unavailable' | 'notes-too-long';
-
-const STATUS_PRECEDENCE: CollectionStatus[] = ['owned', 'previously_owned', 'wishlist'];
 
 export function mergePlayers(transaction: Transaction, request: MergeRequest): MergeOutcome {
   const survivor = transaction.view.findPlayer(request.survivorId);
@@ -51,39 +50,52 @@ export function mergeGames(transaction: Transaction, request: MergeRequest): Mer
 }
 
 function combineGames(survivor: Game, duplicate: Game): Game {
-  const statuses = [survivor.status, duplicate.status];
   // Taken as a pair, since a bound from each game could put minPlayers over maxPlayers.
   const hasPlayerRange = survivor.minPlayers !== null || survivor.maxPlayers !== null;
   const { minPlayers, maxPlayers } = hasPlayerRange ? survivor : duplicate;
-  return {
+  const combined = {
     ...survivor,
     minPlayers,
     maxPlayers,
-    status: STATUS_PRECEDENCE.find((status) => statuses.includes(status)) ?? 'not_owned',
+    status: combineStatuses([survivor.status, duplicate.status]),
     playTimeMin: survivor.playTimeMin ?? duplicate.playTimeMin,
     acquiredOn: survivor.acquiredOn ?? duplicate.acquiredOn,
     pricePaid: survivor.pricePaid ?? duplicate.pricePaid,
     coverUrl: survivor.coverUrl ?? duplicate.coverUrl,
     scoreSheetRows: survivor.scoreSheetRows ?? duplicate.scoreSheetRows,
-    notes: combineNotes(survivor, duplicate),
     sourceIds: combineSourceIds(survivor.sourceIds, duplicate.sourceIds),
     deletedAt: null,
   };
+  return { ...combined, notes: combineNotes(combined, duplicate) };
 }
 
-/** A second price or acquisition date has no field of its own, so it goes to the notes. */
-function combineNotes(survivor: Game, duplicate: Game): string | null {
+/** Both games' notes, then each detail of `duplicate` that `combined` has another value for. */
+function combineNotes(combined: Game, duplicate: Game): string | null {
+  const keptLines = listDetailLines(combined);
+  const otherLines = listDetailLines(duplicate).filter((line) => !keptLines.includes(line));
   const paragraphs = [
-    survivor.notes,
+    combined.notes,
     duplicate.notes,
-    describeConflict('Also paid', survivor.pricePaid, duplicate.pricePaid),
-    describeConflict('Also acquired', survivor.acquiredOn, duplicate.acquiredOn),
+    otherLines.length > 0 && [`Merged with ${duplicate.name}`, ...otherLines].join('\n'),
   ];
   return [...new Set(paragraphs.filter(Boolean))].join('\n\n') || null;
 }
 
-function describeConflict(label: string, kept: string | null, other: string | null): string | null {
-  return kept !== null && other !== null && kept !== other ? `${label}: ${other}` : null;
+function listDetailLines(game: Game): string[] {
+  const valuesByLabel = {
+    Status: game.status === 'not_owned' ? null : STATUS_LABELS[game.status],
+    'Scoring mode': SCORING_MODE_LABELS[game.scoringMode],
+    'Min players': game.minPlayers,
+    'Max players': game.maxPlayers,
+    'Play time in minutes': game.playTimeMin,
+    Acquired: game.acquiredOn,
+    'Price paid': game.pricePaid,
+    'Score sheet': game.scoreSheetRows?.join(', '),
+    Cover: game.coverUrl,
+  };
+  return Object.entries(valuesByLabel).flatMap(([label, value]) =>
+    value ? `${label}: ${value}` : [],
+  );
 }
 
 /** Ids past the limit stay on the merged record, where an import still matches them. */

@@ -5,6 +5,7 @@ import {
   getUnitKey,
   getUnitRef,
   type ParticipantRow,
+  type PlayRow,
   type Unit,
   type UnitRef,
 } from '../../model';
@@ -19,14 +20,31 @@ export function serializeBackup(view: LibraryView, nowMs: number): string {
     version: BACKUP_VERSION,
     exportedAt: new Date(nowMs).toISOString(),
     ...changes,
-    participants: changes.participants.map(omitUnsetDetails),
+    plays: changes.plays.map(compactPlay),
+    playExpansions: changes.playExpansions.map((row) => ({ ...row, updatedAt: undefined })),
+    participants: changes.participants.map(compactParticipant),
   });
 }
 
-/** These rarely set fields would otherwise be a tenth of the file, whose size is limited. */
-function omitUnsetDetails(row: ParticipantRow): Partial<ParticipantRow> {
+// An import limits the file's size, so these rows omit what a reader fills in by default.
+
+function compactPlay(row: PlayRow): Partial<PlayRow> {
   return {
     ...row,
+    sourceIds: row.sourceIds.length > 0 ? row.sourceIds : undefined,
+    location: row.location ?? undefined,
+    variant: row.variant ?? undefined,
+    resultIgnored: row.resultIgnored || undefined,
+    scoreSheet: row.scoreSheet ?? undefined,
+  };
+}
+
+function compactParticipant(row: ParticipantRow): Partial<ParticipantRow> {
+  return {
+    ...row,
+    updatedAt: undefined,
+    team: row.team ?? undefined,
+    rank: row.rank ?? undefined,
     place: row.place ?? undefined,
     role: row.role ?? undefined,
     startPlayer: row.startPlayer || undefined,

@@ -2,10 +2,10 @@ import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 
 import type { LibraryView, ResolvedPlay } from '../../library';
-import { computeRanks } from '../../rules';
+import { computeRanks, SCORING_MODE_LABELS } from '../../rules';
+import { forEachInBatches, type ProgressReporter } from '../progress';
 import {
   EXPORT_COLUMNS,
-  EXPORTED_SCORING_MODES,
   type ExportHeader,
   formatExportedList,
   FORMULA_PATTERN,
@@ -20,10 +20,15 @@ const NEWLINE = '\r\n';
 const HEADERS = EXPORT_COLUMNS.map(([header]) => header);
 
 /** Every play, oldest first, with a row for each participant. */
-export function exportPlaysCsv(view: LibraryView): string {
+export async function exportPlaysCsv(
+  view: LibraryView,
+  reportProgress: ProgressReporter,
+): Promise<string> {
   const options = { columns: HEADERS, header: false, escapeFormulae: FORMULA_PATTERN };
-  const playLines = view.plays.map((play) => Papa.unparse(listPlayRows(view, play), options));
-  const lines = [Papa.unparse([HEADERS])].concat(playLines.reverse());
+  const lines = [Papa.unparse([HEADERS])];
+  await forEachInBatches([...view.plays].reverse(), reportProgress, (play) => {
+    lines.push(Papa.unparse(listPlayRows(view, play), options));
+  });
   return BYTE_ORDER_MARK + lines.join(NEWLINE) + NEWLINE;
 }
 
@@ -34,7 +39,7 @@ function listPlayRows(view: LibraryView, play: ResolvedPlay): ExportRow[] {
     Date: lightFormat(play.playedAtMs, 'yyyy-MM-dd'),
     Time: lightFormat(play.playedAtMs, 'HH:mm'),
     Game: view.getGame(play.gameId).name,
-    'Scoring mode': EXPORTED_SCORING_MODES[play.scoringMode],
+    'Scoring mode': SCORING_MODE_LABELS[play.scoringMode],
     "Don't count the result": formatFlag(play.resultIgnored),
     Expansions: formatExportedList(view.getPlayExpansions(play).map(({ name }) => name)),
     Variant: play.variant,

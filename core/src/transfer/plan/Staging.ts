@@ -1,10 +1,9 @@
 import { dequal } from 'dequal';
 
-import { getUnit, type LibraryView, type UnitMaps } from '../../library';
+import { getUnit, type LibraryView, listUnits, type UnitMaps } from '../../library';
 import {
   createUnit,
   getUnitKey,
-  getUnitRef,
   type Unit,
   UNIT_SCHEMAS,
   type UnitRecords,
@@ -35,7 +34,6 @@ export class Staging {
   undatedPlayCount = 0;
 
   private readonly maps: { [Table in UnitTable]: Map<string, UnitRecords[Table]> };
-  private readonly unitsByKey = new Map<string, Unit>();
   /** Each overlaid record as it was before its first overlay, so that it is stamped only once. */
   private readonly baseRecordsByKey = new Map<string, Unit['record'] | undefined>();
 
@@ -59,7 +57,9 @@ export class Staging {
   }
 
   listStagedUnits(): Unit[] {
-    return [...this.unitsByKey.values()];
+    return listUnits(this.maps).filter(
+      ({ table, record }) => this.view.stored[table].get(record.id) !== record,
+    );
   }
 
   addNotice(kind: NoticeKind, subject: string): void {
@@ -70,7 +70,6 @@ export class Staging {
   putUnit(unit: Unit): void {
     const records: Map<string, Unit['record']> = this.maps[unit.table];
     records.set(unit.record.id, unit.record);
-    this.unitsByKey.set(getUnitKey(getUnitRef(unit)), unit);
   }
 
   /**

@@ -1,6 +1,5 @@
 import {
   calendarDateSchema,
-  type CollectionStatus,
   coverUrlSchema,
   type Expansion,
   type Game,
@@ -8,7 +7,7 @@ import {
   MAX_NOTES_LENGTH,
   priceSchema,
 } from '../../model';
-import { parseDecimal } from '../../rules';
+import { combineStatuses, parseDecimal, STATUS_PRECEDENCE } from '../../rules';
 import { joinNotes } from '../notes';
 import type { ImportSource, SourceCopy, SourceGame } from '../source';
 import type { Entity } from './matching';
@@ -18,8 +17,6 @@ import { findMostFrequent, fitText, readPositiveInteger } from './values';
 
 export type GameEntity = Entity<SourceGame>;
 type SharedDetails = Pick<Game, 'name' | 'sourceIds' | 'status' | 'acquiredOn' | 'notes'>;
-
-const STATUS_PRECEDENCE: CollectionStatus[] = ['owned', 'previously_owned', 'wishlist'];
 
 /** A source fills an edited record's blanks only once, so that a repeat import undoes no edit. */
 export function acceptsDetails(record: Game | Expansion, entity: GameEntity): boolean {
@@ -74,7 +71,7 @@ function mergeSharedDetails(
   copiesPricedInNotes: readonly SourceCopy[],
 ): SharedDetails {
   const copies = listCopies(entity);
-  const status = STATUS_PRECEDENCE.find((candidate) => copies[0]?.statuses.includes(candidate));
+  const status = combineStatuses(copies.flatMap(({ statuses }) => statuses));
   const dates = copies.flatMap(({ acquiredOn }) => acquiredOn?.trim() || []);
   const acquiredOn = dates.find((date) => calendarDateSchema.safeParse(date).success);
   const notes = joinNotes([
@@ -89,7 +86,7 @@ function mergeSharedDetails(
   return {
     name: existing?.name ?? fitText(staging, entity.name, MAX_GAME_NAME_LENGTH) ?? '',
     sourceIds: fitSourceIds([...(existing?.sourceIds ?? []), ...entity.sourceIds]),
-    status: existing && existing.status !== 'not_owned' ? existing.status : (status ?? 'not_owned'),
+    status: existing && existing.status !== 'not_owned' ? existing.status : status,
     acquiredOn: existing?.acquiredOn ?? acquiredOn ?? null,
     notes: existing?.notes ?? fitText(staging, notes, MAX_NOTES_LENGTH),
   };

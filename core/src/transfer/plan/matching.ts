@@ -21,6 +21,8 @@ interface MatchableRecord {
   deletedAt: string | null;
 }
 
+type CandidateLister = (entity: Entity) => MatchableRecord[];
+
 const NAME_KEY_PREFIX = 'name:';
 
 export function getEntityKey(entity: SourceEntity): string {
@@ -28,7 +30,7 @@ export function getEntityKey(entity: SourceEntity): string {
 }
 
 /** True if the source gives the entity no id of any kind. */
-export function isBareName({ key }: Entity): boolean {
+export function isBareName({ key }: Pick<Entity, 'key'>): boolean {
   return key.startsWith(NAME_KEY_PREFIX);
 }
 
@@ -41,7 +43,9 @@ export function collectEntities<Mention extends SourceEntity>(
     const named = mentions.find(({ name }) => cleanText(name) !== '');
     const name = cleanText(named?.name ?? first?.fallbackName);
     if (name === '') return [];
-    return { key, id: first?.id, name, sourceIds: fitSourceIds(first?.sourceIds), mentions };
+    // A bare name serves as a source id, so that its record still matches after a rename.
+    const sourceIds = fitSourceIds(isBareName({ key }) ? [key] : first?.sourceIds);
+    return { key, id: first?.id, name, sourceIds, mentions };
   });
 }
 
@@ -49,7 +53,8 @@ export function collectEntities<Mention extends SourceEntity>(
  * Finds the record that each entity already is: by the id that importing it would create or its
  * most specific source id, then by its other source ids, then by name. Only the first step may give
  * two entities one record (after a merge), so what the source tells apart stays apart.
- * Returns record ids by entity key.
+ * A deleted record matches only by id, and only if no live one does.
+ * Returns each entity's matched id, or else its created one, by entity key.
  */
 export function matchEntities(
   entities: readonly Entity[],
@@ -58,40 +63,39 @@ export function matchEntities(
   getCreatedId: (entity: Entity) => string,
 ): Map<string, string> {
   const recordsById = new Map(records.map((record) => [record.id, record]));
-  const liveRecords = records.filter(({ deletedAt }) => deletedAt === null);
-  const recordsByName = groupBy(liveRecords, ({ name }) => getNameKey(name));
+  const recordsByName = groupBy(records, ({ name }) => getNameKey(name));
   const recordsBySourceId = new Map<string, MatchableRecord[]>();
   for (const record of records) {
     for (const sourceId of record.sourceIds) appendToGroup(recordsBySourceId, sourceId, record);
   }
 
+  const createdIds = new Map(entities.map((entity) => [entity.key, getCreatedId(entity)]));
+  const listByOwnId: CandidateLister = ({ key }) =>
+    [recordsById.get(createdIds.get(key) ?? '') ?? [], recordsBySourceId.get(key) ?? []].flat();
+  const listByOtherIds: CandidateLister = ({ sourceIds }) =>
+    sourceIds.flatMap((id) => recordsBySourceId.get(id) ?? []);
+  const listByName: CandidateLister = ({ name, sourceIds }) =>
+    (recordsByName.get(getNameKey(name)) ?? []).filter(
+      (record) => !areSourceIdsConflicting(record.sourceIds, sourceIds),
+    );
+
   const matches = new Map<string, string>();
   const claimedIds = new Set<string>();
 
-  function addMatch(entity: Entity, recordId: string): void {
-    matches.set(entity.key, recordId);
-    // Two bare names reach one record only if the user merged them, so a bare name claims nothing.
-    if (!isBareName(entity)) claimedIds.add(recordId);
-  }
-
-  function matchUnclaimed(listCandidates: (entity: Entity) => MatchableRecord[]): void {
-    for (const entity of entities) {
-      if (matches.has(entity.key)) continue;
-      const candidateIds = listCandidates(entity).map(({ id }) => resolveId(redirects, id));
-      const recordId = candidateIds.find((id) => !claimedIds.has(id));
-      if (recordId !== undefined) addMatch(entity, recordId);
+  function addMatches(listCandidates: CandidateLister, shouldIncludeDeleted: boolean): void {
+    for (const entity of entities.filter(({ key }) => !matches.has(key))) {
+      const recordId = listCandidates(entity)
+        .map(({ id }) => resolveId(redirects, id))
+        .filter((id) => shouldIncludeDeleted || recordsById.get(id)?.deletedAt === null)
+        .find((id) => listCandidates === listByOwnId || !claimedIds.has(id));
+      if (recordId === undefined) continue;
+      matches.set(entity.key, recordId);
+      // Two bare names reach one record only if the user merged them, so a bare name claims nothing.
+      if (!isBareName(entity)) claimedIds.add(recordId);
     }
   }
 
-  for (const entity of entities) {
-    const record = recordsById.get(getCreatedId(entity)) ?? recordsBySourceId.get(entity.key)?.[0];
-    if (record) addMatch(entity, resolveId(redirects, record.id));
-  }
-  matchUnclaimed(({ sourceIds }) => sourceIds.flatMap((id) => recordsBySourceId.get(id) ?? []));
-  matchUnclaimed(({ name, sourceIds }) =>
-    (recordsByName.get(getNameKey(name)) ?? []).filter(
-      (record) => !areSourceIdsConflicting(record.sourceIds, sourceIds),
-    ),
-  );
-  return matches;
+  for (const lister of [listByOwnId, listByOtherIds, listByName]) addMatches(lister, false);
+  for (const lister of [listByOwnId, listByOtherIds]) addMatches(lister, true);
+  return new Map([...createdIds, ...matches]);
 }

@@ -54,13 +54,18 @@ export async function selectNewPlays(
     selectedIds.add(id);
     if (!existing) return [copy];
 
-    if (existing.deletedAt === null) {
-      staging.mentionedIds.plays.add(id);
-      return [];
-    }
-    staging.deletedPlayIds.add(id);
     const sourceIds = fitSourceIds([...existing.sourceIds, ...copy.sourceIds]);
-    return shouldRestoreDeletedPlays ? [{ ...copy, id, sourceIds }] : [];
+    if (existing.deletedAt !== null) {
+      staging.deletedPlayIds.add(id);
+      return shouldRestoreDeletedPlays ? [{ ...copy, id, sourceIds }] : [];
+    }
+    staging.mentionedIds.plays.add(id);
+    // A BG Stats play gains an id when it is posted to BoardGameGeek, whose files then have only that.
+    const isStored = existing === staging.view.stored.plays.get(id);
+    if (isStored && sourceIds.length > existing.sourceIds.length) {
+      staging.importRecord('plays', { id, sourceIds });
+    }
+    return [];
   }
 
   await forEachInBatches(plays, reportProgress, (source) => {

@@ -1,5 +1,5 @@
 import { isNewerVersion, type Unit } from '../../model';
-import type { Staging } from './Staging';
+import { isUneditedImport, type Staging } from './Staging';
 
 /**
  * A record that is missing or older here takes the backup's version and times. One that is deleted
@@ -14,4 +14,8 @@ export function stageBackupUnit(staging: Staging, unit: Unit): void {
 
   if (!current || isNewerVersion(record, current)) staging.putUnit(unit);
   else if (isLive && current.deletedAt !== null) staging.editRecord(table, record);
+  // All imported records have one date, so an equal date does not mean the same version.
+  else if (isLive && isUneditedImport(current) && current.updatedAt === record.updatedAt) {
+    staging.importRecord(table, record);
+  }
 }

@@ -47,7 +47,6 @@ function stageGameExpansions(
 
   for (const entity of entities) {
     const id = ids.get(entity.key) ?? getCreatedId(entity);
-    ids.set(entity.key, id);
     staging.mentionedIds.expansions.add(id);
 
     const existing = staging.records.expansions.get(id);

@@ -34,14 +34,11 @@ export async function stageGames(
 ): Promise<StagedGames> {
   const records = staging.records.games;
   const entities = collectEntities(listMentions(source, source.plays));
-  const matches = matchEntities(
+  const gameIds = matchEntities(
     entities,
     [...records.values()],
     computeRedirects(records),
     getCreatedId,
-  );
-  const gameIds = new Map(
-    entities.map((entity) => [entity.key, matches.get(entity.key) ?? getCreatedId(entity)]),
   );
   const playsByKey = groupBy(source.plays, ({ game }) => getEntityKey(game));
   const { gameKeys, baseGameIds } = classifyGames(staging, source, entities, gameIds);
@@ -101,8 +98,9 @@ function hasPlaceholderMode({ view }: Staging, game: Game): boolean {
 
 function chooseScoringMode(plays: readonly SourcePlay[], existing: Game | undefined): ScoringMode {
   if (plays.length === 0) return DEFAULT_SCORING_MODE;
-  const statedModes = plays.flatMap(({ scoringMode }) => scoringMode ?? []);
-  const mode = findMostFrequent(statedModes) ?? inferScoringMode(plays);
+  // Most plays may state no mode: one cooperative play does not make the game cooperative.
+  const mode =
+    findMostFrequent(plays.map(({ scoringMode }) => scoringMode)) ?? inferScoringMode(plays);
   // Plays that were logged without scores do not show that an existing game has none.
   return existing && mode === 'none' ? existing.scoringMode : mode;
 }

@@ -26,7 +26,7 @@ export function stagePlayers(
   const playerIds = matchEntities(entities, activeFirst, computeRedirects(players), getCreatedId);
   // A log that calls a player "Me" means the user.
   const { me } = staging.view;
-  if (me && !playerIds.has(NEW_ME_KEY)) playerIds.set(NEW_ME_KEY, me.id);
+  if (me && !players.has(playerIds.get(NEW_ME_KEY) ?? '')) playerIds.set(NEW_ME_KEY, me.id);
 
   const usedKeys = new Set(
     listMentions(staging, source, newPlays)
@@ -36,7 +36,6 @@ export function stagePlayers(
   const reserveName = createNameRegistry(staging);
   for (const entity of entities.filter(({ key }) => usedKeys.has(key))) {
     const id = playerIds.get(entity.key) ?? getCreatedId(entity);
-    playerIds.set(entity.key, id);
     const existing = players.get(id);
     staging.importRecord('players', {
       id,
@@ -50,7 +49,8 @@ export function stagePlayers(
     const id = playerIds.get(key);
     if (id !== undefined) playerIds.set(aliasKey, id);
   }
-  return playerIds;
+  // A player who is only in plays that are left out has no record.
+  return new Map([...playerIds].filter(([, id]) => players.has(id)));
 }
 
 function getCreatedId(entity: Entity): string {

@@ -1,3 +1,4 @@
+import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
 import { MIN_PLAY_YEAR, removeUnstorableCharacters } from '../../model';
@@ -45,12 +46,13 @@ export function getDay(playedAt: string): string {
   return DAY_PATTERN.exec(playedAt.trim())?.[0] ?? '';
 }
 
-/** Without an offset the device's time zone applies, and without a time, noon. */
+/** Without an offset the device's time zone applies, and without a readable time, noon. */
 export function parsePlayedAt(playedAt: string): string | null {
   const text = playedAt.trim();
   const day = getDay(text);
   if (day === '') return null;
-  const date = parseISO(text === day ? `${day}T12:00` : text);
+  const exactDate = parseISO(text);
+  const date = text !== day && isValid(exactDate) ? exactDate : parseISO(`${day}T12:00`);
   const year = date.getFullYear();
   return year >= MIN_PLAY_YEAR && year <= MAX_PLAY_YEAR ? date.toISOString() : null;
 }

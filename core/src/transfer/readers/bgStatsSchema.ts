@@ -2,16 +2,14 @@ import * as z from 'zod';
 
 // Field types vary between BG Stats versions and platforms, so an unexpected value reads as blank.
 
-const text = z
-  .union([z.string(), z.number().transform(String)])
-  .nullish()
-  .catch(null)
-  .transform((value) => value ?? '');
-const number = text.transform(Number);
-const flag = z
-  .unknown()
-  .optional()
-  .transform((value) => value === true || value === 1 || value === '1');
+function readText(value: unknown): string {
+  return typeof value === 'string' || typeof value === 'number' ? String(value) : '';
+}
+
+// Each is a single step, because a large export has millions of these fields.
+const text = z.transform(readText);
+const number = z.transform((value) => Number(readText(value)));
+const flag = z.transform((value) => value === true || value === 1 || value === '1');
 
 function createListSchema<Item extends z.ZodType>(item: Item): z.ZodType<z.output<Item>[]> {
   return z

@@ -3,6 +3,7 @@ import { joinNotes } from '../notes';
 import type { ImportNotice } from '../notices';
 import type { ImportSource, SourceGame } from '../source';
 import { createSourceIds } from '../sourceIds';
+import { isSummaryRow } from '../spreadsheet/cells/summaryRows';
 import { formatNoteLines, listStatuses } from './fields';
 import { findChild, getChildText, listChildren, type XmlElement } from './xml';
 
@@ -61,6 +62,8 @@ function convertRows(rows: readonly CollectionRow[]): ImportSource {
   for (const [index, row] of rows.entries()) {
     if (!row.objectname) {
       notices.push({ kind: 'missing-game', subject: `Collection entry ${index + 1}` });
+    } else if (isTotalsRow(row)) {
+      notices.push({ kind: 'summary-row', subject: row.objectname });
     } else if (isAnyFlagSet(row, STATUS_COLUMNS) || Number(row.numplays) > 0) {
       games.push(convertGame(row.objectname, row));
     } else {
@@ -68,6 +71,15 @@ function convertRows(rows: readonly CollectionRow[]): ImportSource {
     }
   }
   return { games, plays: [], notices };
+}
+
+/** It has sums or averages in place of flags, or no id and nothing else that marks a game. */
+function isTotalsRow(row: CollectionRow): boolean {
+  const flagValues = STATUS_COLUMNS.map((column) => Number(row[column]?.replace(',', '.')));
+  if (flagValues.some((value) => value > 0 && value !== 1)) return true;
+  return (
+    !row.objectid && (!isAnyFlagSet(row, STATUS_COLUMNS) || isSummaryRow([row.objectname ?? '']))
+  );
 }
 
 function convertGame(name: string, row: CollectionRow): SourceGame {

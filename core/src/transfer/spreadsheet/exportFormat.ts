@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
 
-import type { ScoringMode } from '../../model';
 import type { ColumnMeaning } from './meanings';
 
 // What the CSV export and its import agree on.
@@ -34,13 +33,6 @@ export const EXPORT_COLUMNS = [
 ] as const satisfies [string, ColumnMeaning][];
 
 export type ExportHeader = (typeof EXPORT_COLUMNS)[number][0];
-
-export const EXPORTED_SCORING_MODES: Record<ScoringMode, string> = {
-  highest: 'Highest wins',
-  lowest: 'Lowest wins',
-  coop: 'Cooperative',
-  none: 'No score',
-};
 
 /**
  * Text that the export prefixes with an apostrophe: what a spreadsheet would run as a formula, a

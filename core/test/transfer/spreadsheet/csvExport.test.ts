@@ -14,7 +14,7 @@ import {
   openTestLibrary,
   type TestRecords,
 } from '../../support';
-import { importIntoEmptyLibrary, planFiles } from '../support';
+import { ignoreProgress, importIntoEmptyLibrary, planFiles } from '../support';
 
 const AWKWARD_TEXTS = ['=1+1', "'=x", '-', '—', '@a', 'Guest', 'Total', 'None', 'A; "B"', 'A\nB'];
 
@@ -124,7 +124,7 @@ describe('exportPlaysCsv', () => {
     const player = buildPlayer('=1+1');
     const play = buildPlay('play', game, [{ playerId: player.id, score: '-3' }, { score: '7.5' }]);
     const { library } = await openTestLibrary({ games: [game], players: [player], plays: [play] });
-    const text = exportPlaysCsv(library.getView());
+    const text = await exportPlaysCsv(library.getView(), ignoreProgress);
     return { text, rows: Papa.parse(text, { header: true, skipEmptyLines: true }).data };
   }
 
@@ -147,7 +147,9 @@ describe('exportPlaysCsv', () => {
     await fc.assert(
       fc.asyncProperty(recordsArbitrary, async (records) => {
         const { library } = await openTestLibrary(records);
-        const { view, plan } = await importIntoEmptyLibrary(exportPlaysCsv(library.getView()));
+        const { view, plan } = await importIntoEmptyLibrary(
+          await exportPlaysCsv(library.getView(), ignoreProgress),
+        );
         expect(plan.openQuestions).toEqual([]);
         expect(describePlays(view)).toEqual(describePlays(library.getView()));
       }),
@@ -158,7 +160,9 @@ describe('exportPlaysCsv', () => {
     await fc.assert(
       fc.asyncProperty(recordsArbitrary, async (records) => {
         const { library } = await openTestLibrary(records);
-        const plan = await planFiles(library, [exportPlaysCsv(library.getView())]);
+        const plan = await planFiles(library, [
+          await exportPlaysCsv(library.getView(), ignoreProgress),
+        ]);
         expect(plan.units).toEqual([]);
       }),
     );

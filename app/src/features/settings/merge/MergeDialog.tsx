@@ -1,7 +1,7 @@
 import type { DuplicatePair, MergeOutcome, NamedRecord } from '@tracker/core/library';
 import { type ReactNode, useState } from 'react';
 
-import { useLibraryView } from '../../../state/library';
+import { useLibraryState, useLibraryView } from '../../../state/library';
 import { useCommand } from '../../../state/useCommand';
 import { Field } from '../../../ui/fields/Field';
 import { Icon } from '../../../ui/Icon';
@@ -27,13 +27,14 @@ interface MergeDialogProps {
 
 export function MergeDialog({ kind, pair, onDismiss, onMerged }: MergeDialogProps): ReactNode {
   const view = useLibraryView();
+  const covers = useLibraryState((state) => state.covers);
   const runCommand = useCommand();
   const showSnackbar = useSnackbar();
   const [survivor, setSurvivor] = useState(pair.survivor);
 
   const duplicate = survivor.id === pair.survivor.id ? pair.duplicate : pair.survivor;
   const request = { survivorId: survivor.id, duplicateId: duplicate.id };
-  const warning = kind.findWarning?.(view, request);
+  const warning = kind.findWarning(view, request, covers);
 
   async function confirmMerge(): Promise<void> {
     let outcome: MergeOutcome | undefined;

@@ -1,5 +1,6 @@
 import {
   countSharedPlays,
+  type LibraryState,
   type LibraryView,
   mergeGames,
   type MergeOutcome,
@@ -22,7 +23,11 @@ export interface RecordKind {
   effect: string;
   describeRecord: (view: LibraryView, id: string) => string;
   renderPicture: (view: LibraryView, id: string) => ReactNode;
-  findWarning?: (view: LibraryView, request: MergeRequest) => string | null;
+  findWarning: (
+    view: LibraryView,
+    request: MergeRequest,
+    covers: LibraryState['covers'],
+  ) => string | null;
   mergeRecords: (transaction: Transaction, request: MergeRequest) => MergeOutcome;
 }
 
@@ -47,12 +52,17 @@ export const PLAYER_KIND: RecordKind = {
 export const GAME_KIND: RecordKind = {
   table: 'games',
   noun: 'game',
-  effect: 'They become one game, with the plays, expansions and notes of both.',
+  effect:
+    'They become one game, with the plays, expansions and notes of both. Details that differ go to its notes.',
   describeRecord: (view, id) =>
     joinDetails(
       formatCount(view.getGamePlays(id).length, 'play'),
       STATUS_LABELS[view.getGame(id).status],
     ),
   renderPicture: (view, id) => <GameCover game={view.getGame(id)} size={40} />,
+  findWarning: (view, { survivorId, duplicateId }, covers) =>
+    covers.has(survivorId) && covers.has(duplicateId)
+      ? `A game has one cover photo, so the one of ${view.getGame(duplicateId).name} will be removed.`
+      : null,
   mergeRecords: mergeGames,
 };

@@ -26,7 +26,8 @@ import { ImportProgress } from './ImportProgress';
 import { describeImportError } from './importText';
 import { SamplePlays } from './SamplePlays';
 import { SheetMappingEditor } from './spreadsheet/SheetMappingEditor';
-import { useProgressTask, yieldToUi } from './useProgressTask';
+import { yieldToUi } from './timeSlicing';
+import { useProgressTask } from './useProgressTask';
 
 interface ImportPreviewProps {
   input: ImportInput;

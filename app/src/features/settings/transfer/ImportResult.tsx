@@ -14,7 +14,7 @@ import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useSingleFlight } from '../../../ui/useSingleFlight';
 import { ImportProgress } from './ImportProgress';
 import { describeImport, describeImportError } from './importText';
-import { yieldToUi } from './useProgressTask';
+import { yieldToUi } from './timeSlicing';
 
 interface ImportResultProps {
   receipt: ImportReceipt;

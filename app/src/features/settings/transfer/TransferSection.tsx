@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Card } from '../../../ui/layout/Card';
 import { ListRow } from '../../../ui/layout/ListRow';
@@ -10,7 +10,8 @@ import { useStartImport } from './useFileChooser';
 export function TransferSection(): ReactNode {
   const startImport = useStartImport();
   const exportBackup = useSingleFlight(useExportBackup());
-  const exportCsv = useSingleFlight(useExportCsv());
+  const [csvProgress, setCsvProgress] = useState<number | null>(null);
+  const exportCsv = useSingleFlight(useExportCsv(setCsvProgress));
 
   return (
     <Section title="Your data">
@@ -33,7 +34,11 @@ export function TransferSection(): ReactNode {
           icon="list"
           title="Export CSV"
           accessibilityLabel="Export CSV"
-          description="Your plays, for a spreadsheet"
+          description={
+            csvProgress === null
+              ? 'Your plays, for a spreadsheet'
+              : `Exporting… ${Math.round(csvProgress * 100)}%`
+          }
           onPress={exportCsv}
         />
       </Card>

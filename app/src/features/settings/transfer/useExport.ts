@@ -7,6 +7,7 @@ import type { SharedFile } from '../../../platform/shareFile.types';
 import { useLibrary } from '../../../state/library';
 import { useServices } from '../../../state/services';
 import { useSnackbar } from '../../../ui/overlays/Snackbar';
+import { createTimeSlicedReporter } from './timeSlicing';
 
 /** A failure is shown to the user and resolves to false. */
 type RunExport = () => Promise<boolean>;
@@ -15,7 +16,7 @@ type RunExport = () => Promise<boolean>;
 export function useExportBackup(): RunExport {
   const showSnackbar = useSnackbar();
   return useExport((view, nowMs) => {
-    const content = serializeBackup(view, nowMs);
+    const content = new TextEncoder().encode(serializeBackup(view, nowMs));
     if (content.length > MAX_FILE_BYTES) {
       showSnackbar(
         `This backup is over the ${MAX_FILE_MEGABYTES} MB that Import can read. Back up to an account as well.`,
@@ -29,13 +30,15 @@ export function useExportBackup(): RunExport {
   });
 }
 
-export function useExportCsv(): RunExport {
+/** `onProgress` receives the completed fraction, and null once the file is built. */
+export function useExportCsv(onProgress: (fraction: number | null) => void): RunExport {
   return useExport(async (view, nowMs) => {
     const { exportPlaysCsv } = await import('./transferChunk');
+    const reportProgress = createTimeSlicedReporter(onProgress);
     return {
       name: `board-game-plays-${getCalendarDate(nowMs)}.csv`,
       mimeType: 'text/csv',
-      content: exportPlaysCsv(view),
+      content: await exportPlaysCsv(view, reportProgress).finally(() => onProgress(null)),
     };
   });
 }

@@ -1,7 +1,7 @@
 import type { ProgressReporter } from '@tracker/core/transfer';
 import { useEffect, useState } from 'react';
 
-const TIME_SLICE_MS = 50;
+import { createTimeSlicedReporter } from './timeSlicing';
 
 type Task<Value> = (reportProgress: ProgressReporter) => Promise<Value>;
 
@@ -16,10 +16,6 @@ interface TaskState<Value> extends TaskOutcome<Value> {
   progress: number | null;
 }
 
-export function yieldToUi(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 /** Runs the memoized `task` in time slices. A new task, or unmounting, cancels the current run. */
 export function useProgressTask<Value>(task: Task<Value>): TaskState<Value> {
   const [running, setRunning] = useState({ task, progress: 0 });
@@ -27,15 +23,10 @@ export function useProgressTask<Value>(task: Task<Value>): TaskState<Value> {
 
   useEffect(() => {
     let isCancelled = false;
-    let sliceEndMs = 0;
-
-    async function reportProgress(progress: number): Promise<void> {
-      if (performance.now() < sliceEndMs) return;
-      setRunning({ task, progress });
-      await yieldToUi();
+    const reportProgress = createTimeSlicedReporter((progress) => {
       if (isCancelled) throw new Error('Task cancelled');
-      sliceEndMs = performance.now() + TIME_SLICE_MS;
-    }
+      setRunning({ task, progress });
+    });
 
     function finishRun(outcome: TaskOutcome<Value>): void {
       if (!isCancelled) setFinished(({ value }) => ({ task, value, ...outcome }));

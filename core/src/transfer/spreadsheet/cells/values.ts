@@ -1,5 +1,5 @@
 import { SCORING_MODES, type ScoringMode } from '../../../model';
-import { EXPORTED_SCORING_MODES } from '../exportFormat';
+import { SCORING_MODE_LABELS } from '../../../rules';
 import { indexVocabulary } from '../vocabulary';
 
 // Each parser takes a filled cell, and returns undefined if it cannot read it.
@@ -73,7 +73,7 @@ export function parseQuantity(cell: string): number | undefined {
 export function parseScoringMode(cell: string): ScoringMode | undefined {
   const text = cell.toLowerCase();
   return SCORING_MODES.find(
-    (mode) => text === mode || text === EXPORTED_SCORING_MODES[mode].toLowerCase(),
+    (mode) => text === mode || text === SCORING_MODE_LABELS[mode].toLowerCase(),
   );
 }
 
