@@ -6,6 +6,6 @@ export { type ImportOptions, NEW_ME_ID, NEW_ME_NAME } from './plan/options';
 export * from './plan/planImport';
 export type { ImportCount } from './plan/summary';
 export * from './progress';
-export type { ImportFile, ImportSheet } from './readFile';
+export type { ImportFile } from './readFile';
 export * from './readFiles';
 export type * from './source';

@@ -7,6 +7,7 @@ export const NOTICE_TITLES = {
   'many-owners': 'These plays were logged by many different people, not by one user',
   'unreadable-row': "Left out: couldn't be read",
   'too-many-cells': 'Left out: rows with more cells than the header',
+  'other-header': 'Left out: rows under a second, different header. Import them as their own sheet',
   'summary-row': 'Left out: rows of totals',
   'missing-game': 'Left out: no game is named',
   'unknown-winner': "Winners who aren't among the play's players weren't marked",

@@ -7,13 +7,7 @@ import { readBggCollectionGrid } from './readers/bggCollection';
 import { type BggXmlContent, readBggXml } from './readers/bggXml';
 import { isBgStatsDocument, readBgStats } from './readers/bgStats';
 import type { ImportSource } from './source';
-import {
-  type Grid,
-  guessSheetMapping,
-  parseDelimitedText,
-  readWorkbook,
-  type SheetMapping,
-} from './spreadsheet';
+import { guessSheetMapping, parseDelimitedText, readWorkbook, type Workbook } from './spreadsheet';
 
 /** A global in browsers and Node; Expo installs it on Hermes. */
 declare const TextDecoder: new (
@@ -27,18 +21,11 @@ export interface ImportFile {
   readBytes: () => Promise<Uint8Array>;
 }
 
-/** A spreadsheet stays a grid until planning, because the user can change its mapping. */
-export interface ImportSheet {
-  name: string;
-  grid: Grid;
-  mapping: SheetMapping;
-}
-
 export type FileContent =
   | { format: 'backup'; units: Unit[] }
   | { format: 'bg-stats' | 'bgg-collection'; source: ImportSource }
   | BggXmlContent
-  | { format: 'spreadsheet'; sheets: ImportSheet[]; skippedNames: string[] };
+  | ({ format: 'spreadsheet' } & Workbook);
 
 const SIGNATURE_LENGTH = 12;
 const ZIP_SIGNATURE = 'PK\x03\x04';
@@ -64,7 +51,9 @@ export async function readFile(
   if (IMAGE_SIGNATURE.test(signature)) {
     throw new ImportError('This is a picture, not a file of plays or games.');
   }
-  if (signature.startsWith(ZIP_SIGNATURE)) return [await readXlsx(bytes)];
+  if (signature.startsWith(ZIP_SIGNATURE)) {
+    return [{ format: 'spreadsheet', ...(await readWorkbook(bytes)) }];
+  }
 
   const text = decodeText(bytes);
   if (!/\S/.test(text)) throw new ImportError('This file is empty.');
@@ -74,16 +63,6 @@ export async function readFile(
   }
   if (XML_START_PATTERN.test(text)) return readBggXml(text, reportProgress);
   return [readDelimitedText(file.name, text)];
-}
-
-async function readXlsx(bytes: Uint8Array): Promise<FileContent> {
-  const { worksheets, skippedNames } = await readWorkbook(bytes);
-  const sheets = worksheets.map(({ name, grid }) => ({
-    name,
-    grid,
-    mapping: guessSheetMapping(grid, name),
-  }));
-  return { format: 'spreadsheet', sheets, skippedNames };
 }
 
 function readDelimitedText(name: string, text: string): FileContent {

@@ -2,8 +2,9 @@ import type { Unit } from '../model';
 import { ImportError } from './ImportError';
 import { mapWithProgress, type ProgressReporter } from './progress';
 import { combineBggPlaysPages } from './readers/bggPlays';
-import { type FileContent, type ImportFile, type ImportSheet, readFile } from './readFile';
+import { type FileContent, type ImportFile, readFile } from './readFile';
 import type { ImportSource } from './source';
+import type { ImportSheet } from './spreadsheet';
 
 export type FileFormat = FileContent['format'];
 

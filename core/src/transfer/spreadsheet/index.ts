@@ -1,5 +1,5 @@
 export { parseDelimitedText } from './files/delimitedText';
-export { readWorkbook, type Workbook, type Worksheet } from './files/workbook';
+export { readWorkbook, type Workbook } from './files/workbook';
 export { type Grid, sampleColumns } from './grid';
 export { guessSheetMapping } from './guess/guessSheetMapping';
 export * from './mapping';

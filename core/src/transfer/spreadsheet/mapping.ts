@@ -1,4 +1,5 @@
 import type { ScoringMode } from '../../model';
+import { type Grid, SAMPLE_SIZE } from './grid';
 import { type ColumnMeaning, isSeatMeaning } from './meanings';
 
 export type DateOrder = 'day-first' | 'month-first' | 'year-first';
@@ -25,6 +26,13 @@ export interface SheetMapping extends SheetLayout {
   /** For a sheet with no game column. */
   gameName: string;
   isOwnExport: boolean;
+}
+
+/** A spreadsheet stays a grid until planning, because the user can change its mapping. */
+export interface ImportSheet {
+  name: string;
+  grid: Grid;
+  mapping: SheetMapping;
 }
 
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -59,6 +67,16 @@ export function isAboutAuthor(columns: readonly { meaning?: ColumnMeaning }[]): 
   return !columns.some(({ meaning }) => isSeatMeaning(meaning) || meaning === 'winners');
 }
 
+export function listSampleRows(grid: Grid, { firstRowIndex }: SheetLayout): Grid {
+  return grid.slice(firstRowIndex, firstRowIndex + SAMPLE_SIZE);
+}
+
 export function hasDates(columns: readonly Column[]): boolean {
   return columns.some(({ meaning }) => meaning === 'date' || meaning === 'year');
+}
+
+export function hasPlayers(columns: readonly Column[]): boolean {
+  return columns.some(
+    ({ meaning }) => isSeatMeaning(meaning) || ['score', 'won', 'winners'].includes(meaning),
+  );
 }

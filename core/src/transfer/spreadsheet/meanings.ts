@@ -116,6 +116,6 @@ export function isRepeatableMeaning(meaning: ColumnMeaning): boolean {
   return (
     isSeatMeaning(meaning) ||
     isDetailMeaning(meaning) ||
-    ['ignored', 'notes', 'labeledNote', 'expansions', 'winners'].includes(meaning)
+    ['ignored', 'notes', 'labeledNote', 'expansions', 'winners', 'playId'].includes(meaning)
   );
 }

@@ -1,10 +1,11 @@
-import { dependsOnOrder, guessDateOrder, listDateOrders } from './cells/dates';
+import { guessDateOrder, listDateOrders, listOrderDependentCells } from './cells/dates';
 import { parsePlayerList } from './cells/names';
-import { type Grid, readCell, SAMPLE_SIZE } from './grid';
+import { type Grid, readCell } from './grid';
 import {
   type Column,
   type DateOrder,
   findColumn,
+  listSampleRows,
   type SheetLayout,
   type SheetMapping,
 } from './mapping';
@@ -88,14 +89,15 @@ export function resetDateOrder(grid: Grid, mapping: SheetMapping): SheetMapping 
   return { ...mapping, dateOrder: guessDateOrder(listDateCells(grid, mapping)) };
 }
 
-export function needsWinnerRule(grid: Grid, { columns, firstRowIndex }: SheetLayout): boolean {
+export function needsWinnerRule(grid: Grid, layout: SheetLayout): boolean {
+  const { columns } = layout;
   if (columns.some(({ meaning }) => WINNER_MEANINGS.includes(meaning))) return false;
 
-  const sampleRows = grid.slice(firstRowIndex, firstRowIndex + SAMPLE_SIZE);
+  const sampleRows = listSampleRows(grid, layout);
   const listedPlayers = columns
     .filter(({ meaning }) => isNameMeaning(meaning))
     .flatMap(({ index }) => sampleRows.flatMap((row) => parsePlayerList(readCell(row, index))));
-  if (listedPlayers.some(({ isWinner }) => isWinner)) return false;
+  if (listedPlayers.some(({ isWinner, place }) => isWinner ?? place)) return false;
   return (
     columns.some(({ meaning }) => SCORE_MEANINGS.includes(meaning)) ||
     listedPlayers.some(({ score }) => score !== undefined)
@@ -103,8 +105,9 @@ export function needsWinnerRule(grid: Grid, { columns, firstRowIndex }: SheetLay
 }
 
 function findDateOrderQuestion(grid: Grid, layout: SheetLayout): DateOrderQuestion | null {
-  const exampleCell = listDateCells(grid, layout).find(dependsOnOrder);
-  return exampleCell ? { exampleCell, orders: listDateOrders(exampleCell) } : null;
+  const cells = listDateCells(grid, layout);
+  const [exampleCell] = listOrderDependentCells(cells);
+  return exampleCell ? { exampleCell, orders: listDateOrders(cells) } : null;
 }
 
 /** The distinct cells of the whole date column. */

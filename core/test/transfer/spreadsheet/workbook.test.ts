@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
 import { guessSheetMapping, readWorkbook } from '../../../src/transfer/spreadsheet';
@@ -19,8 +19,8 @@ describe('readWorkbook', () => {
         [{ serial: 45296 }, { serial: 0.8125 }, 1830, 0.1 + 0.2, true],
       ],
     });
-    const { worksheets } = await readWorkbook(workbook);
-    expect(worksheets[0]?.grid[1]).toEqual(['2024-01-05', '19:30:00', '1830', '0.3', 'true']);
+    const { sheets } = await readWorkbook(workbook);
+    expect(sheets[0]?.grid[1]).toEqual(['2024-01-05', '19:30:00', '1830', '0.3', 'true']);
   });
 
   it('takes every worksheet of plays, and names the others', async () => {
@@ -29,9 +29,30 @@ describe('readWorkbook', () => {
       ['Ra', 12, 30],
     ];
     const workbook = buildWorkbook({ Totals: totals, Home: LOG, Club: LOG, Empty: [] });
-    const { worksheets, skippedNames } = await readWorkbook(workbook);
-    expect(worksheets.map(({ name }) => name)).toEqual(['Home', 'Club']);
+    const { sheets, skippedNames } = await readWorkbook(workbook);
+    expect(sheets.map(({ name }) => name)).toEqual(['Home', 'Club']);
     expect(skippedNames).toEqual(['Totals']);
+  });
+
+  it('skips a dated list of games beside the log', async () => {
+    const games = [
+      ['Game', 'Plays', 'Most recent'],
+      ['Ra', 12, '2024-01-05'],
+    ];
+    const { skippedNames } = await readWorkbook(buildWorkbook({ Log: LOG, Games: games }));
+    expect(skippedNames).toEqual(['Games']);
+  });
+
+  it('reads a workbook that has a chart on a sheet of its own', async () => {
+    const entries = unzipSync(buildWorkbook({ Log: LOG }));
+    const sheetList = strFromU8(entries['xl/workbook.xml']!).replace(
+      '</sheets>',
+      '<sheet name="Chart" r:id="chart"/></sheets>',
+    );
+    const { sheets } = await readWorkbook(
+      zipSync({ ...entries, 'xl/workbook.xml': strToU8(sheetList) }),
+    );
+    expect(sheets.map(({ name }) => name)).toEqual(['Log']);
   });
 
   it('refuses a workbook that is cut off', async () => {

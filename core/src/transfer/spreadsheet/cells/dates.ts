@@ -5,15 +5,18 @@ import { MIN_PLAY_YEAR } from '../../../model';
 import { foldText } from '../../../rules';
 import type { DateOrder } from '../mapping';
 import { findMonth } from './months';
-import { parseTime, TIME_PATTERN } from './times';
+import { parseTime, removeTime } from './times';
 
 const DATE_ORDERS: DateOrder[] = ['day-first', 'month-first', 'year-first'];
 /** Days since the spreadsheet epoch, for the years 1954 to 2064. */
 const SERIAL_PATTERN = /^[2-5]\d{4}([.,]\d+)?$/;
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
+const MAC_EPOCH_DAY = '1904-01-01';
+/** One separator twice, as in `5/3/2024`. */
+const UNIFORM_DATE_PATTERN = /\d(\D+)\d+\1\d/;
 const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
-/** A two-digit year is written first only with dashes; `15/11/24` is never in 2015. */
-const SHORT_YEAR_FIRST_PATTERN = /\d\d-\d\d-\d\d(?!\d)/;
+/** Three pairs of digits, of which the first can be the year. */
+const SHORT_YEAR_FIRST_PATTERN = /\d\d[-/.]\d\d[-/.]\d\d(?!\d)/;
 const LAST_SHORT_YEAR_OF_2000S = 68;
 const MAX_DATE_LENGTH = 80;
 /** An order is certain if each other order fails on this many times more cells. */
@@ -26,7 +29,7 @@ export function parseDate(cell: string, order: DateOrder): string | undefined {
     const dayCount = Number(cell.replace(',', '.'));
     return formatSpreadsheetDate(SERIAL_EPOCH_MS + dayCount * millisecondsInDay);
   }
-  const day = parseDay(cell.replace(TIME_PATTERN, ' ').trim(), order);
+  const day = parseDay(removeTime(cell), order);
   const time = parseTime(cell);
   // A spreadsheet writes a date that has no time as local midnight.
   return day && time && time !== '00:00:00' ? `${day}T${time}` : day;
@@ -41,25 +44,39 @@ export function isWrittenDate(cell: string): boolean {
   return !SERIAL_PATTERN.test(cell) && isDate(cell);
 }
 
-/** The orders that dates written like `cell` can be in. */
-export function listDateOrders(cell: string): DateOrder[] {
-  return SHORT_YEAR_FIRST_PATTERN.test(cell) ? DATE_ORDERS : ['day-first', 'month-first'];
+/**
+ * The orders that a column of dates can be in. A two-digit year comes first only with dashes, or
+ * where the first number varies less than the last: `15/11/24` alone is not in 2015.
+ */
+export function listDateOrders(cells: readonly string[]): DateOrder[] {
+  const shortDates = cells
+    .filter((cell) => !/\d{4}/.test(cell))
+    .flatMap((cell) => SHORT_YEAR_FIRST_PATTERN.exec(cell)?.[0] ?? []);
+  const firstNumbers = new Set(shortDates.map((date) => date.slice(0, 2)));
+  const lastNumbers = new Set(shortDates.map((date) => date.slice(-2)));
+  const isYearFirstPossible =
+    firstNumbers.size < lastNumbers.size || shortDates.some((date) => date.includes('-'));
+  return isYearFirstPossible ? DATE_ORDERS : ['day-first', 'month-first'];
 }
 
-/** True if the order of day and month changes the date, or whether there is one. */
-export function dependsOnOrder(cell: string): boolean {
-  if (/^\d{4}/.test(cell)) return false;
-  const isYearFirstPossible = SHORT_YEAR_FIRST_PATTERN.test(cell) && isDate(cell);
-  return isYearFirstPossible || parseDate(cell, 'day-first') !== parseDate(cell, 'month-first');
+/** The cells whose date, or whether they have one, depends on the column's order. */
+export function listOrderDependentCells(cells: readonly string[]): string[] {
+  const orders = listDateOrders(cells);
+  return cells.filter(
+    (cell) =>
+      !/^\d{4}/.test(cell) && new Set(orders.map((order) => parseDate(cell, order))).size > 1,
+  );
 }
 
 /** The one order that fits the column, typos aside, or null if the cells cannot tell. */
 export function guessDateOrder(cells: readonly string[]): DateOrder | null {
-  const dependentCells = cells.filter(dependsOnOrder);
-  const [best, runnerUp] = DATE_ORDERS.map((order) => ({
-    order,
-    failureCount: dependentCells.filter((cell) => !parseDate(cell, order)).length,
-  })).sort((left, right) => left.failureCount - right.failureCount);
+  const dependentCells = listOrderDependentCells(cells);
+  const [best, runnerUp] = listDateOrders(cells)
+    .map((order) => ({
+      order,
+      failureCount: dependentCells.filter((cell) => !parseDate(cell, order)).length,
+    }))
+    .sort((left, right) => left.failureCount - right.failureCount);
   if (!best || !runnerUp) return null;
   return runnerUp.failureCount > best.failureCount * CERTAINTY_FACTOR ? best.order : null;
 }
@@ -70,7 +87,7 @@ export function formatSpreadsheetDate(wallClockMs: number): string {
   if (Number.isNaN(date.getTime())) return '';
   const [day = '', time = ''] = date.toISOString().split(/[T.]/);
   // A cell that holds only a time is stored as that time on the epoch's day.
-  if (date.getUTCFullYear() < MIN_PLAY_YEAR) return time;
+  if (date.getUTCFullYear() < MIN_PLAY_YEAR || day === MAC_EPOCH_DAY) return time;
   return time === '00:00:00' ? day : `${day}T${time}`;
 }
 
@@ -83,7 +100,9 @@ function parseDay(text: string, order: DateOrder): string | undefined {
     const month = findLastMonth(text);
     return startsWithYear ? formatDay(first, month, second) : formatDay(second, month, first);
   }
-  if (numbers.length !== 3) return undefined;
+  // With words, three numbers can be something else: `5-6 Jan 2024`, `2024-W02-5`.
+  const isWorded = /[a-z]/i.test(text) && !UNIFORM_DATE_PATTERN.test(text);
+  if (numbers.length !== 3 || isWorded) return undefined;
   if (startsWithYear) return formatDay(first, second, third);
   if (order === 'day-first') return formatDay(third, second, first);
   if (order === 'month-first') return formatDay(third, first, second);

@@ -16,7 +16,8 @@ export const HEADER_TERMS = {
   time: `time, start time, time of day, uhrzeit, zeit, beginn, heure, temps, hora, tiempo, tempo,
     orario, tijd, tid, czas, godzina, время`,
   duration: `duration, length, minutes, mins, play time, playing time, time played, game length,
-    game time, dauer, spieldauer, spielzeit, minuten, durée, duración, minutos, durada, durata,
+    game time, dauer, spieldauer, spielzeit, minuten, durée, temps de jeu,
+    duración, minutos, durada, durata,
     minuti, duração, duur, speelduur, speltid, varighed, kesto, czas gry, длительность`,
   hours: 'hours, hrs, stunden, heures, horas, uren',
   location: `location, where, venue, host, ort, spielort, lieu, lugar, ubicación, lloc, luogo,
@@ -32,20 +33,23 @@ export const HEADER_TERMS = {
   id: `id, no, nr, num, number, index, play, play id, play no, play number, session, session id,
     session no, match, match id, match no, game no, game number, spiel nr, partie, partida,
     partita`,
-  gameId: 'game id',
+  /** Tells plays apart where a play spans several rows. */
+  rowGroup: 'game id, table, tisch',
   bggId: 'bgg, bgg id, bgg game id, object id',
   player: `player, players, p, player name, player names, names, who, who played, participant,
-    participants, attendees, people, person, played with, other players, others, spieler, spielerin,
+    participants, attendees, people, person, other players, others, spieler, spielerin,
     mitspieler, teilnehmer, joueur, joueurs, jugador, jugadores, jugadors, giocatore, giocatori,
     jogador, jogadores, speler, spelers, spelare, spiller, spillere, pelaaja, pelaajat, gracz,
     gracze, hráč, hráči, játékos, játékosok, игрок, игроки`,
-  opponent: 'opponent, opponents, opp, vs, versus, against, gegner, adversaire, rival, oponente',
+  opponent:
+    'opponent, opponents, opp, vs, versus, against, with, played with, gegner, adversaire, rival, oponente',
   username: 'username, bgg username',
   winner: `winner, winners, winning, who won, won by, winning team, winning player, winner name,
     game winner, gewinner, sieger, gagnant, gagnants, vainqueur, ganador, ganadores, guanyador,
     vincitore, vincitori, vencedor, winnaar, vinnare, vinder, vinner, voittaja, zwycięzca, vítěz,
     győztes, победитель`,
-  loser: 'loser, losers, losing, runner up, verlierer, perdant, perdedor, verliezer',
+  loser:
+    'loser, losers, losing, runner up, last, last place, verlierer, perdant, perdedor, verliezer',
   won: `win, won, is winner, victory, w l, win loss, won lost, win lose, gewonnen, sieg, gagné,
     victoire, ganó, victoria, vittoria, vitória, winst, vinst, wygrana, победа`,
   result: `result, results, outcome, ergebnis, résultat, resultado, risultato, uitslag, resultaat,
@@ -71,13 +75,13 @@ export const HEADER_TERMS = {
   extra: `rating, fun, round, rounds, turns, generations, tags, difficulty, level, weight, event,
     season, category, designer, publisher, owner, price, cost, amount, balance, bewertung, runde,
     runden, manches, rondas, valoración, acquired, date acquired, purchased, purchase date, bought,
-    date added`,
+    date added, complexity, age, bgg rank`,
   /** Computed from other columns. */
   derived: `count, player count, number of players, no of players, no players, num players, average,
     avg, mean, median, high, highest, lowest, best score, top score, margin, difference, diff,
     spread, check, wins, win rate, streak, weekday, week, day of week, last played, first played,
     anzahl, spielerzahl, anzahl spieler, durchschnitt, differenz, nombre de joueurs, moyenne,
-    promedio`,
+    promedio, nb, tie, ties, draw, draws`,
 };
 
 export type HeaderTerm = keyof typeof HEADER_TERMS;

@@ -1,22 +1,26 @@
 import { MAX_NOTES_LENGTH } from '../../../model';
-import { isNumeric, parseKeyword } from './values';
+import { isNumeric, parseKeyword, parsePlace } from './values';
 
 export interface ListedPlayer {
   name: string;
   score?: string;
+  place?: number;
   role?: string;
   isWinner?: boolean;
 }
 
-const CONJUNCTION_PATTERN = /\s(?:and|und|et|y|en|och|vs\.?)\s/gi;
+const CONJUNCTION_PATTERN = /\s(?:and|und|et|y|en|och|og|и|vs\.?)\s/gi;
 /** Text up to a separator. Parentheses, a decimal comma and a sum do not separate. */
-const LIST_ITEM_PATTERN = /(?:\([^()]*\)|\d[,+](?=\d)|[^,;|/&+\n])+/g;
+const LIST_ITEM_PATTERN = /(?:\([^()]*\)|\d[,+](?=\d)|[^,;|/&+\n、，])+/g;
 const PARENTHESIZED_PATTERN = /^([^()]+)\(([^()]*)\)$/;
 /** `Ada: 12`, `Ada = 12`, `Ada - 12` or `Ada 12`. */
 const TRAILING_SCORE_PATTERN = /^(.+?)( ?[:=] ?| [-–] | )([-−]?\d[\d.,+]*)$/;
 const GUEST_PATTERN =
   /^(anonymous( player)?|anonymer spieler|joueur anonyme|jugador anónimo|guest|gast|invité|invitado|ospite|unknown|\?+)( ?\d+)?$/i;
-const NUMBERED_NAME_PATTERN = /^(player|guest|team|bot|spieler|gast|joueur|jugador) \d+$/i;
+/** `1. Ada`, `2) Bo` or `3rd Cleo`. */
+const LEADING_PLACE_PATTERN = /^(\d\d?)(?:[.)] ?|(?:st|nd|rd|th):? )(?=[^\d\s])/i;
+/** `Ada +2` or `Ada, 2 guests`. */
+const GUEST_COUNT_PATTERN = /(?: \+ ?|, (?=\d ))(\d)(?: guests?| others?)?$/i;
 const VALUE_SEPARATORS = [/[;|/\n]|,\s/, /,/, /\s[-–:]\s/, /[-–:]/, /\s+/];
 
 export function isGuestName(name: string): boolean {
@@ -24,21 +28,31 @@ export function isGuestName(name: string): boolean {
 }
 
 export function splitNames(cell: string): string[] {
-  const text = cell.slice(0, MAX_NOTES_LENGTH).replace(CONJUNCTION_PATTERN, ', ');
+  const text = cell
+    .slice(0, MAX_NOTES_LENGTH)
+    .replace(CONJUNCTION_PATTERN, ', ')
+    .replace(GUEST_COUNT_PATTERN, (_match, count: string) => ', Guest'.repeat(Number(count)));
   return (text.match(LIST_ITEM_PATTERN) ?? []).map((item) => item.trim()).filter(Boolean);
 }
 
-/** Reads `Ada (113), Bo (87)`, `Ada 113 / Bo 87`, `Ada (Red) & Bo (Blue)` and `Ada*, Bo`. */
-export function parsePlayerList(cell: string): ListedPlayer[] {
-  const items = splitNames(cell);
-  // In `Sam, Sam 2` the number is part of a name; it is a score only if every name has one.
-  const hasBareScores =
-    items.length > 1 &&
-    items.every((item) => /\d\*?$/.test(item) && !NUMBERED_NAME_PATTERN.test(item));
-  return items.map((item) => parseListedPlayer(item, hasBareScores));
+/** In `Sam, Sam 2` and `Bot 1, Bot 2` the number is part of a name; in `Ada 5, Bo 7` it is not. */
+export function hasBareScores(cell: string): boolean {
+  const names = splitNames(cell).map(
+    (item) => TRAILING_SCORE_PATTERN.exec(item.replace(/\*$/, ''))?.[1],
+  );
+  return new Set(names).size > 1 && names.every(Boolean);
 }
 
-function parseListedPlayer(item: string, hasBareScore: boolean): ListedPlayer {
+/** Reads `Ada (113), Bo (87)`, `Ada 113 / Bo 87`, `Ada (Red) & Bo (Blue)` and `Ada*, Bo`. */
+export function parsePlayerList(cell: string, isNumberScore = hasBareScores(cell)): ListedPlayer[] {
+  return splitNames(cell).map((item) => {
+    const [prefix = '', place] = LEADING_PLACE_PATTERN.exec(item) ?? [];
+    const player = parseListedPlayer(item.slice(prefix.length), isNumberScore);
+    return place ? { ...player, place: Number(place) } : player;
+  });
+}
+
+function parseListedPlayer(item: string, isNumberScore: boolean): ListedPlayer {
   const mark = item.endsWith('*') ? { isWinner: true } : undefined;
   const text = mark ? item.slice(0, -1).trim() : item;
 
@@ -47,7 +61,7 @@ function parseListedPlayer(item: string, hasBareScore: boolean): ListedPlayer {
     return { name: annotatedName.trim(), ...parseAnnotations(annotations), ...mark };
   }
   const [, name, separator, score] = TRAILING_SCORE_PATTERN.exec(text) ?? [];
-  if (name !== undefined && (separator !== ' ' || hasBareScore)) return { name, score, ...mark };
+  if (name !== undefined && (separator !== ' ' || isNumberScore)) return { name, score, ...mark };
   return { name: text, ...mark };
 }
 
@@ -55,7 +69,9 @@ function parseAnnotations(text: string): Omit<ListedPlayer, 'name'> {
   const player: Omit<ListedPlayer, 'name'> = {};
   for (const part of text.split(/[,;]\s/)) {
     const annotation = part.trim().replace(/(\d) ?(pts?|points|vp)$/i, '$1');
+    const place = parsePlace(annotation)?.place;
     if (isNumeric(annotation)) player.score = annotation;
+    else if (place) player.place = place;
     else if (parseKeyword(annotation) === 'won') player.isWinner = true;
     else player.role = annotation;
   }

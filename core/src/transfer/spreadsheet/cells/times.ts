@@ -1,8 +1,8 @@
 import { minutesInHour } from 'date-fns/constants';
 
 /** `19:30`, `7:30 PM` or `19:30:05.250+02:00`. */
-export const TIME_PATTERN =
-  /(\d{1,2}):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?\s?(?:([ap])\.?m\b\.?)?\s?(?:(z|utc|gmt)\b)?([+-]\d\d:?\d\d)?/i;
+const TIME_PATTERN =
+  /(\d{1,2}):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?\s?(?:([ap])(?:\.\s?)?m\b\.?)?\s?(?:(z|utc|gmt)\b)?([+-]\d\d:?\d\d)?/i;
 
 const HOURS_PER_HALF_DAY = 12;
 const CLOCK_DURATION_PATTERN = /^(\d+):([0-5]\d)(?::[0-5]\d)?$/;
@@ -23,9 +23,19 @@ export function parseTime(cell: string): string | undefined {
   return `${String(hour).padStart(2, '0')}:${minutes}:${seconds ?? '00'}${zone}`;
 }
 
+export function removeTime(cell: string): string {
+  return addMissingColon(cell)
+    .replace(TIME_PATTERN, ' ')
+    .trim()
+    .replace(/(\d)T$/, '$1');
+}
+
 /** Rewrites `19.30`, `19h30` and `7pm`. */
 function addMissingColon(cell: string): string {
-  return cell.replace(/^(\d\d?)[.h](\d\d)$/i, '$1:$2').replace(/^(\d\d?) ?([ap]m)$/i, '$1:00$2');
+  return cell
+    .replace(/^(\d\d?)\.(\d\d)$/, '$1:$2')
+    .replace(/(\d)h(\d\d)$/i, '$1:$2')
+    .replace(/((?:^| )\d\d?) ?([ap]m)$/i, '$1:00$2');
 }
 
 function convertTo24Hour(hour: number, meridiem: string | undefined): number {

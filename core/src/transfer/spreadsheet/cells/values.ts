@@ -11,15 +11,16 @@ const KEYWORDS = indexVocabulary<Keyword>(
     yes: `1, y, yes, true, x, ✓, ✔, ✔️, ✅, *, j, ja, wahr, waar, oui, vrai, si, sí, sì, sim, tak,
       verdadero, vero, new`,
     no: '0, n, no, false, ✗, ❌, nein, falsch, nee, onwaar, non, faux, não, nej, nie, falso',
-    won: `w, win, won, winner, victory, we won, 🏆, sieg, gewonnen, gagné, victoire, victoria,
+    won: `w, win, won, winner, victory, we won, co-op win, coop win, 🏆, sieg, gewonnen, gagné, victoire, victoria,
       ganada, vittoria, vitória, winst, vinst, wygrana`,
-    lost: `l, loss, lost, lose, loser, defeat, we lost, niederlage, verloren, perdu, défaite,
+    lost: `l, loss, lost, lose, loser, defeat, we lost, co-op loss, coop loss, niederlage, verloren, perdu, défaite,
       derrota, perdida, sconfitta, verlies, förlust, przegrana`,
     tie: `tie, tied, draw, unentschieden, remis, égalité, empate, pareggio, gelijkspel, oavgjort`,
     everyone:
       'all, everyone, everybody, both, we, us, players, team, alle, wir, tous, todos, tutti',
     game: 'game, the game, board, spiel, das spiel, jeu, le jeu, juego, el juego, gioco, spel',
-    nobody: 'none, nobody, no one, n/a, #n/a, null, keiner, niemand, personne, nadie, nessuno',
+    nobody:
+      'none, nobody, no one, solo, n/a, #n/a, null, keiner, niemand, personne, nadie, nessuno',
   },
   (phrase) => phrase,
 );
@@ -96,7 +97,12 @@ export function isNumeric(cell: string): boolean {
 }
 
 export function isResult(cell: string): boolean {
-  return isNumeric(cell) || isPlace(cell) || isFlag(cell);
+  return isNumeric(removeWinnerMark(cell)) || isPlace(cell) || isFlag(cell);
+}
+
+/** `52*` and `52 (W)` are a winning score of 52. */
+export function removeWinnerMark(cell: string): string {
+  return cell.replace(/(\d) ?(\*|🏆|\((w|win|won|winner)\))$/i, '$1');
 }
 
 /** What people and programs write in a player's column for "did not play". */

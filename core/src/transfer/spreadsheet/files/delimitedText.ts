@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { ImportError } from '../../ImportError';
 import { countKnownHeaders } from '../cells/headers';
+import { isSummaryRow } from '../cells/summaryRows';
 import type { Grid, Row } from '../grid';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -69,6 +70,7 @@ function isLastRowTruncated(grid: Grid): boolean {
   const lengths = grid.slice(-FULL_ROW_COUNT - 1, -1).map((row) => row.length);
   return (
     lastRow.length > 1 &&
+    !isSummaryRow(lastRow) &&
     lengths.length === FULL_ROW_COUNT &&
     lengths.every((length) => length === lengths[0] && length > lastRow.length)
   );

@@ -3,18 +3,15 @@ import readXlsxFile from 'read-excel-file/universal';
 
 import { ImportError } from '../../ImportError';
 import { formatSpreadsheetDate } from '../cells/dates';
-import type { Grid } from '../grid';
-import { tryGuessSheetMapping } from '../guess/guessSheetMapping';
-import { hasDates } from '../mapping';
+import { readCell } from '../grid';
+import { guessSheetMapping } from '../guess/guessSheetMapping';
+import { findColumn, hasDates, hasPlayers, type ImportSheet } from '../mapping';
 
-export interface Worksheet {
-  name: string;
-  grid: Grid;
-}
+type Worksheet = Omit<ImportSheet, 'mapping'>;
 
 export interface Workbook {
   /** The worksheets that hold plays. */
-  worksheets: Worksheet[];
+  sheets: ImportSheet[];
   /** The names of the others that are not empty, such as totals and lists of games. */
   skippedNames: string[];
 }
@@ -25,19 +22,22 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 const SIGNIFICANT_DIGITS = 15;
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Workbook> {
-  const filledWorksheets = (await readWorksheets(bytes)).filter(({ grid }) => grid.length > 0);
-  const worksheets = selectPlayLogs(filledWorksheets);
-  const skipped = filledWorksheets.filter((worksheet) => !worksheets.includes(worksheet));
-  return { worksheets, skippedNames: skipped.map(({ name }) => name) };
+  const worksheets = (await readWorksheets(bytes)).filter(({ grid }) => grid.length > 0);
+  const sheets = selectPlayLogs(worksheets);
+  const skipped = worksheets.filter(({ grid }) => !sheets.some((sheet) => sheet.grid === grid));
+  return { sheets, skippedNames: skipped.map(({ name }) => name) };
 }
 
 async function readWorksheets(bytes: Uint8Array): Promise<Worksheet[]> {
   try {
     const sheets = await readXlsxFile(decompressArchive(bytes));
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      grid: data.map((row) => row.map(formatCell)),
-    }));
+    // A chart on a sheet of its own has no `data`, whatever the library's types say.
+    return sheets
+      .filter(({ data }) => Array.isArray(data))
+      .map(({ sheet, data }) => ({
+        name: sheet,
+        grid: data.map((row) => row.map(formatCell)),
+      }));
   } catch (error) {
     if (error instanceof ImportError) throw error;
     throw new ImportError('The workbook is cut off or damaged. Save it again as .xlsx or CSV.', {
@@ -77,17 +77,28 @@ function formatCell(value: unknown): string {
 }
 
 /** Beside a dated log, a worksheet of games and players without dates is a summary of that log. */
-function selectPlayLogs(worksheets: Worksheet[]): Worksheet[] {
-  const datedLogs: Worksheet[] = [];
-  const undatedLogs: Worksheet[] = [];
-  const errors: string[] = [];
-  for (const worksheet of worksheets) {
-    const result = tryGuessSheetMapping(worksheet.grid);
-    if (!result.ok) errors.push(result.error);
-    else if (hasDates(result.value.columns)) datedLogs.push(worksheet);
-    else undatedLogs.push(worksheet);
-  }
-  if (datedLogs.length > 0) return datedLogs;
-  if (undatedLogs.length > 0) return undatedLogs;
-  throw new ImportError(errors[0] ?? 'The workbook is empty.');
+function selectPlayLogs(worksheets: Worksheet[]): ImportSheet[] {
+  const refusals: ImportError[] = [];
+  const logs = worksheets.flatMap(({ name, grid }) => {
+    try {
+      return [{ name, grid, mapping: guessSheetMapping(grid, name) }];
+    } catch (error) {
+      if (!(error instanceof ImportError)) throw error;
+      refusals.push(error);
+      return [];
+    }
+  });
+  if (logs.length === 0) throw refusals[0] ?? new ImportError('The workbook is empty.');
+  const datedLogs = logs.filter(({ mapping }) => hasDates(mapping.columns));
+  if (datedLogs.length === 0) return logs;
+  const hasFullLog = datedLogs.some(({ mapping }) => hasPlayers(mapping.columns));
+  return hasFullLog ? datedLogs.filter((log) => !isGameList(log)) : datedLogs;
+}
+
+/** Each game once and no players: its dates are those of a purchase or of the latest play. */
+function isGameList({ grid, mapping: { columns, firstRowIndex } }: ImportSheet): boolean {
+  const gameColumn = findColumn(columns, 'game');
+  if (!gameColumn || hasPlayers(columns)) return false;
+  const names = grid.slice(firstRowIndex).flatMap((row) => readCell(row, gameColumn.index) || []);
+  return new Set(names).size === names.length;
 }

@@ -20,8 +20,9 @@ const MIN_LIST_SHARE = 0.2;
 
 export function createColumnGuess(index: number, header: string, cells: string[]): ColumnGuess {
   const { term, qualifier } = parseHeader(header);
-  // With results under it, "Player 1" is that player's name.
-  const isName = term === 'player' && /^\d+$/.test(qualifier) && isMostly(cells, isResult);
+  // With results under it, "Player 1" or the initial "P" is that player's name.
+  const isNameLike = /^\d+$/.test(qualifier) || header.length === 1;
+  const isName = term === 'player' && isNameLike && isMostly(cells, isResult);
   return isName
     ? { index, header, cells, qualifier: '' }
     : { index, header, cells, term, qualifier };

@@ -1,8 +1,9 @@
 import { isDate } from '../cells/dates';
 import { findHeaderTerm } from '../cells/headers';
 import type { HeaderTerm } from '../cells/headerTerms';
+import { parsePlayerList } from '../cells/names';
 import { parseTime } from '../cells/times';
-import { isCoop, isFlag, isNumeric, isPlace, parseStartPlayer } from '../cells/values';
+import { isCoop, isFlag, isNumeric, isPlace, isResult, parseStartPlayer } from '../cells/values';
 import { isMostly } from '../grid';
 import type { ColumnMeaning } from '../meanings';
 import { type ColumnGuess, holdsLists, holdsSequence, holdsText } from './columnGuess';
@@ -10,10 +11,14 @@ import { type ColumnGuess, holdsLists, holdsSequence, holdsText } from './column
 type MeaningRule = ColumnMeaning | ((column: ColumnGuess) => ColumnMeaning | undefined);
 
 /** A clock value before this, under a header such as "Time", is more likely a duration. */
-const EARLIEST_USUAL_START = '08:00';
+const EARLIEST_USUAL_START = '05:00';
 /** Under a header such as "Result", numbers above this are scores. */
 const MAX_USUAL_PLACE = 8;
 const HOURS_UNIT_PATTERN = /[( _](h|hrs?|hours|std|stunden)\)?$/i;
+
+/** With a fraction among them, durations up to this are in hours. */
+const MAX_USUAL_HOURS = 12;
+const RESULT_TERMS = new Set<HeaderTerm | undefined>(['result', 'score', 'place']);
 
 /** A term that is absent here depends on the other columns, and is decided later. */
 const RULES: Partial<Record<HeaderTerm, MeaningRule>> = {
@@ -26,6 +31,7 @@ const RULES: Partial<Record<HeaderTerm, MeaningRule>> = {
   location: 'location',
   notes: 'notes',
   opponent: 'opponents',
+  quantity: 'quantity',
   resultIgnored: 'resultIgnored',
   role: 'role',
   score: 'score',
@@ -43,7 +49,6 @@ const RULES: Partial<Record<HeaderTerm, MeaningRule>> = {
     cells.some((cell) => isCoop(cell) && !isFlag(cell)) ? 'coop' : 'labeledNote',
   place: guessPlace,
   player: guessPlayer,
-  quantity: (column) => (isRunningCount(column) ? 'ignored' : 'quantity'),
   result: guessResult,
   startPlayer: guessStart,
   time: (column) => (holdsTimesOfDay(column) ? 'time' : guessDurationUnit(column)),
@@ -54,8 +59,18 @@ const RULES: Partial<Record<HeaderTerm, MeaningRule>> = {
 /** What the column's own header and cells say, without regard to the other columns. */
 export function guessFromHeader(column: ColumnGuess): ColumnMeaning | undefined {
   if (column.cells.length === 0) return 'ignored';
+  if (RESULT_TERMS.has(column.term) && isMostly(column.cells, listsResults)) return 'playerList';
   const rule = column.term && RULES[column.term];
   return typeof rule === 'function' ? rule(column) : rule;
+}
+
+/** `Ada 50, Bo 40` or `1. Ada, 2. Bo`. */
+function listsResults(cell: string): boolean {
+  const players = parsePlayerList(cell);
+  return (
+    players.length > 1 &&
+    players.every(({ name, score, place }) => !isResult(name) && (score ?? place))
+  );
 }
 
 /** Digits suffice: dates in an unknown format are then reported instead of ignored. */
@@ -68,12 +83,13 @@ function isNumbering(column: ColumnGuess): boolean {
   return holdsSequence(column) && isMostly(column.cells, isPlace);
 }
 
-function isRunningCount({ cells }: ColumnGuess): boolean {
-  return cells.length > 3 && cells.every((cell, index) => Number(cell) === index + 1);
-}
-
-function guessDurationUnit({ header }: ColumnGuess): ColumnMeaning {
-  return HOURS_UNIT_PATTERN.test(header) ? 'durationHours' : 'duration';
+function guessDurationUnit({ header, cells }: ColumnGuess): ColumnMeaning {
+  if (/min/i.test(header)) return 'duration';
+  const numbers = cells.map((cell) => Number(cell.replace(',', '.')));
+  const holdsHours =
+    isMostly(numbers, (number) => number <= MAX_USUAL_HOURS) &&
+    numbers.some((number) => number % 1 > 0);
+  return holdsHours || HOURS_UNIT_PATTERN.test(header) ? 'durationHours' : 'duration';
 }
 
 function holdsTimesOfDay({ cells }: ColumnGuess): boolean {

@@ -1,26 +1,31 @@
-import type { Result } from '../../../model';
 import { ImportError } from '../../ImportError';
 import { isWrittenDate } from '../cells/dates';
 import { findHeaderTerm, getHeaderKey } from '../cells/headers';
 import { isSummaryRow } from '../cells/summaryRows';
 import { EXPORT_COLUMNS, type ExportHeader } from '../exportFormat';
 import { type Grid, isMostly, listFilledCells, SAMPLE_SIZE, sampleColumns } from '../grid';
-import { type Column, findColumn, hasDates, type SheetMapping } from '../mapping';
-import { isSeatMeaning } from '../meanings';
+import { type Column, findColumn, hasDates, hasPlayers, type SheetMapping } from '../mapping';
 import { resetDateOrder } from '../questions';
 import { createColumnGuess } from './columnGuess';
 import { guessPlayResults, guessScoreParts } from './detailColumns';
 import { guessFromHeader } from './fromHeader';
 import { findHeaderRow } from './headerRow';
-import { guessTeamColumns, guessUnknownNameColumns, guessUnknownPlayerColumn } from './nameColumns';
+import {
+  guessOpponentColumn,
+  guessTeamColumns,
+  guessUnknownNameColumns,
+  guessUnknownPlayerColumn,
+} from './nameColumns';
 import {
   guessDateColumn,
   guessGameColumn,
   guessNameColumn,
-  guessPlayIdColumn,
+  guessPlayIdColumns,
+  guessQuantityColumn,
   guessRemainingColumns,
 } from './playColumns';
 import { guessPlayerColumns } from './playerColumns';
+import { omitSideTable } from './sideTable';
 import { guessWinnerColumns } from './winnerColumns';
 
 const MAX_COLUMNS = 1000;
@@ -42,34 +47,30 @@ const ERRORS = {
 
 /** Throws an `ImportError` if `grid` is not a log of plays. */
 export function guessSheetMapping(grid: Grid, worksheetName = ''): SheetMapping {
-  const result = tryGuessSheetMapping(grid);
-  if (!result.ok) throw new ImportError(result.error);
-  const isGeneric = GENERIC_WORKSHEET_PATTERN.test(worksheetName) || findHeaderTerm(worksheetName);
-  return resetDateOrder(grid, { ...result.value, gameName: isGeneric ? '' : worksheetName });
-}
-
-/** The columns' meanings with every question unanswered, or a message for the user. */
-export function tryGuessSheetMapping(grid: Grid): Result<SheetMapping, string> {
   const headerRow = findHeaderRow(grid);
-  if (!headerRow) {
-    return { ok: false, error: isTransposed(grid) ? ERRORS.transposed : ERRORS.noHeader };
-  }
+  if (!headerRow) throw new ImportError(isTransposed(grid) ? ERRORS.transposed : ERRORS.noHeader);
   const { headers, firstRowIndex } = headerRow;
-  if (headers.length > MAX_COLUMNS) return { ok: false, error: ERRORS.tooWide };
+  if (headers.length > MAX_COLUMNS) throw new ImportError(ERRORS.tooWide);
 
   const rows = grid.slice(firstRowIndex).filter((row) => row.some(Boolean) && !isSummaryRow(row));
-  if (rows.length === 0) return { ok: false, error: ERRORS.noRows };
+  if (rows.length === 0) throw new ImportError(ERRORS.noRows);
 
   const headerKeys = headers.map(getHeaderKey);
   const isOwnExport = OWN_EXPORT_SIGNATURE.every((name) => headerKeys.includes(getHeaderKey(name)));
   const columns = isOwnExport ? mapExportColumns(headers) : guessColumns(headers, rows);
-  if (!hasDates(columns) && isTransposed(grid)) return { ok: false, error: ERRORS.transposed };
-  if (!isPlayLog(columns)) return { ok: false, error: ERRORS.notPlayLog };
+  if (!hasDates(columns) && isTransposed(grid)) throw new ImportError(ERRORS.transposed);
+  if (!isPlayLog(columns)) throw new ImportError(ERRORS.notPlayLog);
 
-  return {
-    ok: true,
-    value: { firstRowIndex, columns, isOwnExport, dateOrder: null, winnerRule: null, gameName: '' },
-  };
+  const isGeneric = GENERIC_WORKSHEET_PATTERN.test(worksheetName) || findHeaderTerm(worksheetName);
+  const gameName = isGeneric ? '' : worksheetName;
+  return resetDateOrder(grid, {
+    firstRowIndex,
+    columns,
+    isOwnExport,
+    gameName,
+    dateOrder: null,
+    winnerRule: null,
+  });
 }
 
 function mapExportColumns(headers: string[]): Column[] {
@@ -84,35 +85,35 @@ function mapExportColumns(headers: string[]): Column[] {
 function guessColumns(headers: string[], rows: Grid): Column[] {
   const samples = sampleColumns(rows, headers.length, SAMPLE_SIZE);
   const sampleRows = rows.slice(0, SAMPLE_SIZE);
-  const columns = headers.map((header, index) =>
+  const allColumns = headers.map((header, index) =>
     createColumnGuess(index, header, samples[index] ?? []),
   );
+  const columns = omitSideTable(allColumns);
 
   // Each step relies on the meanings that the earlier ones have set.
   for (const column of columns) column.meaning = guessFromHeader(column);
   guessDateColumn(columns);
   guessNameColumn(columns);
+  guessOpponentColumn(columns);
   guessPlayerColumns(columns, sampleRows);
   guessTeamColumns(columns);
   guessUnknownNameColumns(columns, sampleRows);
   guessWinnerColumns(columns, sampleRows);
   guessGameColumn(columns);
   guessUnknownPlayerColumn(columns);
-  guessPlayIdColumn(columns);
+  guessPlayIdColumns(columns, sampleRows);
+  guessQuantityColumn(columns, rows);
   guessPlayResults(columns);
   guessScoreParts(columns, sampleRows);
   guessRemainingColumns(columns);
 
-  return columns.map(({ index, header, meaning = 'ignored' }) => ({ index, header, meaning }));
+  return allColumns.map(({ index, header, meaning = 'ignored' }) => ({ index, header, meaning }));
 }
 
 /** Numbered plays stand in for the game, since a sheet about one game has no column for it. */
 function isPlayLog(columns: Column[]): boolean {
   const hasGames = (findColumn(columns, 'game') ?? findColumn(columns, 'playId')) !== undefined;
-  const hasPlayers = columns.some(
-    ({ meaning }) => isSeatMeaning(meaning) || ['score', 'won', 'winners'].includes(meaning),
-  );
-  return [hasDates(columns), hasGames, hasPlayers].filter(Boolean).length >= 2;
+  return [hasDates(columns), hasGames, hasPlayers(columns)].filter(Boolean).length >= 2;
 }
 
 function isTransposed(grid: Grid): boolean {

@@ -23,6 +23,12 @@ export function guessTeamColumns(columns: ColumnGuess[]): void {
   }
 }
 
+/** Beside a list of the players, "Opponent" is what they played against, such as a villain. */
+export function guessOpponentColumn(columns: ColumnGuess[]): void {
+  const column = findColumn(columns, 'opponents');
+  if (column && findColumn(columns, 'playerList')) column.meaning = 'labeledNote';
+}
+
 /** Under unknown headers, the players are a column of lists, or columns that share their names. */
 export function guessUnknownNameColumns(columns: ColumnGuess[], rows: Grid): void {
   if (listSeatColumns(columns).length > 0) return;

@@ -1,10 +1,13 @@
+import { groupBy } from '../../../model';
 import { isDate, isWrittenDate } from '../cells/dates';
-import { isMostly } from '../grid';
+import { type Grid, isMostly, readCell } from '../grid';
 import { findColumn, hasRowPerPlayer } from '../mapping';
 import { isDetailMeaning, isRepeatableMeaning, isSeatMeaning } from '../meanings';
 import { type ColumnGuess, holdsText, listSeatColumns } from './columnGuess';
 
 const DATE_PARTS = ['year', 'month', 'day'] as const;
+/** Fewer quantities than this can count up by chance. */
+const MIN_TALLY_LENGTH = 3;
 
 /** Without a known header, the date is three columns of its parts, or the column of dates. */
 export function guessDateColumn(columns: ColumnGuess[]): void {
@@ -51,11 +54,45 @@ export function guessGameColumn(columns: ColumnGuess[]): void {
   if (column) column.meaning ??= 'game';
 }
 
-/** Where a play spans rows, a "Game ID" that is not BoardGameGeek's often numbers the plays. */
-export function guessPlayIdColumn(columns: ColumnGuess[]): void {
-  if (!hasRowPerPlayer(columns) || findColumn(columns, 'playId')) return;
-  const column = columns.find(({ term, meaning }) => term === 'gameId' && !meaning);
-  if (column) column.meaning = 'playId';
+/** Where a play spans rows, its id is what those rows share, and not a number for each row. */
+export function guessPlayIdColumns(columns: ColumnGuess[], rows: Grid): void {
+  if (!hasRowPerPlayer(columns)) return;
+  const keyColumns = columns.filter(({ meaning }) => meaning === 'date' || meaning === 'game');
+  const groups = groupBy(rows, (row) => keyColumns.map(({ index }) => readCell(row, index)).join());
+  const isPlaySpanningRows =
+    keyColumns.length > 0 && isMostly([...groups.values()], ({ length }) => length > 1);
+
+  for (const column of columns) {
+    if (column.term === 'rowGroup') column.meaning ??= 'playId';
+    const isRowId =
+      column.meaning === 'playId' &&
+      new Set(rows.map((row) => readCell(row, column.index))).size === rows.length &&
+      column.cells.length === rows.length;
+    if (isRowId && isPlaySpanningRows) column.meaning = 'ignored';
+  }
+}
+
+/** "Times played" often tallies the rows, of the sheet or of each game, and is then no quantity. */
+export function guessQuantityColumn(columns: ColumnGuess[], rows: Grid): void {
+  const column = findColumn(columns, 'quantity');
+  if (!column) return;
+  const gameColumn = findColumn(columns, 'game');
+  const rowsByGame = groupBy(rows, (row) => gameColumn && readCell(row, gameColumn.index));
+  const isTallied = (groups: Grid[]): boolean =>
+    isMostly(
+      groups.filter(({ length }) => length >= MIN_TALLY_LENGTH),
+      (group) => isTally(group.map((row) => Number(readCell(row, column.index)))),
+    );
+  if (isTallied([rows]) || isTallied([...rowsByGame.values()])) column.meaning = 'ignored';
+}
+
+/** True if `counts` go up or down in steps of one, or all equal their own number. */
+function isTally(counts: number[]): boolean {
+  const [first = 0] = counts;
+  return (
+    counts.every((count) => count === counts.length) ||
+    counts.every((count, index) => Math.abs(count - first) === index)
+  );
 }
 
 /** An unknown column, or a second one for a single value, is kept in the notes. */

@@ -1,17 +1,18 @@
 import { groupBy } from '../../../model';
-import { getNameKey } from '../../../rules';
+import { getNameKey, splitWords } from '../../../rules';
 import { findHeaderTerm, getHeaderKey } from '../cells/headers';
 import { isAbsenceMark, isFlag, isResult, parseFlag, parsePlace } from '../cells/values';
-import { type Grid, isMostly, readCell } from '../grid';
+import { type Grid, isMostly, readCell, type Row } from '../grid';
 import { findColumn } from '../mapping';
-import { type ColumnMeaning, isSeatMeaning, type PlayerColumnMeaning } from '../meanings';
-import { type ColumnGuess, holdsSequence, listNameKeys } from './columnGuess';
+import type { ColumnMeaning, PlayerColumnMeaning } from '../meanings';
+import { type ColumnGuess, holdsSequence, listNameKeys, listSeatColumns } from './columnGuess';
 
 const MIN_PLAYER_COLUMNS = 2;
 /** Guests have no column, so a place can exceed the number of filled cells by this many. */
 const MAX_UNLISTED_PLAYERS = 2;
 /** Fewer cells than this can count up by chance. */
 const MIN_NUMBERING_LENGTH = 6;
+const MIN_TERM_LENGTH = 4;
 
 const PLAYER_MEANINGS_BY_DETAIL: Partial<Record<ColumnMeaning, PlayerColumnMeaning>> = {
   score: 'playerScore',
@@ -19,18 +20,22 @@ const PLAYER_MEANINGS_BY_DETAIL: Partial<Record<ColumnMeaning, PlayerColumnMeani
   won: 'playerWon',
 };
 
-/** Finds a column for each player, in a sheet whose cells name no players. */
+/** Finds a column for each player. Where cells name players too, a header must be one of them. */
 export function guessPlayerColumns(columns: ColumnGuess[], rows: Grid): void {
-  if (columns.some(({ meaning, term }) => isSeatMeaning(meaning) && term !== 'loser')) return;
-  if (guessQualifiedColumns(columns)) return;
+  const seatColumns = listSeatColumns(columns).filter(({ term }) => term !== 'loser');
+  if (seatColumns.length === 0 && guessQualifiedColumns(columns)) return;
 
   // A header that the winner column names is a player, even with words such as factions under it.
   const winnerKeys = new Set(findColumn(columns, 'winners')?.cells.flatMap(listNameKeys));
-  const candidates = columns.filter(
-    (column) =>
-      !column.meaning && (winnerKeys.has(getNameKey(column.header)) || isPlayerCandidate(column)),
+  const candidates = omitRepeatedNames(
+    columns.filter(
+      (column) =>
+        !column.meaning && (winnerKeys.has(getNameKey(column.header)) || isPlayerCandidate(column)),
+    ),
   );
-  if (candidates.length < MIN_PLAYER_COLUMNS) return;
+  const seatedKeys = new Set(seatColumns.flatMap(({ cells }) => cells.flatMap(listNameKeys)));
+  const isSeated = candidates.some(({ header }) => seatedKeys.has(getNameKey(header)));
+  if (candidates.length < MIN_PLAYER_COLUMNS || (seatColumns.length > 0 && !isSeated)) return;
 
   // Among places or wins, a column of larger numbers is something else, such as a duration.
   const smallColumns = candidates.filter(({ cells }) =>
@@ -44,10 +49,17 @@ export function guessPlayerColumns(columns: ColumnGuess[], rows: Grid): void {
   const meaning = guessCellMeaning(columns, playerColumns, rows);
   const firstIndex = playerColumns[0]?.index ?? 0;
   const lastIndex = playerColumns.at(-1)?.index ?? 0;
-  // The range includes a rare player whose only cell is a typo.
+  // The range includes a rare player whose only cell is a typo, or whose name is also a term.
   for (const column of columns.slice(firstIndex, lastIndex + 1)) {
-    if (column.header && !column.term) column.meaning ??= meaning;
+    if (column.header && column.term !== 'total') column.meaning ??= meaning;
   }
+}
+
+/** A second run of the same names holds something else about them, such as running totals. */
+function omitRepeatedNames(columns: ColumnGuess[]): ColumnGuess[] {
+  const groups = [...groupBy(columns, ({ header }) => getNameKey(header)).values()];
+  const isRepeated = groups.length > 1 && isMostly(groups, ({ length }) => length > 1);
+  return isRepeated ? groups.flatMap((group) => group.slice(0, 1)) : columns;
 }
 
 /** "Ada score, Ada place, Bo score, Bo place": the first column of each name is that player's. */
@@ -68,13 +80,21 @@ function guessQualifiedColumns(columns: ColumnGuess[]): boolean {
 }
 
 function isPlayerCandidate(column: ColumnGuess): boolean {
-  if (column.term || column.header === '') return false;
+  if (column.term || column.header === '' || containsTerm(column.header)) return false;
   const isNumbering =
     holdsSequence(column) &&
     column.cells.length >= MIN_NUMBERING_LENGTH &&
     new Set(column.cells).size === column.cells.length;
   const cells = column.cells.filter((cell) => !isAbsenceMark(cell));
   return !isNumbering && cells.filter(isResult).length >= cells.length / 2;
+}
+
+/** True of "Year published", which is no one's name. A short term can be a name's initials. */
+function containsTerm(header: string): boolean {
+  return splitWords(header)
+    .filter((word) => word.length >= MIN_TERM_LENGTH)
+    .map(findHeaderTerm)
+    .some((term) => term !== undefined && term !== 'player');
 }
 
 function isPlaceAmong(cell: string, playerCount: number): boolean {
@@ -98,7 +118,18 @@ function guessCellMeaning(
     const hasWinnerColumn = findColumn(columns, 'winners') !== undefined;
     return hasSeveralMarks && (hasOnlyMarks || hasWinnerColumn) ? 'playerPresent' : 'playerWon';
   }
-  return isMostly(results, isRanking) ? 'playerPlace' : 'playerScore';
+  // Low scores look like places, but then the winner does not have the 1.
+  const winnerCells = rows.flatMap((row) => listWinnerCells(columns, playerColumns, row));
+  const isContradicted = isMostly(winnerCells, (cell) => parsePlace(cell)?.place !== 1);
+  return isMostly(results, isRanking) && !isContradicted ? 'playerPlace' : 'playerScore';
+}
+
+function listWinnerCells(columns: ColumnGuess[], playerColumns: ColumnGuess[], row: Row): string[] {
+  const winnerColumn = findColumn(columns, 'winners');
+  const winnerKeys = winnerColumn ? listNameKeys(readCell(row, winnerColumn.index)) : [];
+  return playerColumns
+    .filter(({ header }) => winnerKeys.includes(getNameKey(header)))
+    .map(({ index }) => readCell(row, index));
 }
 
 function isRanking(cells: string[]): boolean {

@@ -18,12 +18,19 @@ export function guessWinnerColumns(columns: ColumnGuess[], rows: Grid): void {
     ({ meaning }) => meaning !== 'placedPlayers',
   );
   const isRepeating = (column: ColumnGuess): boolean =>
-    repeatsPlayers(column, unplacedColumns, rows);
+    repeatsPlayers(
+      column,
+      unplacedColumns.filter((other) => other !== column),
+      rows,
+    );
 
-  for (const column of columns) {
-    if (column.meaning === 'placedPlayers' && isRepeating(column)) {
-      column.meaning = column.qualifier === '1' ? 'winners' : 'labeledNote';
-    }
+  for (const column of listSeatColumns(columns)) {
+    const isPlaced = column.meaning === 'placedPlayers';
+    // Such as "Who chose" and "Best player"; "Player 2" is a seat of its own.
+    const isDescribed = column.meaning === 'player' && /\D/.test(column.qualifier);
+    if (!(isPlaced || isDescribed) || !isRepeating(column)) continue;
+    const firstMeaning = findColumn(columns, 'winners') ? 'startPlayerName' : 'winners';
+    column.meaning = isPlaced && column.qualifier === '1' ? firstMeaning : 'labeledNote';
   }
 
   const winnerColumn = findColumn(columns, 'winners');

@@ -33,6 +33,13 @@ export class SheetRow {
     return column ? this.getCell(column) : '';
   }
 
+  /** Several columns, such as a session and a table, can make up the id. */
+  getPlayId(): string {
+    return this.listFilledColumns('playId')
+      .map((column) => this.getCell(column))
+      .join('/');
+  }
+
   /** Undefined for a blank cell, and for one that `parse` cannot read, which is reported. */
   parseCell<Value>(
     meaning: ColumnMeaning,

@@ -1,6 +1,12 @@
 import type { SourceEntity, SourceParticipant } from '../../source';
 import { isGuestName, splitValues } from '../cells/names';
-import { parseFlag, parsePlace, parseStartPlayer, parseWon } from '../cells/values';
+import {
+  parseFlag,
+  parsePlace,
+  parseStartPlayer,
+  parseWon,
+  removeWinnerMark,
+} from '../cells/values';
 import { parseExportedList } from '../exportFormat';
 import { type Column, getColumnTitle } from '../mapping';
 import type { DetailMeaning } from '../meanings';
@@ -25,7 +31,7 @@ export interface SheetParticipant extends Omit<SourceParticipant, 'player'> {
 type DetailParser = (cell: string, column: Column) => Partial<SheetParticipant> | undefined;
 
 const DETAIL_PARSERS: Record<DetailMeaning, DetailParser> = {
-  score: (score) => ({ score }),
+  score: parseMarkedScore,
   team: (team) => ({ team }),
   role: (role) => ({ role }),
   username: (username) => ({ username }),
@@ -67,6 +73,11 @@ function addFields(participant: SheetParticipant, fields: Partial<SheetParticipa
   if (role && fields.role) participant.role = `${role}, ${fields.role}`;
   if (scoreParts && fields.scoreParts)
     participant.scoreParts = scoreParts.concat(fields.scoreParts);
+}
+
+function parseMarkedScore(cell: string): Partial<SheetParticipant> {
+  const score = removeWinnerMark(cell);
+  return score === cell ? { score } : { score, isWinner: true };
 }
 
 function wrapFlag(

@@ -1,6 +1,7 @@
+import { getNameKey } from '../../../rules';
 import { NEW_ME_NAME } from '../../plan/options';
-import { parsePlayerList } from '../cells/names';
-import { isAbsenceMark, isFlag, parseFlag, parseKeyword } from '../cells/values';
+import { hasBareScores, parsePlayerList } from '../cells/names';
+import { isAbsenceMark, isFlag, isNumeric, parseFlag, parseKeyword } from '../cells/values';
 import { type Column, getColumnTitle } from '../mapping';
 import { type DetailMeaning, isPlayerColumnMeaning, type PlayerColumnMeaning } from '../meanings';
 import { applyDetails, type SheetParticipant } from './details';
@@ -14,14 +15,52 @@ const PLAYER_COLUMN_DETAILS: Record<PlayerColumnMeaning, DetailMeaning> = {
   playerPresent: 'role',
 };
 
+interface Mention {
+  column: Column;
+  participant: SheetParticipant;
+}
+
 export function readParticipants(row: SheetRow, seating: Seating): SheetParticipant[] {
-  const participants = omitAbsentSeats(row, seating.seats).flatMap((seat) => {
+  const mentions = omitAbsentSeats(row, seating.seats).flatMap((seat) => {
     const seated = readSeat(row, seat);
     if (seated.length > 0) applyDetails(row, seat.details, seated);
-    return seated;
+    return seated.map((participant) => ({ column: seat.column, participant }));
   });
-  applyDetails(row, seating.sharedDetails, participants);
-  return seating.hasAuthor ? addAuthor(row, seating, participants) : participants;
+  const participants = combineMentions(mentions);
+  for (const column of seating.sharedDetails) {
+    const owner = participants.find(
+      ({ name }) => getNameKey(name) === getNameKey(column.ownerName),
+    );
+    applyDetails(row, [column], owner ? [owner] : participants);
+  }
+  if (!seating.hasAuthor) return participants;
+
+  const author = mentions.find(isAuthor)?.participant ?? { name: NEW_ME_NAME };
+  const opponents = participants.filter((participant) => participant !== author);
+  applyAuthorDetails(row, seating, author, opponents);
+  return [author, ...opponents];
+}
+
+function isAuthor({ column, participant }: Mention): boolean {
+  return column.meaning === 'player' || getNameKey(participant.name) === getNameKey(NEW_ME_NAME);
+}
+
+/**
+ * A name in both a list and a column of results is one participant. Twice in one cell, or under
+ * both "Player 1" and "Player 2", it is two.
+ */
+function combineMentions(mentions: Mention[]): SheetParticipant[] {
+  const firstMentions = new Map<string, Mention>();
+  return mentions.flatMap((mention) => {
+    const { column, participant } = mention;
+    const nameKey = getNameKey(participant.name);
+    const first = firstMentions.get(nameKey) ?? mention;
+    firstMentions.set(nameKey, first);
+    const isSameKind = first.column.meaning === column.meaning && column.meaning !== 'playerList';
+    if (first.column === column || isSameKind) return [participant];
+    Object.assign(first.participant, participant);
+    return [];
+  });
 }
 
 /** Where the row leaves absent players blank, "n/a" is a missing result and not an absence. */
@@ -40,13 +79,17 @@ function readSeat(row: SheetRow, seat: Seat): SheetParticipant[] {
   }
 
   const cell = row.getCell(column);
-  if (cell === '' || parseKeyword(cell) === 'nobody') return [];
-  if (place !== undefined && parseKeyword(cell) === 'tie') {
+  const keyword = parseKeyword(cell);
+  if (cell === '' || keyword === 'nobody' || keyword === 'game') return [];
+  if (isNumeric(cell) || keyword === 'tie' || keyword === 'everyone') {
     row.reportCell(column);
     return [];
   }
-  const team = column.meaning === 'teamPlayers' ? getColumnTitle(column) : undefined;
-  return parsePlayerList(cell).map((player) => ({ place, team, ...player }));
+  const players = parsePlayerList(cell, seat.isNumberScore || hasBareScores(cell));
+  if (column.meaning === 'teamPlayers') {
+    return players.map((player) => ({ team: getColumnTitle(column), ...player }));
+  }
+  return place === undefined ? players : players.map((player) => ({ place, ...player }));
 }
 
 function readPlayerColumn(
@@ -57,7 +100,7 @@ function readPlayerColumn(
   const cell = row.getCell(column);
   if (cell === '') return [];
 
-  const participants = [{ name: /^my$/i.test(headerName) ? NEW_ME_NAME : headerName }];
+  const participants = [{ name: headerName }];
   // "W" and "L" record the result whatever else the column holds.
   const keyword = parseKeyword(cell);
   const detail = keyword === 'won' || keyword === 'lost' ? 'won' : PLAYER_COLUMN_DETAILS[meaning];
@@ -85,12 +128,12 @@ function holdsValue(row: SheetRow, column: Column): boolean {
 }
 
 /** Against one opponent, the author's loss or tie is the opponent's win. */
-function addAuthor(
+function applyAuthorDetails(
   row: SheetRow,
   { authorDetails }: Seating,
+  author: SheetParticipant,
   opponents: SheetParticipant[],
-): SheetParticipant[] {
-  const author: SheetParticipant = { name: NEW_ME_NAME };
+): void {
   const participants = [author, ...opponents];
   for (const column of authorDetails) {
     const isScoreLine = column.meaning === 'score' && /^\d+ ?[-–:] ?\d+$/.test(row.getCell(column));
@@ -100,5 +143,4 @@ function addAuthor(
   const [opponent] = opponents;
   const isLossOrTie = author.isWinner === false || parseKeyword(row.getText('won')) === 'tie';
   if (opponent && opponents.length === 1 && isLossOrTie) opponent.isWinner ??= true;
-  return participants;
 }

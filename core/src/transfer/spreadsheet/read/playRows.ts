@@ -17,7 +17,7 @@ export interface RowGrouper {
   addRow: (row: SheetRow) => void;
 }
 
-const KEY_MEANINGS: ColumnMeaning[] = ['playId', 'game', 'date', 'time', 'year', 'month', 'day'];
+const KEY_MEANINGS: ColumnMeaning[] = ['game', 'date', 'time', 'year', 'month', 'day'];
 
 /** The first row that has a value for `meaning`, else the first row. */
 export function findRowWith(rows: PlayRows, meaning: ColumnMeaning): SheetRow {
@@ -34,7 +34,9 @@ export function createRowGrouper(): RowGrouper {
   let previousKeyCells: string[] = [];
 
   function addRow(row: SheetRow): void {
-    const ownCells = KEY_MEANINGS.map((meaning) => row.getText(meaning).toLowerCase());
+    const ownCells = [row.getPlayId(), ...KEY_MEANINGS.map((meaning) => row.getText(meaning))].map(
+      (cell) => cell.toLowerCase(),
+    );
     const isContinuation = ownCells.every(
       (cell, index) => !cell || cell === previousKeyCells[index],
     );

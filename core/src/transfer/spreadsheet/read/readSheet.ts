@@ -6,13 +6,19 @@ import { forEachInBatches, type ProgressReporter, scaleProgress } from '../../pr
 import type { ImportSource, SourcePlay } from '../../source';
 import { createOccurrenceCounter, getCopySourceId } from '../../sourceIds';
 import { isSummaryRow } from '../cells/summaryRows';
-import { type Grid, listFilledCells, type Row } from '../grid';
-import { findColumn, hasRowPerPlayer, type SheetMapping } from '../mapping';
+import { type Grid, listFilledCells, readCell } from '../grid';
+import {
+  type Column,
+  findColumn,
+  hasRowPerPlayer,
+  listSampleRows,
+  type SheetMapping,
+} from '../mapping';
 import { needsWinnerRule } from '../questions';
 import { createRowGrouper, type PlayRows } from './playRows';
 import { readPlay } from './readPlay';
 import { arrangeSeats } from './seats';
-import { fillSharedDates } from './sharedDates';
+import { fillDittoMarks, fillSharedDates } from './repeatedCells';
 import { type SheetContext, SheetRow } from './SheetRow';
 
 const GROUPING_PROGRESS_SHARE = 0.25;
@@ -34,14 +40,16 @@ export async function readSheet(
   const reportGrouping = scaleProgress(reportProgress, 0, GROUPING_PROGRESS_SHARE);
   const reportReading = scaleProgress(reportProgress, GROUPING_PROGRESS_SHARE, 1);
 
-  const datedGrid = fillSharedDates(grid, mapping, context.notices);
-  const rowGroups = await groupRows(datedGrid, mapping, context, reportGrouping);
-  const seating = arrangeSeats(mapping.columns);
+  const filledGrid = mapping.isOwnExport
+    ? grid
+    : fillSharedDates(fillDittoMarks(grid), mapping, context.notices);
+  const rowGroups = await groupRows(filledGrid, mapping, context, reportGrouping);
+  const seating = arrangeSeats(mapping.columns, listSampleRows(grid, mapping));
   const countEarlier = createOccurrenceCounter();
   const plays: SourcePlay[] = [];
   await forEachInBatches(rowGroups, reportReading, (rows) => {
     const play = readPlay(rows, seating, mapping);
-    const sheetId = rows[0].getText('playId');
+    const sheetId = rows[0].getPlayId();
     if (sheetId && !play.id) {
       const sourceId = createSourceId(sheetId, play);
       // One id may cover a whole evening, rematches included.
@@ -69,13 +77,22 @@ async function groupRows(
   const contentColumns = columns.filter(({ meaning }) => !['ignored', 'playId'].includes(meaning));
   const grouper = hasRowPerPlayer(columns) ? createRowGrouper() : undefined;
   const rowGroups = grouper?.plays ?? [];
+  let isUnderOtherHeader = false;
 
   await forEachInBatches(grid, reportProgress, (cells, index) => {
-    if (index < firstRowIndex || isRepeatedHeader(cells, headerRow)) return;
+    if (index < firstRowIndex) return;
     const row = new SheetRow(cells, index + 1, context);
-    if (!contentColumns.some((column) => row.getCell(column))) return;
+    const filledColumns = contentColumns.filter((column) => row.getCell(column));
+    if (filledColumns.length === 0) return;
 
-    const problem = findRowProblem(row, columns.length);
+    const repeatsHeader = (column: Column): boolean =>
+      row.getCell(column).toLowerCase() === readCell(headerRow, column.index).toLowerCase();
+    const keyColumn = findColumn(filledColumns, 'date') ?? findColumn(filledColumns, 'game');
+    if (keyColumn ? repeatsHeader(keyColumn) : filledColumns.every(repeatsHeader)) {
+      isUnderOtherHeader = !filledColumns.every(repeatsHeader);
+      return;
+    }
+    const problem = isUnderOtherHeader ? 'other-header' : findRowProblem(row, columns.length);
     if (problem) row.reportRow(problem);
     else if (grouper) grouper.addRow(row);
     else rowGroups.push([row]);
@@ -84,12 +101,6 @@ async function groupRows(
   if (!findColumn(columns, 'game')) return rowGroups;
   for (const [row] of rowGroups) if (!row.getText('game')) row.reportRow('missing-game');
   return rowGroups.filter(([row]) => row.getText('game'));
-}
-
-function isRepeatedHeader(cells: Row, headerRow: Row): boolean {
-  return (
-    cells.length === headerRow.length && cells.every((cell, index) => cell === headerRow[index])
-  );
 }
 
 function findRowProblem(row: SheetRow, columnCount: number): NoticeKind | undefined {

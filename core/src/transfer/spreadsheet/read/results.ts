@@ -1,5 +1,6 @@
 import { MAX_PARTICIPANTS, type ScoringMode } from '../../../model';
 import { computeWinners, getNameKey, parseScore } from '../../../rules';
+import { areAllZero } from '../../plan/scores';
 import { parsePlayerList } from '../cells/names';
 import { isCoop, parseFlag, parseKeyword, parseScoringMode } from '../cells/values';
 import type { WinnerRule } from '../mapping';
@@ -16,12 +17,13 @@ export function applyResult(
   // The play will be left out, and marking its winners would take quadratic time.
   if (participants.length > MAX_PARTICIPANTS) return undefined;
 
-  for (const participant of participants) {
-    if (participant.place === 1) participant.isWinner ??= true;
-  }
   const sharedResult = readSharedResult(rows);
   if (sharedResult === undefined) markNamedWinners(rows, participants);
   else for (const participant of participants) participant.isWinner = sharedResult;
+  // Places and scores decide only where the sheet names no winner.
+  if (!hasWinner(participants)) {
+    for (const first of participants.filter(({ place }) => place === 1)) first.isWinner ??= true;
+  }
 
   const isCoopPlay =
     sharedResult !== undefined || isCoop(findRowWith(rows, 'coop').getText('coop'));
@@ -35,13 +37,22 @@ export function applyResult(
 
 /** Whether everyone won or lost together, or undefined if the play has no shared result. */
 function readSharedResult(rows: PlayRows): boolean | undefined {
-  const winnerCell = findRowWith(rows, 'winners').getText('winners');
+  const winnerText = findRowWith(rows, 'winners').getText('winners');
+  const winnerCell = namesNobody(winnerText) ? '' : winnerText;
   const keyword = parseKeyword(winnerCell || findRowWith(rows, 'coop').getText('coop'));
   // One letter under "Winner" is more likely an initial than "W" or "L".
   if (winnerCell.length === 1) return undefined;
   if (keyword === 'won' || keyword === 'everyone') return true;
   if (keyword === 'lost' || keyword === 'game') return false;
   return winnerCell ? undefined : findRowWith(rows, 'outcome').parseCell('outcome', parseFlag);
+}
+
+function namesNobody(winnerCell: string): boolean {
+  return parseKeyword(winnerCell) === 'nobody' || /^[ck]o-?op$/i.test(winnerCell);
+}
+
+function hasWinner(participants: SheetParticipant[]): boolean {
+  return participants.some(({ isWinner }) => isWinner);
 }
 
 function markNamedWinners(rows: PlayRows, participants: SheetParticipant[]): void {
@@ -59,9 +70,8 @@ function markNamedWinners(rows: PlayRows, participants: SheetParticipant[]): voi
 
 /** False if part of `cell` fits nobody. */
 function applyWinnerCell(cell: string, participants: SheetParticipant[]): boolean {
-  const keyword = parseKeyword(cell);
-  if (keyword === 'nobody') return true;
-  if (keyword === 'tie') return markWinners(findTiedWinners(participants));
+  if (namesNobody(cell)) return true;
+  if (parseKeyword(cell) === 'tie') return markWinners(findTiedWinners(participants));
   if (participants.length === 0) {
     participants.push(...parsePlayerList(cell));
     return markWinners(participants);
@@ -77,7 +87,7 @@ function applyWinnerCell(cell: string, participants: SheetParticipant[]): boolea
   return unmatched.length === 0;
 }
 
-/** One participant of that name, else a team, role or seat, else the only name that starts so. */
+/** One participant of that name, else a team, role or seat, else the only name that it abbreviates. */
 function findWinners(name: string, participants: SheetParticipant[]): SheetParticipant[] {
   const nameKey = getNameKey(name);
   const namesakes = participants.filter((other) => getNameKey(other.name) === nameKey);
@@ -90,7 +100,9 @@ function findWinners(name: string, participants: SheetParticipant[]): SheetParti
   );
   if (members.length > 0) return members;
 
-  const abbreviated = participants.filter((other) => getNameKey(other.name).startsWith(nameKey));
+  // An initial or a first name. Dan, whom the row may have left out, is not Daniela.
+  const prefix = nameKey.length === 1 ? nameKey : `${nameKey} `;
+  const abbreviated = participants.filter((other) => getNameKey(other.name).startsWith(prefix));
   return abbreviated.length === 1 ? abbreviated : [];
 }
 
@@ -129,8 +141,7 @@ function markBestScores(
   if (participants.every(({ score }) => score === undefined)) return undefined;
 
   const scores = parseScores(participants) ?? [];
-  const isUnscored = scores.length > 1 && scores.every((score) => Number(score) === 0);
-  const winners = isUnscored ? [] : computeWinners(scores, mode);
+  const winners = areAllZero(scores) || hasWinner(participants) ? [] : computeWinners(scores, mode);
   participants.forEach((participant, index) => {
     participant.isWinner ??= winners[index];
   });

@@ -1,4 +1,7 @@
+import { NEW_ME_NAME } from '../../plan/options';
 import { findHeaderTerm, getHeaderKey, parseHeader } from '../cells/headers';
+import { hasBareScores, splitNames } from '../cells/names';
+import { type Grid, isMostly, readCell } from '../grid';
 import { type Column, findColumn, getColumnTitle, isAboutAuthor } from '../mapping';
 import { type DetailMeaning, isDetailMeaning, isSeatMeaning } from '../meanings';
 
@@ -13,21 +16,23 @@ export interface Seat {
   headerName: string;
   /** For a column of who finished in a place. */
   place?: number;
+  /** True if the column writes scores after names, as in `Ada 50, Bo 40`. */
+  isNumberScore: boolean;
   details: DetailColumn[];
 }
 
 export interface Seating {
   seats: Seat[];
-  /** Describe the sheet's author, whom a solo log or a log of opponents does not name. */
+  /** Describe the sheet's author, whom a solo log or a log of opponents need not name. */
   authorDetails: DetailColumn[];
   hasAuthor: boolean;
-  /** Hold one value for each participant of the row, such as a score of `10-7`. */
-  sharedDetails: DetailColumn[];
+  /** About the participant whom the header names, else about all, such as a score of `10-7`. */
+  sharedDetails: (DetailColumn & { ownerName: string })[];
 }
 
 /** Works out which participants each score, role or other detail column is about. */
-export function arrangeSeats(columns: readonly Column[]): Seating {
-  const seats = listSeats(columns);
+export function arrangeSeats(columns: readonly Column[], sampleRows: Grid): Seating {
+  const seats = listSeats(columns, sampleRows);
   const details = columns.filter((column): column is DetailColumn =>
     isDetailMeaning(column.meaning),
   );
@@ -38,27 +43,40 @@ export function arrangeSeats(columns: readonly Column[]): Seating {
   const seatsByKey = new Map(seats.map((seat) => [getSeatKey(seat), seat]));
   for (const detail of details) {
     const namedSeat = seatsByKey.get(getQualifierKey(parseHeader(detail.header).qualifier));
-    if (namedSeat) namedSeat.details.push(detail);
+    const seat = namedSeat ?? (hasAuthor ? undefined : findSeatByPosition(detail, details, seats));
+    if (seat) seat.details.push(detail);
     else if (hasAuthor) seating.authorDetails.push(detail);
-    else
-      (findSeatByPosition(detail, details, seats)?.details ?? seating.sharedDetails).push(detail);
+    else seating.sharedDetails.push({ ...detail, ownerName: getHeaderName(detail) });
   }
   return seating;
 }
 
-function listSeats(columns: readonly Column[]): Seat[] {
+function listSeats(columns: readonly Column[], sampleRows: Grid): Seat[] {
   const placeColumns = columns.filter(({ meaning }) => meaning === 'placedPlayers');
   return columns
     .filter(({ meaning }) => isSeatMeaning(meaning))
-    .map((column) => {
-      const { qualifier } = parseHeader(column.header);
-      return {
-        column,
-        headerName: /\D/.test(qualifier) ? qualifier : getColumnTitle(column),
-        place: placeColumns.includes(column) ? getPlace(column, placeColumns) : undefined,
-        details: [],
-      };
-    });
+    .map((column) => ({
+      column,
+      headerName: getHeaderName(column),
+      place: placeColumns.includes(column) ? getPlace(column, placeColumns) : undefined,
+      isNumberScore: holdsBareScores(column, sampleRows),
+      details: [],
+    }));
+}
+
+function holdsBareScores({ index }: Column, sampleRows: Grid): boolean {
+  const cells = sampleRows.map((row) => readCell(row, index));
+  return isMostly(
+    cells.filter((cell) => splitNames(cell).length > 1),
+    hasBareScores,
+  );
+}
+
+/** Ada for "Ada" and "Ada's score"; Me for "My score" and "Did I win?". */
+function getHeaderName(column: Column): string {
+  const { qualifier } = parseHeader(column.header);
+  if (/^(my|(did )?i)$/i.test(qualifier)) return NEW_ME_NAME;
+  return /\D/.test(qualifier) ? qualifier : getColumnTitle(column);
 }
 
 /** The place that the header states, else the column's position among the place columns. */
@@ -84,7 +102,7 @@ function findSeatByPosition(
   details: DetailColumn[],
   seats: Seat[],
 ): Seat | undefined {
-  if (seats.length === 1) return seats[0];
+  if (seats.length === 1) return seats.find(({ column }) => column.meaning !== 'playerList');
   const siblings = details.filter(({ meaning }) => meaning === detail.meaning);
   // "Score 5" beside an empty "Player 5" column must not be given to player 4.
   const isNumbered = /^\d+$/.test(parseHeader(detail.header).qualifier);

@@ -1,10 +1,25 @@
 import type { ImportNotice } from '../../notices';
-import { type Grid, readCell } from '../grid';
+import { isSummaryRow } from '../cells/summaryRows';
+import { type Grid, readCell, type Row } from '../grid';
 import { findColumn, type SheetLayout } from '../mapping';
 
 // Fewer blank dates than these are omissions, and not the sheet's convention.
 const MIN_BLANK_DATE_COUNT = 3;
 const MIN_BLANK_DATE_SHARE = 0.2;
+
+const DITTO_PATTERN = /^\s*(["“”〃]|''|ditto)\s*$/i;
+
+/** Replaces each ditto mark with the cell above it. */
+export function fillDittoMarks(grid: Grid): Grid {
+  let rowAbove: Row = [];
+  return grid.map((row) => {
+    if (!row.some(Boolean)) return row;
+    rowAbove = row.map((cell, index) =>
+      DITTO_PATTERN.test(cell) ? (rowAbove[index] ?? '') : cell,
+    );
+    return rowAbove;
+  });
+}
 
 /** Where a sheet dates only the first game of each evening, gives that date to the games below. */
 export function fillSharedDates(grid: Grid, layout: SheetLayout, notices: ImportNotice[]): Grid {
@@ -22,7 +37,7 @@ export function fillSharedDates(grid: Grid, layout: SheetLayout, notices: Import
     if (rowIndex < layout.firstRowIndex) return row;
     const date = readCell(row, dateIndex);
     lastDate = date || lastDate;
-    if (date || !lastDate || !readCell(row, gameIndex)) return row;
+    if (date || !lastDate || !readCell(row, gameIndex) || isSummaryRow(row)) return row;
     notices.push({ kind: 'shared-date', subject: `Row ${rowIndex + 1}: ${lastDate}` });
     const datedRow = [...row];
     datedRow[dateIndex] = lastDate;
