@@ -97,6 +97,25 @@ test('a push of more than 10,000 rows gets 413 before its rows are validated', a
   expect(reply).toMatchObject({ statusCode: 413, body: expect.stringContaining('10000') });
 });
 
+/** Each play has 20,000 invalid scores, in arrays that are within their length limits. */
+function buildPlaysWithInvalidScores(playCount: number) {
+  const scoreSheet = Array(200).fill({ label: 'Round', scores: Array(100).fill('x') });
+  const changes = buildRawChanges(buildPlayUnits(playCount));
+  return { ...changes, plays: changes.plays.map((play) => ({ ...play, scoreSheet })) };
+}
+
+test('validation stops with 413 after 10,000 invalid values', async () => {
+  const reply = await pushChanges(buildPlaysWithInvalidScores(20));
+
+  expect(reply).toMatchObject({ statusCode: 413, body: expect.stringContaining('invalid values') });
+});
+
+test('a single unit is named however many invalid values it has', async () => {
+  const reply = await pushChanges(buildPlaysWithInvalidScores(1));
+
+  expect(reply.json().rejected).toMatchObject([{ reason: expect.stringContaining('scoreSheet') }]);
+});
+
 test('a page is compressed for a client that accepts gzip', async () => {
   await pushChanges(flattenUnits(buildPlayUnits(20)));
 

@@ -49,6 +49,13 @@ export interface ParsedUnits {
   rejected: RejectedUnit[];
 }
 
+/** Thrown by `parseUnits` when the invalid values exceed its `maxIssueCount`. */
+export class IssueLimitError extends Error {
+  constructor(maxIssueCount: number) {
+    super(`changes: more than ${maxIssueCount} invalid values`);
+  }
+}
+
 export function flattenUnits(units: Iterable<Unit>): Changes {
   const changes: Changes = {
     games: [],
@@ -82,15 +89,22 @@ export function countUnitRows({ table, record }: Unit): number {
   return table === 'plays' ? 1 + record.participants.length + record.expansionIds.length : 1;
 }
 
-/** Assembles flat rows into validated units. An invalid unit is rejected without the others. */
-export function parseUnits(changes: RawChanges): ParsedUnits {
+/**
+ * Assembles flat rows into validated units. An invalid unit is rejected without the others.
+ * `maxIssueCount` is checked before each unit, so a single unit never exceeds it.
+ */
+export function parseUnits(changes: RawChanges, maxIssueCount = Infinity): ParsedUnits {
   const rowsByTable = { ...changes, plays: attachPlayChildren(changes) };
   const parsed: ParsedUnits = { units: [], rejected: [] };
+  let issueCount = 0;
 
   for (const table of UNIT_TABLES) {
     for (const [id, rows] of groupBy(rowsByTable[table], (row) => readId(row.id))) {
+      if (issueCount > maxIssueCount) throw new IssueLimitError(maxIssueCount);
+
       const result = UNIT_SCHEMAS[table].safeParse(rows[0]);
       if (!result.success) {
+        issueCount += result.error.issues.length;
         parsed.rejected.push({ table, id, reason: describeValidationError(result.error) });
       } else if (rows.length > 1) {
         parsed.rejected.push({ table, id, reason: `id: occurs ${rows.length} times` });

@@ -7,6 +7,7 @@ import { MAX_NOTES_LENGTH, MAX_PRICE, MAX_SCORE, MAX_SOURCE_IDS, MAX_TEXT_LENGTH
 const UNSTORABLE_CHARACTERS = /[\u0000\uD800-\uDFFF]/gu;
 const DECIMAL_PATTERN = /^-?\d{1,7}(\.\d{1,2})?$/;
 const FOUR_DIGIT_YEAR_PATTERN = /^[1-9]\d{3}-/;
+const UTC_MILLISECONDS_PATTERN = /\.\d{3}Z$/;
 
 export function removeUnstorableCharacters(text: string): string {
   return text.replace(UNSTORABLE_CHARACTERS, '');
@@ -65,7 +66,7 @@ export const calendarDateSchema = z.iso
 /** Normalized to `Date.toISOString()` form, in which string order is chronological order. */
 export const instantSchema = z.iso
   .datetime({ offset: true })
-  .transform((text) => new Date(text).toISOString())
+  .transform((text) => (UTC_MILLISECONDS_PATTERN.test(text) ? text : new Date(text).toISOString()))
   .refine((text) => FOUR_DIGIT_YEAR_PATTERN.test(text), 'Enter a four-digit year');
 
 /** The fields that every sync unit has. */

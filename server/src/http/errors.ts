@@ -1,4 +1,5 @@
 import { HTTP_STATUS } from '@tracker/api';
+import { IssueLimitError } from '@tracker/core/model';
 import { errorCodes, type FastifyReply, type FastifyRequest } from 'fastify';
 
 import { RateLimitError } from '../auth/rateLimit';
@@ -41,6 +42,10 @@ export function sendError(
     return reply
       .code(statusCode)
       .send({ error: `The body exceeds the limit of ${bodyLimit} bytes` });
+  }
+  if (error instanceof IssueLimitError) {
+    // The device answers a 413 with smaller batches, in which each invalid unit is named.
+    return reply.code(HTTP_STATUS.payloadTooLarge).send({ error: message });
   }
   if (statusCode < HTTP_STATUS.internalServerError) {
     return reply.code(statusCode).send({ error: message });

@@ -8,6 +8,9 @@ import type { SyncStore } from './syncStore';
 
 const DEFAULT_PAGE_LIMITS: PageLimits = { maxUnitCount: 1000, maxByteCount: 1024 * 1024 };
 
+/** Zod allocates an issue for each invalid value, and one body can hold a million of them. */
+const MAX_PUSH_ISSUE_COUNT = 10_000;
+
 /** `pull` and `push` resolve to null if the account does not exist. */
 export interface SyncService {
   pull(userId: string, since: string | null): Promise<PullReply | null>;
@@ -32,7 +35,7 @@ export function createSyncService({
     },
 
     push(userId, changes, since) {
-      const { units, rejected } = parseUnits(changes);
+      const { units, rejected } = parseUnits(changes, MAX_PUSH_ISSUE_COUNT);
       const accepted = units.reduce((rowCount, unit) => rowCount + countUnitRows(unit), 0);
       return store.writeAccount(userId, async (account) => {
         const wasUpToDate = since !== null && Date.parse(since) === account.state.lastStamp;
