@@ -26,9 +26,9 @@ export function createHttpSyncTransport({ baseUrl }: HttpClientOptions): SyncTra
   }
 
   return {
-    pull(token, since) {
-      const query = since === null ? '' : `?since=${encodeURIComponent(since)}`;
-      return requestJson({ method: 'GET', path: API_PATHS.sync + query, token }, pullReplySchema);
+    pull(token, since, limit) {
+      const path = getPullPath(since, limit);
+      return requestJson({ method: 'GET', path, token }, pullReplySchema);
     },
 
     push(token, changes, since) {
@@ -47,6 +47,14 @@ export function createHttpSyncTransport({ baseUrl }: HttpClientOptions): SyncTra
         : { ok: false, error: classifyFailure(result.value) };
     },
   };
+}
+
+function getPullPath(since: string | null, limit: number | undefined): string {
+  const parameters = new URLSearchParams();
+  if (since !== null) parameters.append('since', since);
+  if (limit !== undefined) parameters.append('limit', String(limit));
+  const query = parameters.toString();
+  return query === '' ? API_PATHS.sync : `${API_PATHS.sync}?${query}`;
 }
 
 function classifyFailure({ ok, status }: HttpReply): TransportFailure {

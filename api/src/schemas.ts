@@ -31,7 +31,10 @@ export const verifyReplySchema = z.object({
   email: z.string().min(1),
 });
 
-export const pullQuerySchema = z.object({ since: instantSchema.optional() });
+export const pullQuerySchema = z.object({
+  since: instantSchema.optional(),
+  limit: z.coerce.number().int().min(1).optional(),
+});
 
 export const pullReplySchema = z.object({
   changes: rawChangesSchema,

@@ -32,6 +32,14 @@ describe('the sync transport', () => {
     ]);
   });
 
+  test('sends a page limit in the query', async () => {
+    stubResponse(null);
+
+    await transport.pull('secret', null, 100);
+
+    expect(fetchMock.mock.calls[0]?.[0]).toBe('https://sync.example.com/sync?limit=100');
+  });
+
   test.each([
     [401, { kind: 'unauthorized' }],
     [413, { kind: 'payload-too-large' }],

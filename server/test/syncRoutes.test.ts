@@ -91,6 +91,24 @@ test.each(['yesterday', '', '2024-02-30T00:00:00Z'])('since = %j gets 400', asyn
   expect(reply.statusCode).toBe(400);
 });
 
+test.each([
+  { limit: '2', unitCount: 2 },
+  { limit: '5000', unitCount: 1000 },
+])('limit = $limit gives a page of $unitCount units', async ({ limit, unitCount }) => {
+  await pushChanges(flattenUnits(buildPlayUnits(unitCount + 1)));
+
+  const reply = await server.inject({ url: '/sync', query: { limit }, headers: session.headers });
+
+  expect(reply.json().changes.plays).toHaveLength(unitCount);
+  expect(reply.json().hasMore).toBe(true);
+});
+
+test.each(['0', '1.5', 'all', ''])('limit = %j gets 400', async (limit) => {
+  const reply = await server.inject({ url: '/sync', query: { limit }, headers: session.headers });
+
+  expect(reply.statusCode).toBe(400);
+});
+
 test('a push of more than 10,000 rows gets 413 before its rows are validated', async () => {
   const reply = await pushChanges({ games: Array(10_001).fill(0) });
 

@@ -1,16 +1,16 @@
 import { dequal } from 'dequal';
 import pLimit from 'p-limit';
 
-import type { Library, LibraryChange } from '../library';
+import type { LibraryChange } from '../library';
 import { type Digest, getUnitKey, type Result } from '../model';
 import { dispatchAccountEvent } from './accountEvents';
 import type { AuthClient, AuthFailure, Session } from './authClient';
 import { deleteAccount } from './deleteAccount';
 import { computeDeviceDigest, updateDeviceDigest } from './deviceDigest';
-import { mergeWithAccount } from './phases/link';
+import { mergeWithAccount, recordSignIn } from './phases/link';
 import { enqueueRejectedUnits } from './queue';
 import { replaceDevice } from './replaceDevice';
-import { RetryTimer, type Timers } from './RetryTimer';
+import { RetryTimer } from './RetryTimer';
 import { discardSession, loadSession, type SessionStore } from './sessionStore';
 import { computeSyncStatus, type SyncStatus } from './status';
 import { syncLibrary } from './syncLibrary';
@@ -20,6 +20,7 @@ import {
   type SyncProgress,
   type SyncResult,
   SyncRun,
+  type SyncRunServices,
   type SyncTask,
 } from './SyncRun';
 import type { SyncTransport } from './transport';
@@ -31,10 +32,7 @@ export interface AccountServices {
 }
 
 /** The engine reads the time from the library's clock. */
-export interface SyncServices extends AccountServices {
-  library: Library;
-  timers: Timers;
-}
+export type SyncServices = AccountServices & SyncRunServices;
 
 /** Holds the session, and decides when a task runs. What a sync does is in `syncLibrary`. */
 export class SyncEngine {
@@ -48,6 +46,7 @@ export class SyncEngine {
   private deviceDigest: Digest | null = null;
   private progress: SyncProgress | null = null;
   private failure: SyncFailure | null = null;
+  private isConnectionSlow = false;
   private status: SyncStatus;
 
   private constructor(
@@ -122,11 +121,7 @@ export class SyncEngine {
     await this.revokeSession();
     await sessionStore.write(session);
     await library.transact((transaction) => {
-      dispatchAccountEvent(transaction, {
-        type: 'signed-in',
-        userId: session.userId,
-        email: session.email,
-      });
+      recordSignIn(transaction, session);
       // Set before the sign-in is published, which would otherwise read as an expired session.
       this.session = session;
     });
@@ -160,11 +155,11 @@ export class SyncEngine {
   }
 
   private async runSync(): Promise<void> {
-    const result = await this.runTask((run) =>
-      syncLibrary(run, () => this.getDeviceDigest(), this.failure),
-    );
+    const result = await this.runTask((run) => syncLibrary(run, () => this.getDeviceDigest()));
     if (result.ok) {
       this.clearFailure();
+      // A sync that stops at the choice makes no request, so it says nothing of the connection.
+      if (this.status.isLinked) this.isConnectionSlow = false;
     } else if (this.session && result.error.kind !== 'canceled') {
       this.failure = result.error;
       this.retryTimer.scheduleNext();
@@ -180,16 +175,16 @@ export class SyncEngine {
   }
 
   private async runTask(task: SyncTask, session = this.session): Promise<SyncResult> {
-    const { library, transport } = this.services;
     if (!session || !this.canRun(session)) return CANCELED;
 
-    this.activeRun = new SyncRun(library, transport, session, (progress) => {
+    this.activeRun = new SyncRun(this.services, session, this.isConnectionSlow, (progress) => {
       this.progress = progress;
       this.publishStatus();
     });
     this.publishStatus();
     try {
       const result = await this.activeRun.execute(task);
+      if (!result.ok && result.error.kind === 'timeout') this.isConnectionSlow = true;
       if (!result.ok && result.error.kind === 'unauthorized') await this.dropSession();
       return result;
     } finally {

@@ -1,6 +1,7 @@
 import { type Library, type LibraryState, StorageWriteError, type Transaction } from '../library';
 import { flattenUnits, type Result, type Unit } from '../model';
 import type { Session } from './authClient';
+import type { Timers } from './RetryTimer';
 import type { PullPage, PushReceipt, SyncTransport, TransportFailure } from './transport';
 
 export type SyncFailure =
@@ -30,6 +31,12 @@ export function unwrapResult<Value>(result: SyncResult<Value>): Value {
   return result.value;
 }
 
+export interface SyncRunServices {
+  library: Library;
+  transport: SyncTransport;
+  timers: Timers;
+}
+
 /**
  * One attempt under one session, and the phases' only access to the server and the library.
  * Once canceled it neither sends nor writes, so a reply that is still in flight is dropped.
@@ -38,9 +45,10 @@ export class SyncRun {
   private isCanceled = false;
 
   constructor(
-    private readonly library: Library,
-    private readonly transport: SyncTransport,
+    private readonly services: SyncRunServices,
     private readonly session: Session,
+    /** Set after a timeout, because a request of the same size would time out at every retry. */
+    readonly isConnectionSlow: boolean,
     readonly reportProgress: (progress: SyncProgress) => void,
   ) {}
 
@@ -49,7 +57,7 @@ export class SyncRun {
   }
 
   get state(): LibraryState {
-    return this.library.getState();
+    return this.services.library.getState();
   }
 
   cancel(): void {
@@ -69,23 +77,30 @@ export class SyncRun {
   }
 
   transact<Value>(command: (transaction: Transaction) => Value): Promise<Value> {
-    return this.library.transact((transaction) => {
+    return this.services.library.transact((transaction) => {
       // Checked here because the transaction may have waited behind the one that canceled the run.
       if (this.isCanceled) throw new SyncError(CANCELED.error);
       return command(transaction);
     });
   }
 
-  pushUnits(units: readonly Unit[], since: string | null): Promise<SyncResult<PushReceipt>> {
-    return this.sendRequest((token) => this.transport.push(token, flattenUnits(units), since));
+  /** Lets a request that has just started reach the network before more work blocks the thread. */
+  yieldToEventLoop(): Promise<void> {
+    return new Promise((resolve) => this.services.timers.schedule(resolve, 0));
   }
 
-  pullPage(since: string | null): Promise<SyncResult<PullPage>> {
-    return this.sendRequest((token) => this.transport.pull(token, since));
+  pushUnits(units: readonly Unit[], since: string | null): Promise<SyncResult<PushReceipt>> {
+    return this.sendRequest((token) =>
+      this.services.transport.push(token, flattenUnits(units), since),
+    );
+  }
+
+  pullPage(since: string | null, limit?: number): Promise<SyncResult<PullPage>> {
+    return this.sendRequest((token) => this.services.transport.pull(token, since, limit));
   }
 
   requestAccountDeletion(): Promise<SyncResult> {
-    return this.sendRequest((token) => this.transport.deleteAccount(token));
+    return this.sendRequest((token) => this.services.transport.deleteAccount(token));
   }
 
   private async sendRequest<Value>(

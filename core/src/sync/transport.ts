@@ -26,7 +26,12 @@ export interface PushReceipt {
 }
 
 export interface SyncTransport {
-  pull(token: string, since: string | null): Promise<Result<PullPage, TransportFailure>>;
+  /** `limit` lowers the number of units in the page. */
+  pull(
+    token: string,
+    since: string | null,
+    limit?: number,
+  ): Promise<Result<PullPage, TransportFailure>>;
   push(
     token: string,
     changes: Changes,

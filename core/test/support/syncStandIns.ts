@@ -14,13 +14,14 @@ export function createMemorySessionStore(session: Session | null = null) {
   return sessionStore;
 }
 
-/** `Timers` that fire only when the test says so. */
+/** `Timers` that fire only when the test says so, unless the delay is 0. */
 export function createManualTimers() {
   const timers = new Set<{ callback: () => void; delayMs: number }>();
   return {
     schedule(callback: () => void, delayMs: number) {
       const timer = { callback, delayMs };
-      timers.add(timer);
+      if (delayMs === 0) callback();
+      else timers.add(timer);
       return () => void timers.delete(timer);
     },
     listDelaysMs: () => [...timers].map(({ delayMs }) => delayMs),

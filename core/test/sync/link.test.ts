@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { listUnits } from '../../src/library';
 import { buildGame, listTestUnits } from '../support';
 import {
+  ANA,
   BEN,
   buildFailure,
   buildGuestPlay,
@@ -63,6 +64,18 @@ describe('signing in', () => {
 
     expect(engine.getStatus().kind).toBe('awaiting-choice');
     expect(transport.push).not.toHaveBeenCalled();
+  });
+
+  test('after the account was deleted elsewhere counts every unit as unsent', async () => {
+    const { engine, transport, authClient } = await startSyncedEngine(LOCAL_RECORDS);
+    transport.pull.mockResolvedValueOnce(buildFailure({ kind: 'unauthorized' }));
+    await engine.sync();
+    const newAccount = { token: 'new token', userId: 'new user', email: ANA };
+    authClient.verifyCode.mockResolvedValueOnce({ ok: true, value: newAccount });
+
+    await signInAndSync(engine);
+
+    expect(engine.getStatus()).toMatchObject({ kind: 'awaiting-choice', pendingCount: 3 });
   });
 });
 
@@ -131,6 +144,18 @@ describe('Replace', () => {
 
     expect(result).toEqual(buildFailure());
     expect(listUnits(library.getState())).toEqual(listTestUnits(LOCAL_RECORDS));
+  });
+
+  test('asks for smaller pages when it is tried again after a timeout', async () => {
+    const { engine, transport } = await startAwaitingChoice();
+    transport.pull.mockResolvedValueOnce(buildFailure({ kind: 'timeout' }));
+    await engine.replaceDevice();
+    await waitForIdle();
+    transport.pull.mockClear();
+
+    await engine.replaceDevice();
+
+    expect(transport.pull).toHaveBeenNthCalledWith(1, `token:${ANA}`, null, 100);
   });
 
   test('wipes nothing if it is canceled during the download', async () => {

@@ -87,6 +87,18 @@ describe('the cursor', () => {
     expect(cursors).toEqual([CURSOR, NEXT_CURSOR, NEXT_CURSOR]);
   });
 
+  test('after a timeout, pages hold 100 units until a sync succeeds', async () => {
+    const { engine, transport } = await startSyncedEngine();
+    transport.pull
+      .mockResolvedValueOnce(buildFailure({ kind: 'timeout' }))
+      .mockResolvedValueOnce(buildFailure({ kind: 'network-error' }));
+
+    for (let attempt = 0; attempt < 4; attempt++) await engine.sync();
+
+    const limits = transport.pull.mock.calls.map(([, , limit]) => limit);
+    expect(limits).toEqual([undefined, 100, 100, undefined]);
+  });
+
   test('a page that cannot be stored does not move the cursor', async () => {
     const { library, engine, transport, storage } = await startSyncedEngine();
     transport.pull.mockResolvedValueOnce(buildPage({ plays: [PLAY] }, { serverTime: NEXT_CURSOR }));

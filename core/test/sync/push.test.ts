@@ -61,7 +61,7 @@ test('the pull after a push starts from the cursor in the receipt', async () => 
   await waitForIdle();
 
   expect(transport.push).toHaveBeenCalledWith(`token:${ANA}`, expect.anything(), CURSOR);
-  expect(transport.pull).toHaveBeenCalledExactlyOnceWith(`token:${ANA}`, NEXT_CURSOR);
+  expect(transport.pull).toHaveBeenCalledExactlyOnceWith(`token:${ANA}`, NEXT_CURSOR, undefined);
 });
 
 test('a backup of several batches reports its progress', async () => {

@@ -44,7 +44,7 @@ test('signing in to the same account resumes from its cursor', async () => {
 
   await signInAndSync(engine);
 
-  expect(transport.pull).toHaveBeenCalledExactlyOnceWith(`token:${ANA}`, CURSOR);
+  expect(transport.pull).toHaveBeenCalledExactlyOnceWith(`token:${ANA}`, CURSOR, undefined);
 });
 
 describe('a stored token', () => {

@@ -32,8 +32,8 @@ export class SimulatedNetwork {
 
   createTransport(deviceName: string): SyncTransport {
     return {
-      pull: (token, since) =>
-        this.sendRequest(`${deviceName} pull`, () => this.server.pull(token, since)),
+      pull: (token, since, limit) =>
+        this.sendRequest(`${deviceName} pull`, () => this.server.pull(token, since, limit)),
       push: (token, changes, since) => {
         this.pushCount += 1;
         return this.sendRequest(`${deviceName} push`, () =>

@@ -40,7 +40,8 @@ export class SimulatedServer {
   };
 
   readonly transport: SyncTransport = {
-    pull: (token, since) => this.authorize(token, (userId) => this.pullPage(userId, since)),
+    pull: (token, since, limit) =>
+      this.authorize(token, (userId) => this.pullPage(userId, since, limit)),
     push: (token, changes, since) =>
       this.authorize(token, (userId) =>
         this.service.push(userId, rawChangesSchema.parse(changes), since),
@@ -67,8 +68,8 @@ export class SimulatedServer {
     return new Map(storedUnits.map(([key, { unit }]) => [key, unit]));
   }
 
-  private async pullPage(userId: string, since: string | null) {
-    const page = await this.service.pull(userId, since);
+  private async pullPage(userId: string, since: string | null, limit?: number) {
+    const page = await this.service.pull(userId, since, limit);
     return page && { ...page, changes: rawChangesSchema.parse(page.changes) };
   }
 

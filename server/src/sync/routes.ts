@@ -37,8 +37,8 @@ export function registerSyncRoutes(
   const options = { onRequest: authenticateRequest };
 
   server.get(API_PATHS.sync, options, async (request) => {
-    const { since = null } = parseInput(pullQuerySchema, request.query);
-    const page = await sync.pull(request.userId, since);
+    const { since = null, limit } = parseInput(pullQuerySchema, request.query);
+    const page = await sync.pull(request.userId, since, limit);
     if (!page) throw new UnauthorizedError();
     return page;
   });

@@ -13,7 +13,7 @@ const MAX_PUSH_ISSUE_COUNT = 10_000;
 
 /** `pull` and `push` resolve to null if the account does not exist. */
 export interface SyncService {
-  pull(userId: string, since: string | null): Promise<PullReply | null>;
+  pull(userId: string, since: string | null, limit?: number): Promise<PullReply | null>;
   push(userId: string, changes: RawChanges, since: string | null): Promise<PushReceipt | null>;
   deleteAccount(userId: string): Promise<void>;
 }
@@ -30,8 +30,9 @@ export function createSyncService({
   pageLimits = DEFAULT_PAGE_LIMITS,
 }: SyncServiceOptions): SyncService {
   return {
-    pull(userId, since) {
-      return store.readAccount(userId, (account) => readPage(account, since, pageLimits));
+    pull(userId, since, limit = Infinity) {
+      const limits = { ...pageLimits, maxUnitCount: Math.min(limit, pageLimits.maxUnitCount) };
+      return store.readAccount(userId, (account) => readPage(account, since, limits));
     },
 
     push(userId, changes, since) {

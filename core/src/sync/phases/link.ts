@@ -1,9 +1,18 @@
 import type { LibraryState, Transaction } from '../../library';
 import { UNIT_TABLES } from '../../model';
 import { dispatchAccountEvent } from '../accountEvents';
+import type { Session } from '../authClient';
 import { enqueueAllUnits } from '../queue';
 import { type SyncRun, unwrapResult } from '../SyncRun';
 import { countPageUnits } from './pull';
+
+export function recordSignIn(transaction: Transaction, { userId, email }: Session): void {
+  const { userId: linkedUserId, signIn: previous } = transaction.state.syncState;
+  // An address gets a new userId only if its account was deleted, and the backup with it.
+  const isLinkedAddress = previous?.email === email && previous.userId === linkedUserId;
+  if (isLinkedAddress && userId !== linkedUserId) enqueueAllUnits(transaction);
+  dispatchAccountEvent(transaction, { type: 'signed-in', userId, email });
+}
 
 /** Links the local data to the signed-in account, unless the user must choose Merge or Replace. */
 export async function linkAccount(run: SyncRun): Promise<'linked' | 'choice-required'> {
@@ -17,7 +26,7 @@ export async function linkAccount(run: SyncRun): Promise<'linked' | 'choice-requ
   }
 
   if (linkedUserId === null) {
-    const page = unwrapResult(await run.pullPage(null));
+    const page = unwrapResult(await run.pullPage(null, 1));
     if (countPageUnits(page) === 0) {
       await run.transact((transaction) => linkAllUnits(transaction, run.userId, page.serverTime));
       return 'linked';

@@ -13,6 +13,8 @@ import { enqueueUnit } from '../queue';
 import { SyncError, type SyncRun, unwrapResult } from '../SyncRun';
 import type { PullPage } from '../transport';
 
+const REDUCED_PAGE_UNITS = 100;
+
 /** Applies everything after the cursor, and returns the account's digest as of the last page. */
 export async function pullChanges(run: SyncRun): Promise<Digest | undefined> {
   const lastPage = await downloadPages(run, run.state.syncState.lastPulledAt, (page) =>
@@ -33,10 +35,12 @@ export async function downloadPages(
   let unitCount = 0;
   if (since === null) run.reportProgress({ direction: 'download', unitCount });
 
-  let page = unwrapResult(await run.pullPage(since));
+  const limit = run.isConnectionSlow ? REDUCED_PAGE_UNITS : undefined;
+  let page = unwrapResult(await run.pullPage(since, limit));
   while (page.hasMore) {
     // The next page downloads while this one is handled.
-    const nextPageRequest = run.pullPage(page.serverTime);
+    const nextPageRequest = run.pullPage(page.serverTime, limit);
+    await run.yieldToEventLoop();
     await handlePage(page);
     unitCount += countPageUnits(page);
     run.reportProgress({ direction: 'download', unitCount });

@@ -5,8 +5,8 @@ import { listSendableUnits } from '../queue';
 import { SyncError, type SyncResult, type SyncRun } from '../SyncRun';
 import type { PushReceipt } from '../transport';
 
-export const DEFAULT_BATCH_ROWS = 4000;
-export const REDUCED_BATCH_ROWS = 200;
+const DEFAULT_BATCH_ROWS = 4000;
+const REDUCED_BATCH_ROWS = 200;
 
 const TOO_LARGE_REASON = 'Too large for the server';
 
@@ -18,9 +18,9 @@ interface SentBatch {
 }
 
 /** Sends the queue in batches of whole units, and acknowledges each batch as it is accepted. */
-export async function pushPendingUnits(run: SyncRun, initialMaxRows: number): Promise<void> {
+export async function pushPendingUnits(run: SyncRun): Promise<void> {
   const units = listSendableUnits(run.state);
-  let maxRows = initialMaxRows;
+  let maxRows = run.isConnectionSlow ? REDUCED_BATCH_ROWS : DEFAULT_BATCH_ROWS;
   let sentCount = 0;
   let sentBatch: SentBatch | null = null;
 
@@ -35,7 +35,10 @@ export async function pushPendingUnits(run: SyncRun, initialMaxRows: number): Pr
     }
     // This batch uploads while the previous one is acknowledged.
     const request = run.pushUnits(batch, sentBatch?.cursor ?? run.state.syncState.lastPulledAt);
-    if (sentBatch) await acknowledgeBatch(run, sentBatch);
+    if (sentBatch) {
+      await run.yieldToEventLoop();
+      await acknowledgeBatch(run, sentBatch);
+    }
 
     sentBatch = readPushResult(batch, await request);
     if (sentBatch) sentCount += batch.length;

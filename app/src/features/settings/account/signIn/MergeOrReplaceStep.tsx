@@ -49,7 +49,7 @@ export function MergeOrReplaceStep({
       {isFromAnotherAccount && (
         <Notice
           tone="warning"
-          message="This device's data was last synced with a different account."
+          message="This device's data was last synced with a different account. If that account has been deleted, this may be the only copy."
         />
       )}
       <Card isPadded>
