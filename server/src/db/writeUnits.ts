@@ -71,6 +71,15 @@ function serializeJson(value: unknown): string | null {
   return value === null ? null : JSON.stringify(value);
 }
 
+/**
+ * pg escapes an array one element at a time, which only text needs. For the other types, the JSON
+ * elements in braces are already a PostgreSQL array literal.
+ */
+function encodeArray({ type, values }: ColumnValues): unknown[] | string {
+  if (type === 'text' || type === 'jsonb') return values;
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
+}
+
 /** Sends one array parameter for each column, because a statement takes at most 65,535. */
 async function insertRows(
   transaction: Database,
@@ -79,7 +88,7 @@ async function insertRows(
   columns: ColumnValues[],
 ): Promise<void> {
   const names = columns.map(({ name }) => sql.id(name));
-  const arrays = columns.map(({ type, values }) => sql`${values}::${sql.raw(type)}[]`);
+  const arrays = columns.map((column) => sql`${encodeArray(column)}::${sql.raw(column.type)}[]`);
   await sql`
     insert into ${sql.table(table)} ("userId", ${sql.join(names)})
     select ${userId}, * from unnest(${sql.join(arrays)})

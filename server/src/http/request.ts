@@ -8,12 +8,13 @@ import { HttpError, UnauthorizedError } from './errors';
 /** Many clients declare JSON on every request, and Fastify refuses one that then has no body. */
 export function allowEmptyJsonBodies(server: FastifyInstance): void {
   const parseJson = server.getDefaultJsonParser('error', 'error');
-  server.addContentTypeParser<string>(
+  server.addContentTypeParser<Buffer>(
     'application/json',
-    { parseAs: 'string' },
+    // A buffer keeps a body off the JavaScript heap while it arrives.
+    { parseAs: 'buffer' },
     (request, body, done) => {
-      if (body === '') done(null);
-      else void parseJson(request, body, done);
+      if (body.length === 0) done(null);
+      else void parseJson(request, body.toString(), done);
     },
   );
 }

@@ -3,7 +3,7 @@ import { finished } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 
-const MAX_CONCURRENT_LARGE_UPLOADS = 12;
+const MAX_CONCURRENT_LARGE_UPLOADS = 8;
 
 /** Above a batch of 200 rows, to which a device falls back after a timeout. */
 const MAX_SMALL_BODY_BYTES = 128 * 1024;

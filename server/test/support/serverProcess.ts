@@ -21,6 +21,9 @@ const DEFAULT_SETTINGS = {
   PORT: '0',
 };
 
+/** As in `npm start`. */
+const HEAP_LIMIT_OPTION = '--max-old-space-size=512';
+
 let bundling: Promise<void> | undefined;
 
 /**
@@ -29,7 +32,7 @@ let bundling: Promise<void> | undefined;
  */
 export async function startServerProcess(settings: Record<string, string>): Promise<ServerProcess> {
   await (bundling ??= bundleServer());
-  const child = spawn(process.execPath, [SERVER_BUNDLE_PATH], {
+  const child = spawn(process.execPath, [HEAP_LIMIT_OPTION, SERVER_BUNDLE_PATH], {
     // Outside the repository root, so that a developer's .env is not read.
     cwd: dirname(SERVER_BUNDLE_PATH),
     env: { ...process.env, ...DEFAULT_SETTINGS, LOG_LEVEL: 'info', ...settings },
