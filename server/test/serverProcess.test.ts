@@ -1,3 +1,5 @@
+import { request } from 'node:http';
+
 import { createHttpSyncTransport } from '@tracker/api';
 import { flattenUnits } from '@tracker/core/model';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
@@ -72,6 +74,28 @@ test('large pushes beyond the concurrency limit wait, and all succeed', async ()
   );
 
   expect(results).toEqual(Array(20).fill({ ok: true, value: { accepted: 600, rejected: [] } }));
+});
+
+/** Sends the start of a large push, and drops the connection. */
+function abandonUpload(token: string) {
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'content-type': 'application/json',
+    'content-length': 1_000_000,
+  };
+  return new Promise((resolve) => {
+    const upload = request(`${backend.url}/sync`, { method: 'POST', headers });
+    upload.on('error', resolve).write('{', () => upload.destroy());
+  });
+}
+
+test('abandoned uploads do not count toward the concurrency limit', async () => {
+  const { token } = await backend.signIn(createEmail());
+  await Promise.all(Array.from({ length: 20 }, () => abandonUpload(token)));
+
+  const result = await transport.push(token, flattenUnits(buildPlayUnits(200)), null);
+
+  expect(result).toMatchObject({ ok: true });
 });
 
 test('the log is JSON lines without addresses, codes, tokens or records', async () => {
