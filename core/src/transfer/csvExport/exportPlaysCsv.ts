@@ -35,6 +35,7 @@ export async function exportPlaysCsv(
 function listPlayRows(view: LibraryView, play: ResolvedPlay): ExportRow[] {
   const scores = play.participants.map(({ score }) => score);
   const ranks = computeRanks(scores, play.scoringMode);
+  const isUndecided = play.scoringMode === 'coop' && play.coopResult === null;
   const playCells = {
     Date: lightFormat(play.playedAtMs, 'yyyy-MM-dd'),
     Time: lightFormat(play.playedAtMs, 'HH:mm'),
@@ -54,7 +55,7 @@ function listPlayRows(view: LibraryView, play: ResolvedPlay): ExportRow[] {
     Player: participant.playerId === null ? 'Guest' : view.getPlayer(participant.playerId).name,
     Score: participant.score === null ? null : Number(participant.score),
     Rank: ranks[index] ?? null,
-    Winner: formatFlag(participant.isWinner),
+    Winner: isUndecided ? null : formatFlag(participant.isWinner),
     Place: participant.place,
     Team: participant.team,
     Role: participant.role,

@@ -104,7 +104,8 @@ function convertResult(context: PlayContext, play: SourcePlay, mode: ScoringMode
     if (!resultIgnored) staging.addNotice('no-winner', describePlay(play));
     return { scoringMode: mode, coopResult: null, resultIgnored: true };
   }
-  if (mode !== 'coop') return { scoringMode: mode, coopResult: null, resultIgnored };
+  const isUndecided = isVerbatim && participants.every(({ isWinner }) => isWinner === undefined);
+  if (mode !== 'coop' || isUndecided) return { scoringMode: mode, coopResult: null, resultIgnored };
   if (winnerCount > 0 && winnerCount < participants.length) {
     staging.addNotice('mixed-coop', describePlay(play));
     return { scoringMode: 'none', coopResult: null, resultIgnored };

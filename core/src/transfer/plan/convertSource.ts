@@ -75,7 +75,8 @@ async function convertPlays(
   await forEachInBatches(oldestFirst, reportProgress, (newPlay) => {
     for (const play of convertPlay(context, newPlay)) {
       // `createdAt` orders the plays that have the same `playedAt`.
-      play.createdAt = new Date(importedAtMs + countEarlier(play.playedAt)).toISOString();
+      const earlierCount = countEarlier(play.playedAt);
+      if (earlierCount > 0) play.createdAt = new Date(importedAtMs + earlierCount).toISOString();
       // Staged at once, so that a later file of the same import finds the play already here.
       context.staging.putUnit({ table: 'plays', record: play });
       plays.push(play);
@@ -86,20 +87,14 @@ async function convertPlays(
 
 /** A game's next score sheet starts with the rows of its latest one. */
 function stageScoreSheetRows(staging: Staging, oldestFirst: readonly Play[]): void {
-  const labelsByGameId = new Map<string, string[]>();
-  for (const { gameId, scoreSheet } of oldestFirst) {
-    if (scoreSheet)
-      labelsByGameId.set(
-        gameId,
-        scoreSheet.map(({ label }) => label),
-      );
-  }
-  for (const [id, scoreSheetRows] of labelsByGameId) {
+  const playsWithSheets = oldestFirst.filter(({ scoreSheet }) => scoreSheet);
+  const latestPlays = new Map(playsWithSheets.map((play) => [play.gameId, play]));
+  for (const [id, { scoreSheet }] of latestPlays) {
     const game = staging.records.games.get(id);
     if (game?.scoreSheetRows !== null) continue;
     const isChangedByImport = game !== staging.view.stored.games.get(id);
     if (isChangedByImport || isUneditedImport(game)) {
-      staging.importRecord('games', { id, scoreSheetRows });
+      staging.importRecord('games', { id, scoreSheetRows: scoreSheet?.map(({ label }) => label) });
     }
   }
 }

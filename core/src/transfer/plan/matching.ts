@@ -1,4 +1,4 @@
-import { type Redirects, resolveId } from '../../library';
+import { type LibraryView, type Redirects, resolveId } from '../../library';
 import { appendToGroup, groupBy } from '../../model';
 import { areSourceIdsConflicting, getNameKey } from '../../rules';
 import type { SourceEntity } from '../source';
@@ -32,6 +32,14 @@ export function getEntityKey(entity: SourceEntity): string {
 /** True if the source gives the entity no id of any kind. */
 export function isBareName({ key }: Pick<Entity, 'key'>): boolean {
   return key.startsWith(NAME_KEY_PREFIX);
+}
+
+/** The name that the game called `name` was first imported under, if it has since been renamed. */
+export function findFormerGameName(view: LibraryView, name: string): string | undefined {
+  const key = getEntityKey({ name });
+  const game = [...view.games.values()].find((other) => getEntityKey({ name: other.name }) === key);
+  const firstKey = game?.sourceIds.find((sourceId) => isBareName({ key: sourceId }));
+  return firstKey === key ? undefined : firstKey?.slice(NAME_KEY_PREFIX.length);
 }
 
 /** Groups mentions into entities, dropping those that have no name. */

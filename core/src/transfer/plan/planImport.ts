@@ -13,6 +13,7 @@ import type { ImportSource } from '../source';
 import { findMappingProblem, readSheet } from '../spreadsheet';
 import { completePlays } from './completePlays';
 import { convertSource } from './convertSource';
+import { findFormerGameName } from './matching';
 import { type MeChoice, stageMe } from './me';
 import type { ImportOptions } from './options';
 import { getQuantity } from './selectNewPlays';
@@ -41,7 +42,11 @@ export async function planImport(
   const sheetSources = await mapWithProgress(
     sheets,
     scaleProgress(reportProgress, 0, 0.15),
-    ({ grid, mapping }, reportSheetProgress) => readSheet(grid, mapping, reportSheetProgress),
+    ({ grid, mapping }, reportSheetProgress) => {
+      // Play ids derive from the name of the game that the user chose, so a rename must not alter it.
+      const gameName = findFormerGameName(view, mapping.gameName) ?? mapping.gameName;
+      return readSheet(grid, { ...mapping, gameName }, reportSheetProgress);
+    },
   );
   const sources = [...request.sources, ...sheetSources];
   checkPlayCount(sources);

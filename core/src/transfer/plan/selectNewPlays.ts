@@ -115,10 +115,13 @@ function listCopies(play: SourcePlay, countEarlier: (key: string) => number): Pl
   });
 }
 
-/** Built from parsed values, so that it survives saving a sheet in another locale or order. */
+/**
+ * Built from parsed values, so that it survives saving a sheet in another locale or order. A score
+ * stands in for the winner mark, which can depend on an answer in the preview.
+ */
 function getContentKey({ game, playedAt, participants }: SourcePlay): string {
   const results = participants.map(({ player, score, place, isWinner = false }) =>
-    JSON.stringify([getNameKey(player?.name ?? ''), readScore(score), place || null, isWinner]),
+    JSON.stringify([getNameKey(player?.name ?? ''), readScore(score) ?? isWinner, place || null]),
   );
-  return JSON.stringify([getEntityKey(game), getDay(playedAt), results.sort()]);
+  return JSON.stringify([getEntityKey({ name: game.name }), getDay(playedAt), results.sort()]);
 }

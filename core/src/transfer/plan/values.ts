@@ -1,7 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
-import { MIN_PLAY_YEAR, removeUnstorableCharacters } from '../../model';
+import { groupBy, MIN_PLAY_YEAR, removeUnstorableCharacters } from '../../model';
 import type { Staging } from './Staging';
 
 const MAX_INT32 = 2 ** 31 - 1;
@@ -51,15 +51,14 @@ export function parsePlayedAt(playedAt: string): string | null {
   const text = playedAt.trim();
   const day = getDay(text);
   if (day === '') return null;
-  const exactDate = parseISO(text);
-  const date = text !== day && isValid(exactDate) ? exactDate : parseISO(`${day}T12:00`);
+  const date = parseISO(text === day ? `${day}T12:00` : text);
+  if (!isValid(date) && text !== day) return parsePlayedAt(day);
   const year = date.getFullYear();
   return year >= MIN_PLAY_YEAR && year <= MAX_PLAY_YEAR ? date.toISOString() : null;
 }
 
 /** The first of the values that occur most often. */
 export function findMostFrequent<Value>(values: Iterable<Value>): Value | undefined {
-  const counts = new Map<Value, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return [...counts].sort(([, left], [, right]) => right - left)[0]?.[0];
+  const groups = [...groupBy(values, (value) => value).values()];
+  return groups.sort((left, right) => right.length - left.length)[0]?.[0];
 }

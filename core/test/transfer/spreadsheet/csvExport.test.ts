@@ -62,7 +62,7 @@ const playArbitrary = fc.record({
   notes: optionalText,
   variant: optionalText,
   scoringMode: fc.constantFrom(...SCORING_MODES),
-  coopResult: fc.constantFrom(...COOP_RESULTS),
+  coopResult: fc.constantFrom(...COOP_RESULTS, null),
   resultIgnored: fc.boolean(),
 });
 

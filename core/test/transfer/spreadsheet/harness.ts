@@ -1,6 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 
-import type { LibraryView } from '../../../src/library';
+import type { Library, LibraryView } from '../../../src/library';
 import type { Participant } from '../../../src/model';
 import { commitImport, planImport, readFiles } from '../../../src/transfer';
 import {
@@ -16,9 +16,13 @@ export function guessSheet(lines: string[]) {
   return { grid, mapping: guessSheetMapping(grid) };
 }
 
-/** Imports `lines` into an empty library, with the guessed mapping and the user's `answers`. */
-export async function importSheet(lines: string[], answers: Partial<SheetMapping> = {}) {
-  const { library } = await openTestLibrary();
+/** Imports `lines` with the guessed mapping and the user's `answers`. */
+export async function importSheet(
+  lines: string[],
+  answers: Partial<SheetMapping> = {},
+  existingLibrary?: Library,
+) {
+  const library = existingLibrary ?? (await openTestLibrary()).library;
   const input = await readFiles([createFile(lines.join('\n'))], ignoreProgress);
   const sheets = input.sheets.map((sheet) => ({
     ...sheet,

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { listNoticeSubjects } from '../support';
+import { saveGame } from '../../../src/library';
+import { exportPlaysCsv } from '../../../src/transfer/csvExport';
+import { ignoreProgress, importFiles, listNames, listNoticeSubjects } from '../support';
 import { importSheet } from './harness';
 
 /** Imports `rows` as plays of Ra on one day, and returns the participants of each play. */
@@ -121,5 +123,42 @@ describe('dates and durations', () => {
   it('reads small fractional durations as hours', async () => {
     const { plays } = await importSheet(['Date,Game,Duration', '2024-01-05,Ra,1.5']);
     expect(plays).toMatchObject([{ durationMin: 90 }]);
+  });
+});
+
+describe('ids and later imports', () => {
+  const HEADER = 'Date,Game,BGG ID,Winner';
+
+  it("reads one game where only some rows have the game's id", async () => {
+    const { view } = await importSheet([HEADER, '2024-01-05,Ra,12,Ada', '2024-01-06,Ra,,Ada']);
+    expect(listNames(view.games)).toEqual(['Ra']);
+  });
+
+  it('adds no play when game ids have been filled in', async () => {
+    const { library } = await importSheet([HEADER, '2024-01-05,Ra,,Ada']);
+    const { view } = await importFiles(library, [`${HEADER}\n2024-01-05,Ra,12,Ada`]);
+    expect(view.plays).toHaveLength(1);
+  });
+
+  it('adds no play when the game that it is about has been renamed', async () => {
+    const lines = ['Date,Ada,Bo', '2024-01-05,1,2'];
+    const { library, plays } = await importSheet(lines, { gameName: 'Hive' });
+    await library.transact((transaction) =>
+      saveGame(transaction, { id: plays[0]!.gameId, name: 'Hive Pocket' }),
+    );
+    expect((await importSheet(lines, { gameName: 'Hive Pocket' }, library)).plan.units).toEqual([]);
+  });
+
+  it('adds no play when the other score is said to win', async () => {
+    const lines = ['Date,Game,Ada,Bo', '2024-01-05,Ra,50,40'];
+    const { library } = await importSheet(lines, { winnerRule: 'highest' });
+    expect((await importSheet(lines, { winnerRule: 'lowest' }, library)).plan.units).toEqual([]);
+  });
+
+  it('reads a row that was added by hand to an export', async () => {
+    const { library, view } = await importSheet([HEADER, '2024-01-05,Ra,,Ada']);
+    const text = await exportPlaysCsv(view, ignoreProgress);
+    const { plan } = await importFiles(library, [`${text}2024-02-01,20:00,Ra,Bo,7,,Yes\r\n`]);
+    expect(plan.sampleView.plays).toMatchObject([{ playedAt: '2024-02-01T20:00:00.000Z' }]);
   });
 });

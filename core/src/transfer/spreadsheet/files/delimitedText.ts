@@ -16,7 +16,7 @@ const FULL_ROW_COUNT = 10;
 /** Parses CSV or TSV text, whichever of the usual delimiters it has. */
 export function parseDelimitedText(text: string): Grid {
   // Rows are split at LF, so that line endings can be mixed and a CRLF inside a cell is kept.
-  const normalizedText = text.replace(/^\uFEFF/, '').replace(/\r(?!\n)/g, '\n');
+  const normalizedText = text.replace(/\r(?!\n)/g, '\n');
   const grid = parseRows(normalizedText, chooseDelimiter(normalizedText)).map(trimRowEnd);
   if (isLastRowTruncated(grid)) throw createTruncationError(grid.length);
   return grid;

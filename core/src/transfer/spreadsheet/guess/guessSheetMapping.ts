@@ -3,8 +3,16 @@ import { isWrittenDate } from '../cells/dates';
 import { findHeaderTerm, getHeaderKey } from '../cells/headers';
 import { isSummaryRow } from '../cells/summaryRows';
 import { EXPORT_COLUMNS, type ExportHeader } from '../exportFormat';
-import { type Grid, isMostly, listFilledCells, SAMPLE_SIZE, sampleColumns } from '../grid';
+import {
+  type Grid,
+  isMostly,
+  listFilledCells,
+  readCell,
+  SAMPLE_SIZE,
+  sampleColumns,
+} from '../grid';
 import { type Column, findColumn, hasDates, hasPlayers, type SheetMapping } from '../mapping';
+import type { ColumnMeaning } from '../meanings';
 import { resetDateOrder } from '../questions';
 import { createColumnGuess } from './columnGuess';
 import { guessPlayResults, guessScoreParts } from './detailColumns';
@@ -31,6 +39,11 @@ import { guessWinnerColumns } from './winnerColumns';
 const MAX_COLUMNS = 1000;
 const MIN_DATES_ACROSS = 3;
 const OWN_EXPORT_SIGNATURE: ExportHeader[] = ['Played at (UTC)', 'Play ID', 'Scoring mode'];
+const LOCAL_TIME_COLUMNS: [ExportHeader, ColumnMeaning][] = [
+  ['Date', 'date'],
+  ['Time', 'time'],
+  ['Played at (UTC)', 'ignored'],
+];
 /** Default and generic worksheet names, and years, none of which names a game. */
 const GENERIC_WORKSHEET_PATTERN =
   /^(sheet|tabelle|feuil|feuille|hoja|foglio|blad|planilha|arkusz|лист) ?\d*$|\b(log|plays|history|responses|20\d\d)\b/i;
@@ -57,7 +70,7 @@ export function guessSheetMapping(grid: Grid, worksheetName = ''): SheetMapping 
 
   const headerKeys = headers.map(getHeaderKey);
   const isOwnExport = OWN_EXPORT_SIGNATURE.every((name) => headerKeys.includes(getHeaderKey(name)));
-  const columns = isOwnExport ? mapExportColumns(headers) : guessColumns(headers, rows);
+  const columns = isOwnExport ? mapExportColumns(headers, rows) : guessColumns(headers, rows);
   if (!hasDates(columns) && isTransposed(grid)) throw new ImportError(ERRORS.transposed);
   if (!isPlayLog(columns)) throw new ImportError(ERRORS.notPlayLog);
 
@@ -73,8 +86,16 @@ export function guessSheetMapping(grid: Grid, worksheetName = ''): SheetMapping 
   });
 }
 
-function mapExportColumns(headers: string[]): Column[] {
-  const meanings = new Map(EXPORT_COLUMNS.map(([name, meaning]) => [getHeaderKey(name), meaning]));
+/** A row added by hand has no UTC time, so then every row is read by its local date and time. */
+function mapExportColumns(headers: string[], rows: Grid): Column[] {
+  const columns = mapColumns(headers, EXPORT_COLUMNS);
+  const utcColumn = findColumn(columns, 'date');
+  const hasUtcTimes = utcColumn && rows.every((row) => readCell(row, utcColumn.index));
+  return hasUtcTimes ? columns : mapColumns(headers, [...EXPORT_COLUMNS, ...LOCAL_TIME_COLUMNS]);
+}
+
+function mapColumns(headers: string[], entries: readonly [string, ColumnMeaning][]): Column[] {
+  const meanings = new Map(entries.map(([name, meaning]) => [getHeaderKey(name), meaning]));
   return headers.map((header, index) => ({
     index,
     header,

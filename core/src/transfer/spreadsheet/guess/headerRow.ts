@@ -1,3 +1,4 @@
+import { groupBy } from '../../../model';
 import { isWrittenDate } from '../cells/dates';
 import { countKnownHeaders } from '../cells/headers';
 import { isNumeric } from '../cells/values';
@@ -42,17 +43,13 @@ function fillsGaps(row: Row, otherRow: Row): boolean {
 
 /** "Ada" merged across "Score" and "Place" gives "Ada Score" and "Ada Place". */
 function combineHeaderRows(upperRow: Row, lowerRow: Row): string[] {
-  const lowerCounts = new Map<string, number>();
-  for (const cell of listFilledCells(lowerRow)) {
-    lowerCounts.set(cell, (lowerCounts.get(cell) ?? 0) + 1);
-  }
-
+  const lowerCells = groupBy(listFilledCells(lowerRow), (cell) => cell);
   let groupHeader = '';
   return lowerRow.map((_cell, index) => {
     const upper = readCell(upperRow, index);
     const lower = readCell(lowerRow, index);
     groupHeader = upper || groupHeader;
     if (!lower) return upper;
-    return lowerCounts.get(lower) === 1 ? lower : `${groupHeader} ${lower}`.trim();
+    return lowerCells.get(lower)?.length === 1 ? lower : `${groupHeader} ${lower}`.trim();
   });
 }

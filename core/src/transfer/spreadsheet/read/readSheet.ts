@@ -2,6 +2,7 @@ import { groupBy, MAX_GAME_NAME_LENGTH } from '../../../model';
 import { getNameKey } from '../../../rules';
 import type { NoticeKind } from '../../notices';
 import { NEW_ME_NAME } from '../../plan/options';
+import { getDay } from '../../plan/values';
 import { forEachInBatches, type ProgressReporter, scaleProgress } from '../../progress';
 import type { ImportSource, SourcePlay } from '../../source';
 import { createOccurrenceCounter, getCopySourceId } from '../../sourceIds';
@@ -57,6 +58,7 @@ export async function readSheet(
     }
     plays.push(play);
   });
+  shareGameIds(plays);
 
   return {
     plays: isNewestFirst(plays) ? plays.reverse() : plays,
@@ -112,8 +114,17 @@ function findRowProblem(row: SheetRow, columnCount: number): NoticeKind | undefi
 /** Other sheets use the same ids, so the game and day are part of it. */
 function createSourceId(sheetId: string, play: SourcePlay): string {
   const gameKey = getNameKey(play.game.name).slice(0, MAX_GAME_NAME_LENGTH);
-  const [day = ''] = play.playedAt.split('T');
+  const day = getDay(play.playedAt);
   return `sheet:${getNameKey(sheetId).slice(0, MAX_SHEET_ID_LENGTH)}:${gameKey}:${day}`;
+}
+
+/** A sheet may give a game's id on only some of its rows. */
+function shareGameIds(plays: SourcePlay[]): void {
+  const hasId = ({ game }: SourcePlay): boolean => Boolean(game.id ?? game.sourceIds);
+  const gamesByName = new Map(plays.filter(hasId).map(({ game }) => [getNameKey(game.name), game]));
+  for (const play of plays) {
+    if (!hasId(play)) play.game = gamesByName.get(getNameKey(play.game.name)) ?? play.game;
+  }
 }
 
 /** The order of the rows decides the order of plays on one day. */
