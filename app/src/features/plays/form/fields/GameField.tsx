@@ -1,12 +1,12 @@
 import { type PlayFormValues, saveGame } from '@tracker/core/library';
 import type { Game } from '@tracker/core/model';
-import { listRecentGames, selectGame } from '@tracker/core/playForm';
+import { selectGame } from '@tracker/core/playForm';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLibraryView } from '../../../../state/library';
 import { useCommand } from '../../../../state/useCommand';
-import { Chip, ChipRow } from '../../../../ui/controls/Chip';
+import { Chip } from '../../../../ui/controls/Chip';
 import { FieldError } from '../../../../ui/fields/Field';
 import { formatCount, joinDetails } from '../../../../ui/format';
 import { Icon } from '../../../../ui/Icon';
@@ -20,6 +20,7 @@ import { spacing } from '../../../../ui/theme';
 import { usePlayFormContext } from '../state/contexts';
 import { ErrorTarget } from './ErrorTarget';
 import { PlayGamePicker } from './PlayGamePicker';
+import { RecentGames } from './RecentGames';
 
 export const GameField = memo(function GameField({
   gameId,
@@ -66,18 +67,6 @@ export const GameField = memo(function GameField({
     </ErrorTarget>
   );
 });
-
-function RecentGames({ onSelect }: { onSelect: (game: Game) => void }): ReactNode {
-  const games = useLibraryView().derive(listRecentGames);
-  if (games.length === 0) return null;
-  return (
-    <ChipRow role="group" aria-label="Recent games">
-      {games.map((game) => (
-        <Chip key={game.id} label={game.name} onPress={() => onSelect(game)} />
-      ))}
-    </ChipRow>
-  );
-}
 
 /** Shown for a game that was created in the picker, until it has a play. */
 function OwnershipPrompt({ game }: { game: Game }): ReactNode {
