@@ -103,7 +103,9 @@ const styles = StyleSheet.create({
   tab: { alignItems: 'center', gap: 2, paddingVertical: 6 },
   barTab: { flex: 1 },
   indicator: {
-    paddingHorizontal: spacing.lg,
+    alignItems: 'center',
+    width: 54,
+    maxWidth: '100%',
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
     overflow: 'hidden',

@@ -88,7 +88,12 @@ export function CalendarDialog({
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.md },
+  stepper: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginHorizontal: -spacing.md,
+  },
   month: { flex: 1, textAlign: 'center' },
   days: {
     // Seven touch targets need part of the dialog's margins on a small phone.

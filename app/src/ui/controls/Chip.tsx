@@ -8,6 +8,9 @@ import { Touchable } from './Touchable';
 
 /** At the default text size. */
 const MAX_CHIP_WIDTH = 280;
+/** Paper's chip cannot wrap, so a longer label scales less in order to fit across a phone. */
+const MAX_FULLY_SCALED_LENGTH = 18;
+const MAX_LONG_LABEL_SCALE = 1.4;
 
 interface ChipProps {
   label: string;
@@ -45,6 +48,9 @@ export function Chip({
         <PaperChip
           mode="outlined"
           compact
+          maxFontSizeMultiplier={
+            label.length > MAX_FULLY_SCALED_LENGTH ? MAX_LONG_LABEL_SCALE : undefined
+          }
           accessibilityRole="none"
           icon={icon ?? (isSelected ? 'check' : undefined)}
           avatar={avatar}

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Meeples } from '../Meeples';
 import { Text } from '../Text';
 import { spacing } from '../theme';
+
+/** The header, the tab bar and the tallest empty state. */
+const OCCUPIED_HEIGHT = 520;
 
 interface EmptyStateProps {
   title: string;
@@ -13,8 +16,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ title, message, children }: EmptyStateProps): ReactNode {
+  // Flex cannot center it inside a list, so every empty state takes its position from the window.
+  const freeHeight = useWindowDimensions().height - OCCUPIED_HEIGHT;
+  const paddingTop = Math.max(spacing.xl, freeHeight / 3);
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { paddingTop }]}>
       <Meeples />
       <Text variant="headlineSmall" headingLevel={2} style={styles.text}>
         {title}
@@ -31,9 +37,7 @@ export function EmptyState({ title, message, children }: EmptyStateProps): React
 
 const styles = StyleSheet.create({
   container: {
-    flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.xl,
   },

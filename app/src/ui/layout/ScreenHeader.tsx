@@ -39,7 +39,15 @@ export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: spacing.xs },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingHorizontal: spacing.xs,
+  },
   title: { flex: 1, marginHorizontal: spacing.xs },
   rootTitle: { marginLeft: spacing.md },
 });

@@ -1,7 +1,7 @@
 import type { Game } from '@tracker/core/model';
 import { computeGameStats } from '@tracker/core/stats';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useOpenScreen } from '../../../navigation/hooks';
 import type { RouteProps } from '../../../navigation/screenDefinition';
@@ -11,12 +11,13 @@ import { Button } from '../../../ui/controls/Button';
 import { formatDuration, joinDetails } from '../../../ui/format';
 import { STATUS_LABELS } from '../../../ui/labels';
 import { Card } from '../../../ui/layout/Card';
-import { ListRow } from '../../../ui/layout/ListRow';
 import { Deferred } from '../../../ui/layout/Deferred';
+import { ListRow } from '../../../ui/layout/ListRow';
 import { NotFoundScreen } from '../../../ui/layout/NotFoundScreen';
 import { Row } from '../../../ui/layout/Row';
 import { Screen } from '../../../ui/layout/Screen';
 import { GameCover } from '../../../ui/records/GameCover';
+import { RecordHeading } from '../../../ui/records/RecordHeading';
 import { Text } from '../../../ui/Text';
 import { formatPlayerRange } from '../gameText';
 import { DeleteGameDialog } from './DeleteGameDialog';
@@ -90,22 +91,15 @@ function GameHeading({ game }: { game: Game }): ReactNode {
     playTimeMin !== null && formatDuration(playTimeMin),
   );
   return (
-    <Row gap="lg">
-      <GameCover game={game} size={96} />
-      <View style={styles.headingText}>
-        <Text variant="headlineSmall" headingLevel={2}>
-          {name}
-        </Text>
-        <Text variant="labelLarge" color="primary">
-          {STATUS_LABELS[status]}
-        </Text>
-        {boxDetails !== '' && <Text color="onSurfaceVariant">{boxDetails}</Text>}
-      </View>
-    </Row>
+    <RecordHeading name={name} headingLevel={2} picture={<GameCover game={game} size={96} />}>
+      <Text variant="labelLarge" color="primary">
+        {STATUS_LABELS[status]}
+      </Text>
+      {boxDetails !== '' && <Text color="onSurfaceVariant">{boxDetails}</Text>}
+    </RecordHeading>
   );
 }
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1 },
-  headingText: { flex: 1 },
 });

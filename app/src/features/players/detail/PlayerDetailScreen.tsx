@@ -1,7 +1,6 @@
 import type { Player } from '@tracker/core/model';
 import { computePlayerStats, DEFINITIONS } from '@tracker/core/stats';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useOpenScreen } from '../../../navigation/hooks';
 import type { RouteProps } from '../../../navigation/screenDefinition';
@@ -15,11 +14,10 @@ import { MonthlyGraph } from '../../../ui/graph/MonthlyGraph';
 import { Deferred } from '../../../ui/layout/Deferred';
 import { EmptyState } from '../../../ui/layout/EmptyState';
 import { NotFoundScreen } from '../../../ui/layout/NotFoundScreen';
-import { Row } from '../../../ui/layout/Row';
 import { Screen } from '../../../ui/layout/Screen';
 import { Section } from '../../../ui/layout/Section';
 import { PlayerAvatar } from '../../../ui/records/PlayerAvatar';
-import { RecordName } from '../../../ui/records/RecordName';
+import { RecordHeading } from '../../../ui/records/RecordHeading';
 import { Text } from '../../../ui/Text';
 import { CompanySection } from './CompanySection';
 import { GamesSection, TopGamesCard } from './GamesSection';
@@ -46,19 +44,19 @@ function PlayerDetail({ player }: { player: Player }): ReactNode {
         { icon: 'pencil', label: 'Edit', onPress: () => openScreen('EditPlayer', { playerId }) },
       ]}
     >
-      <Row gap="md">
-        <PlayerAvatar player={player} size={64} />
-        <View style={styles.name}>
-          <RecordName name={player.name} headingLevel={2} />
-          <Text color="onSurfaceVariant">
-            {joinDetails(
-              player.isMe && 'Me',
-              player.archived && 'Archived',
-              `${formatCount(stats.games.length, 'game')} played`,
-            )}
-          </Text>
-        </View>
-      </Row>
+      <RecordHeading
+        name={player.name}
+        headingLevel={2}
+        picture={<PlayerAvatar player={player} size={64} />}
+      >
+        <Text color="onSurfaceVariant">
+          {joinDetails(
+            player.isMe && 'Me',
+            player.archived && 'Archived',
+            `${formatCount(stats.games.length, 'game')} played`,
+          )}
+        </Text>
+      </RecordHeading>
       <Section title="Performance" explanation={DEFINITIONS.playerTotals}>
         <StatGrid>
           <StatTile
@@ -113,5 +111,3 @@ function PlayerDetail({ player }: { player: Player }): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ name: { flex: 1 } });

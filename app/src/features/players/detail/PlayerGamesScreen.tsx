@@ -9,7 +9,8 @@ import { useViewQuery } from '../../../state/useViewQuery';
 import { List } from '../../../ui/layout/List';
 import { NotFoundScreen } from '../../../ui/layout/NotFoundScreen';
 import { Screen } from '../../../ui/layout/Screen';
-import { RecordName } from '../../../ui/records/RecordName';
+import { PlayerAvatar } from '../../../ui/records/PlayerAvatar';
+import { RecordHeading } from '../../../ui/records/RecordHeading';
 import { spacing } from '../../../ui/theme';
 import { GameRecordRow } from './GameRecordRow';
 
@@ -25,7 +26,13 @@ function PlayerGames({ player }: { player: Player }): ReactNode {
       <List
         data={games}
         keyExtractor={({ gameId }) => gameId}
-        ListHeaderComponent={<RecordName name={player.name} headingLevel={2} />}
+        ListHeaderComponent={
+          <RecordHeading
+            name={player.name}
+            headingLevel={2}
+            picture={<PlayerAvatar player={player} />}
+          />
+        }
         ListHeaderComponentStyle={styles.header}
         renderItem={({ item }) => <GameRecordRow {...item} />}
       />

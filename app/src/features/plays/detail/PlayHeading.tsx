@@ -1,14 +1,13 @@
 import type { ResolvedPlay } from '@tracker/core/library';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useOpenScreen } from '../../../navigation/hooks';
 import { useLibraryView } from '../../../state/library';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { formatTime, formatWeekdayDate, joinDetails } from '../../../ui/format';
 import { Icon } from '../../../ui/Icon';
-import { Row } from '../../../ui/layout/Row';
 import { GameCover } from '../../../ui/records/GameCover';
+import { RecordHeading } from '../../../ui/records/RecordHeading';
 import { Text } from '../../../ui/Text';
 
 /** The game and the date; it opens the game. */
@@ -17,18 +16,15 @@ export function PlayHeading({ play }: { play: ResolvedPlay }): ReactNode {
   const openScreen = useOpenScreen();
   return (
     <Touchable onPress={() => openScreen('GameDetail', { gameId: game.id })}>
-      <Row gap="md">
-        <GameCover game={game} size={64} />
-        <View style={styles.text}>
-          <Text variant="headlineSmall">{game.name}</Text>
-          <Text color="onSurfaceVariant">
-            {joinDetails(formatWeekdayDate(play.playedAtMs), formatTime(play.playedAtMs))}
-          </Text>
-        </View>
-        <Icon name="chevron-right" />
-      </Row>
+      <RecordHeading
+        name={game.name}
+        picture={<GameCover game={game} size={64} />}
+        trailing={<Icon name="chevron-right" />}
+      >
+        <Text color="onSurfaceVariant">
+          {joinDetails(formatWeekdayDate(play.playedAtMs), formatTime(play.playedAtMs))}
+        </Text>
+      </RecordHeading>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ text: { flex: 1 } });

@@ -1,5 +1,6 @@
 import type { ResolvedPlay } from '@tracker/core/library';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useIsShownInDetailPane, useOpenScreen } from '../../../navigation/hooks';
 import { useLibraryView } from '../../../state/library';
@@ -28,7 +29,7 @@ export const PlayRow = memo(function PlayRow({ play, title }: PlayRowProps): Rea
       leading={title === undefined && <GameCover game={game} />}
       trailing={
         play.durationMin !== null && (
-          <Text variant="labelMedium" color="onSurfaceVariant">
+          <Text variant="labelMedium" color="onSurfaceVariant" style={styles.duration}>
             {formatDuration(play.durationMin)}
           </Text>
         )
@@ -45,3 +46,5 @@ export const PlayRow = memo(function PlayRow({ play, title }: PlayRowProps): Rea
     </ListRow>
   );
 });
+
+const styles = StyleSheet.create({ duration: { maxWidth: '25%', textAlign: 'right' } });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { EmptyState } from '../../../ui/layout/EmptyState';
 import { List } from '../../../ui/layout/List';
 import { Row } from '../../../ui/layout/Row';
 import { Screen } from '../../../ui/layout/Screen';
@@ -53,6 +54,7 @@ export function FigureListScreen<Item>({
           data={items}
           renderItem={({ item }) => renderItem(item)}
           ListHeaderComponent={header}
+          ListEmptyComponent={<EmptyState title="Nothing to list" />}
         />
       </View>
     </Screen>
