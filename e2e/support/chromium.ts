@@ -1,6 +1,7 @@
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+/** The headless shell is the same engine without the browser UI, which halves a journey's cost. */
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 
 /** A request that a test fails to intercept cannot leave the machine. */
 const LOOPBACK_ONLY_ARG =
