@@ -1,13 +1,13 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactNode } from 'react';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CoverCleanup } from '../features/collection/covers/CoverCleanup';
 import { SyncProvider } from '../features/settings/account/SyncProvider';
 import { PickedFilesProvider } from '../features/settings/transfer/pickedFiles';
 import { AppNavigator } from '../navigation/AppNavigator';
+import { KeyboardAware } from '../platform/keyboard';
 import type { AppServices } from '../services';
 import { ServicesContext } from '../state/services';
 import { SnackbarProvider } from '../ui/overlays/Snackbar';
@@ -28,7 +28,7 @@ export function createApp(services: AppServices): ComponentType {
     return (
       <ServicesContext value={services}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardProvider>
+          <KeyboardAware.Provider>
             <ThemeProvider>
               <StatusBar style="light" />
               <SnackbarProvider>
@@ -48,7 +48,7 @@ export function createApp(services: AppServices): ComponentType {
                 </LibraryLoader>
               </SnackbarProvider>
             </ThemeProvider>
-          </KeyboardProvider>
+          </KeyboardAware.Provider>
         </SafeAreaProvider>
       </ServicesContext>
     );

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { darkTheme, lightTheme } from './theme';
+import { useIsMotionReduced } from './useIsMotionReduced';
 
 const PAPER_SETTINGS = {
   icon: ({ name, size, color }: { name: IconName; size: number; color?: string }): ReactNode => (
@@ -15,7 +15,7 @@ const PAPER_SETTINGS = {
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   return (
     <PaperProvider
       theme={isMotionReduced ? { ...theme, animation: { scale: 0 } } : theme}

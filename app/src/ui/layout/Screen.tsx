@@ -1,12 +1,8 @@
 import { type ReactNode, type Ref, use, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardAware } from '../../platform/keyboard';
 import { spacing, useAppTheme } from '../theme';
 import { useFocusScope } from '../useFocusScope';
 import { DocumentTitle } from './DocumentTitle';
@@ -22,7 +18,7 @@ export interface ScreenProps {
   layout?: 'column' | 'wide' | 'fill';
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -62,17 +58,17 @@ export function Screen({
         {layout === 'fill' ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <KeyboardAwareScrollView
+          <KeyboardAware.ScrollView
             ref={scrollRef}
             bottomOffset={footerHeight + spacing.xxl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { maxWidth: CONTENT_MAX_WIDTHS[layout] }]}
           >
             {children}
-          </KeyboardAwareScrollView>
+          </KeyboardAware.ScrollView>
         )}
         {Boolean(footer) && (
-          <KeyboardStickyView
+          <KeyboardAware.StickyView
             offset={{ opened: hasTabBarBelow ? 0 : insets.bottom }}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             style={[
@@ -81,7 +77,7 @@ export function Screen({
             ]}
           >
             <View style={styles.footerContent}>{footer}</View>
-          </KeyboardStickyView>
+          </KeyboardAware.StickyView>
         )}
       </View>
     </View>

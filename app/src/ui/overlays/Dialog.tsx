@@ -1,9 +1,9 @@
 import { type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Dialog as PaperDialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardAware } from '../../platform/keyboard';
 import { Row } from '../layout/Row';
 import { ScreenStatusContext } from '../layout/screenFrame';
 import { Text } from '../Text';
@@ -46,7 +46,7 @@ export function Dialog({
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAware.AvoidingView behavior="padding" style={styles.fill}>
         <View
           ref={focusScopeRef}
           style={styles.fill}
@@ -75,7 +75,7 @@ export function Dialog({
             </Row>
           </PaperDialog>
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardAware.AvoidingView>
     </Modal>
   );
 }

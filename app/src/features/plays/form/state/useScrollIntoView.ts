@@ -1,6 +1,5 @@
 import { type RefObject, useCallback, useRef } from 'react';
-import type { HostInstance, View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { HostInstance, View, ScrollView } from 'react-native';
 
 import { spacing } from '../../../../ui/theme';
 
@@ -8,7 +7,7 @@ const SCREEN_PADDING = spacing.lg;
 const TARGET_MARGIN = spacing.md;
 
 interface ScrollIntoView {
-  scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
+  scrollRef: RefObject<ScrollView | null>;
   /** For one view around all of the screen's content; its position gives the scroll offset. */
   contentRef: RefObject<View | null>;
   /** Scrolls by the least distance that shows all of `target`. */
@@ -16,7 +15,7 @@ interface ScrollIntoView {
 }
 
 export function useScrollIntoView(): ScrollIntoView {
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
 
   const scrollIntoView = useCallback((targetView: HostInstance) => {
