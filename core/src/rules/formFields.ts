@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import * as z from 'zod';
 
 import { calendarDateSchema } from '../model';
@@ -53,3 +54,18 @@ export const dateRangeInputSchema = z
   })
   .transform(({ from, to }): DateRange => ({ from: from ?? undefined, to: to ?? undefined }))
   .refine(isRangeOrdered, { path: ['to'], error: "The end date can't be before the start date" });
+
+/**
+ * The fields of `output` that differ from `initialOutput`. Saving only these keeps what a sync
+ * changed in the others while the form was open.
+ */
+export function pickEditedFields<Output extends Record<string, unknown>>(
+  initialOutput: NoInfer<Output> | undefined,
+  output: Output,
+): Partial<Output> {
+  const fields: Partial<Output> = {};
+  for (const name in output) {
+    if (!dequal(initialOutput?.[name], output[name])) fields[name] = output[name];
+  }
+  return fields;
+}

@@ -1,4 +1,3 @@
-import { dequal } from 'dequal';
 import * as z from 'zod';
 
 import {
@@ -19,6 +18,7 @@ import {
   createDecimalInputSchema,
   createIntegerInputSchema,
   createTextInputSchema,
+  pickEditedFields,
 } from './formFields';
 
 const rowLabelsSchema = z
@@ -57,6 +57,7 @@ export const gameFormSchema = z
 
 export type ExpansionFormValues = z.input<typeof expansionFormSchema>;
 export type GameFormValues = z.input<typeof gameFormSchema>;
+type GameFields = z.output<typeof gameFormSchema>;
 
 /** The initial values for editing `record`, or for a new one. */
 export function createExpansionFormValues(record?: Expansion | Game): ExpansionFormValues {
@@ -80,14 +81,13 @@ export function createGameFormValues(game?: Game): GameFormValues {
   };
 }
 
-/**
- * Whether `output` differs from what `initialValues` parse to. Parsing normalizes stored values
- * ("25.50" to "25.5"), so saving an untouched form would otherwise count as an edit.
- */
-export function hasFormChanged<Output, Values>(
-  schema: z.ZodType<Output, Values>,
-  initialValues: Values,
-  output: Output,
-): boolean {
-  return !dequal(schema.safeParse(initialValues).data, output);
+/** The player range is one field, since a synced bound could put minPlayers over maxPlayers. */
+export function pickEditedGameFields(
+  initialValues: GameFormValues,
+  output: GameFields,
+): Partial<GameFields> {
+  const fields = pickEditedFields(gameFormSchema.safeParse(initialValues).data, output);
+  const { minPlayers, maxPlayers } = output;
+  const isRangeEdited = 'minPlayers' in fields || 'maxPlayers' in fields;
+  return isRangeEdited ? { ...fields, minPlayers, maxPlayers } : fields;
 }

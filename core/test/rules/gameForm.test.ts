@@ -4,7 +4,7 @@ import {
   createGameFormValues,
   gameFormSchema,
   type GameFormValues,
-  hasFormChanged,
+  pickEditedGameFields,
 } from '../../src/rules';
 import { buildGame } from '../support';
 
@@ -72,17 +72,29 @@ describe('gameFormSchema', () => {
   });
 });
 
-describe('hasFormChanged', () => {
+describe('pickEditedGameFields', () => {
   const values = createGameFormValues(
-    buildGame('River Trade', { pricePaid: '25.50', notes: 'Sleeved\n' }),
+    buildGame('River Trade', {
+      pricePaid: '25.50',
+      notes: 'Sleeved\n',
+      minPlayers: 2,
+      maxPlayers: 4,
+    }),
   );
 
-  it('is false when parsing only normalized the stored values', () => {
-    expect(hasFormChanged(gameFormSchema, values, gameFormSchema.parse(values))).toBe(false);
+  function pickFields(edits: Partial<GameFormValues>) {
+    return pickEditedGameFields(values, gameFormSchema.parse({ ...values, ...edits }));
+  }
+
+  it('picks nothing when parsing only normalized the stored values', () => {
+    expect(pickFields({})).toEqual({});
   });
 
-  it('is true when a field was cleared', () => {
-    const output = gameFormSchema.parse({ ...values, notes: '' });
-    expect(hasFormChanged(gameFormSchema, values, output)).toBe(true);
+  it('picks a cleared field and no other', () => {
+    expect(pickFields({ notes: '' })).toEqual({ notes: null });
+  });
+
+  it('picks both bounds of the player range when one was edited', () => {
+    expect(pickFields({ minPlayers: '3' })).toEqual({ minPlayers: 3, maxPlayers: 4 });
   });
 });

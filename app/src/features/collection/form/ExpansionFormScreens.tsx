@@ -3,7 +3,7 @@ import type { CollectionStatus, Expansion } from '@tracker/core/model';
 import {
   createExpansionFormValues,
   expansionFormSchema,
-  hasFormChanged,
+  pickEditedFields,
 } from '@tracker/core/rules';
 import { type ReactNode, useState } from 'react';
 
@@ -29,7 +29,9 @@ export function EditExpansionScreen({ route }: RouteProps<'EditExpansion'>): Rea
   const view = useLibraryView();
   // Read once, so that a deletion arriving by sync does not discard what is being typed.
   const [expansion] = useState(() => view.stored.expansions.get(route.params.expansionId));
-  if (expansion?.deletedAt !== null) return <NotFoundScreen recordName="expansion" />;
+  if (expansion?.deletedAt !== null || !view.stored.expansions.has(expansion.id)) {
+    return <NotFoundScreen recordName="expansion" />;
+  }
   return <ExpansionForm gameId={expansion.gameId} expansion={expansion} />;
 }
 
@@ -50,10 +52,9 @@ function ExpansionForm({ gameId, expansion }: ExpansionFormProps): ReactNode {
       title={expansion ? 'Edit expansion' : 'Add expansion'}
       initialValues={initialValues}
       schema={expansionFormSchema}
-      onSave={(transaction, fields) => {
-        if (hasFormChanged(expansionFormSchema, initialValues, fields)) {
-          saveExpansion(transaction, { ...fields, id, gameId });
-        }
+      onSave={(transaction, output) => {
+        const initialOutput = expansion && expansionFormSchema.safeParse(initialValues).data;
+        saveExpansion(transaction, { ...pickEditedFields(initialOutput, output), id, gameId });
       }}
       onSaved={() => navigation.goBack()}
     >

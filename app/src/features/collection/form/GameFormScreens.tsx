@@ -1,5 +1,5 @@
 import { saveGame } from '@tracker/core/library';
-import { createGameFormValues, gameFormSchema, hasFormChanged } from '@tracker/core/rules';
+import { createGameFormValues, gameFormSchema, pickEditedGameFields } from '@tracker/core/rules';
 import { type ReactNode, useState } from 'react';
 import * as z from 'zod';
 
@@ -55,10 +55,12 @@ function GameForm({ title, gameId, onSaved }: GameFormProps): ReactNode {
       initialValues={initialValues}
       schema={formSchema}
       onSave={(transaction, { game, coverEdit }) => {
-        if (hasFormChanged(gameFormSchema, initialValues.game, game)) {
-          saveGame(transaction, { ...game, id: gameId });
-        }
-        applyCoverEdit(transaction, gameId, coverEdit);
+        // The game can have been merged into another since the form opened.
+        const { id } = transaction.view.getGame(gameId);
+        const isNew = !transaction.state.games.has(id);
+        const fields = isNew ? game : pickEditedGameFields(initialValues.game, game);
+        saveGame(transaction, { ...fields, id });
+        applyCoverEdit(transaction, id, coverEdit);
       }}
       onSaved={onSaved}
     >

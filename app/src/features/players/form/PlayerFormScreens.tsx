@@ -1,5 +1,6 @@
 import { createPlayerFormSchema, type PlayerFormValues, savePlayer } from '@tracker/core/library';
 import { getDefaultPlayerColor } from '@tracker/core/model';
+import { pickEditedFields } from '@tracker/core/rules';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { FormScreen } from '../../../navigation/FormScreen';
@@ -26,9 +27,17 @@ export function AddPlayerScreen(): ReactNode {
 }
 
 export function EditPlayerScreen({ route }: RouteProps<'EditPlayer'>): ReactNode {
-  const player = useLibraryView().findPlayer(route.params.playerId);
+  const view = useLibraryView();
+  // Read once, so that a change arriving by sync does not count as an edit or discard one.
+  const [player] = useState(() => view.findPlayer(route.params.playerId));
   if (!player) return <NotFoundScreen recordName="player" />;
-  return <PlayerForm title="Edit player" playerId={player.id} initialValues={player} />;
+  return (
+    <PlayerForm
+      title="Edit player"
+      playerId={view.getPlayer(player.id).id}
+      initialValues={player}
+    />
+  );
 }
 
 interface PlayerFormProps {
@@ -48,7 +57,11 @@ function PlayerForm({ title, playerId, initialValues }: PlayerFormProps): ReactN
       title={title}
       initialValues={initialValues}
       schema={schema}
-      onSave={(transaction, fields) => savePlayer(transaction, { id: playerId, ...fields })}
+      onSave={(transaction, output) => {
+        const isNew = !transaction.state.players.has(playerId);
+        const fields = isNew ? output : pickEditedFields(initialValues, output);
+        savePlayer(transaction, { ...fields, id: playerId });
+      }}
       onSaved={() => navigation.goBack()}
     >
       <PlayerFields initialValues={initialValues} otherMeName={otherMe?.name} />
