@@ -199,3 +199,16 @@ test('with storage full, Back asks before the unstored draft is lost', async ({ 
   await form.getDialogButton('Leave').click();
   await expect(form.getHeading('Plays')).toBeVisible();
 });
+
+test('Delete all data closes a form that is open in another tab', async ({ form, page }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await form.open(PLAY_AGAIN_PATH, records);
+  await form.fillScores({ Ana: '42' });
+
+  await form.selectTab('Settings');
+  await form.getButton('Delete all data').click();
+  await form.getDialogButton('Delete all data').click();
+  await form.selectTab('Plays');
+
+  await expect(form.getText('This form has closed')).toBeVisible();
+});

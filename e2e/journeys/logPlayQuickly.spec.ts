@@ -130,10 +130,10 @@ test('a game typed in the picker is not owned until "I own it"', async ({ form }
 
 test('a team shares its score and its win', async ({ form }) => {
   await form.open(PLAY_AGAIN_PATH, records);
-  for (const name of ['Ana', 'Ben']) {
-    await form.getButton(`Details for ${name}`).click();
-    await form.getSection(name).getByRole('checkbox', { name: 'Team A' }).click();
-  }
+  await form.getButton('Teams').click();
+  await form.getCheckbox('Team A: Ben').click();
+  await form.getCheckbox('Team B: Cy').click();
+  await form.getDialogButton('Done').click();
 
   await form.fillScores({ Ana: '12', Cy: '7' });
   await form.save();
@@ -141,8 +141,8 @@ test('a team shares its score and its win', async ({ form }) => {
   await form.expectStandings([
     'Ana, rank 1, score 12, winner, Team A',
     'Ben, rank 1, score 12, winner, Team A',
-    'Cy, rank 3, score 7',
-    'Dee, no score',
+    'Cy, rank 3, score 7, Team B',
+    'Dee, rank 3, score 7, Team B',
   ]);
 });
 

@@ -34,7 +34,7 @@ export function resolvePlays(plays: Iterable<Play>, redirects: MergeRedirects): 
     .sort(comparePlays);
 }
 
-/** If two seats become one player, the winning seat, else the first, is theirs; the other is a guest. */
+/** Of two participants merged into one player, the winner, else the first, keeps the `playerId`. */
 function resolveParticipants(participants: Participant[], redirects: Redirects): Participant[] {
   const isAffected = participants.some(({ playerId }) => playerId && redirects.has(playerId));
   if (!isAffected) return participants;

@@ -13,3 +13,8 @@ export function appendToGroup<Item, Key>(groups: Map<Key, Item[]>, key: Key, ite
   if (group) group.push(item);
   else groups.set(key, [item]);
 }
+
+/** `items` without `item` if it has it, or else with `item` appended. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

@@ -1,5 +1,5 @@
 import type { PlayFormValues } from '../library';
-import type { Game, ScoringMode } from '../model';
+import { type Game, type ScoringMode, toggleItem } from '../model';
 import { isSheetBlank } from './scoreSheet';
 import { updateAutomaticWinners } from './winners';
 
@@ -29,8 +29,5 @@ export function setScoringMode(values: PlayFormValues, scoringMode: ScoringMode)
 }
 
 export function toggleExpansion(values: PlayFormValues, expansionId: string): PlayFormValues {
-  const expansionIds = values.expansionIds.includes(expansionId)
-    ? values.expansionIds.filter((id) => id !== expansionId)
-    : [...values.expansionIds, expansionId];
-  return { ...values, expansionIds };
+  return { ...values, expansionIds: toggleItem(values.expansionIds, expansionId) };
 }

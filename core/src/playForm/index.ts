@@ -7,6 +7,7 @@ export * from './playedAt';
 export * from './recents';
 export * from './scoreCells';
 export * from './scoreSheet';
+export * from './teamAssignment';
 export * from './teams';
 export * from './timer';
 export * from './validation';

@@ -1,5 +1,6 @@
-import type { LibraryView, PlayFormValues } from '../library';
+import type { LibraryView, PlayDraft, PlayFormValues } from '../library';
 import type { Play } from '../model';
+import { createFirstPlayPredicate } from './firstPlay';
 import { selectGame } from './game';
 import { createParticipant } from './participants';
 import { type PlayerGroup, removeArchivedPlayers } from './recents';
@@ -53,6 +54,21 @@ function createRepeatValues(
       team,
     })),
   };
+}
+
+/** A first-time flag that equals the computed one stays computed, so that it follows a new date. */
+export function createEditDraft(view: LibraryView, play: Play): PlayDraft {
+  const values = convertPlayToValues(play);
+  const isFirstPlay = createFirstPlayPredicate(view, {
+    playId: play.id,
+    gameId: play.gameId,
+    playedAtMs: values.initialPlayedAtMs,
+  });
+  const participants = values.participants.map((participant) => {
+    const computed = { ...participant, firstPlay: null };
+    return isFirstPlay(computed) === participant.firstPlay ? computed : participant;
+  });
+  return { id: play.id, originalPlay: play, values: { ...values, participants } };
 }
 
 export function convertPlayToValues(play: Play): PlayFormValues {

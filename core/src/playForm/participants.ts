@@ -1,4 +1,4 @@
-import type { ParticipantValues, PlayFormValues } from '../library';
+import type { LibraryView, ParticipantValues, PlayFormValues } from '../library';
 import type { PlayerGroup } from './recents';
 import { updateAutomaticWinners } from './winners';
 
@@ -43,15 +43,29 @@ export function updateParticipant(
   return updateAutomaticWinners({ ...values, participants });
 }
 
-export function togglePlayer(
+/** Keeps the guests and the rows of `playerIds`, following merges, and adds a row for the others. */
+export function selectPlayers(
+  view: LibraryView,
   values: PlayFormValues,
-  playerId: string,
+  playerIds: readonly string[],
   createId: () => string,
 ): PlayFormValues {
-  const existing = values.participants.find((participant) => participant.playerId === playerId);
-  return existing
-    ? removeParticipant(values, existing.id)
-    : addParticipant(values, createId(), playerId);
+  const keptRows = values.participants.filter(
+    ({ playerId }) => playerId === null || playerIds.includes(view.getPlayer(playerId).id),
+  );
+  const keptIds = resolvePlayerIds(
+    view,
+    keptRows.map(({ playerId }) => playerId),
+  );
+  const addedRows = playerIds
+    .filter((playerId) => !keptIds.includes(playerId))
+    .map((playerId) => createParticipant(createId(), playerId));
+  return updateAutomaticWinners({ ...values, participants: [...keptRows, ...addedRows] });
+}
+
+/** The ids that the players of `group` have after merges, without the guests. */
+export function resolvePlayerIds(view: LibraryView, group: PlayerGroup): string[] {
+  return group.flatMap((playerId) => (playerId === null ? [] : view.getPlayer(playerId).id));
 }
 
 /** The row keeps its results; its first-time flag described the previous player, so it resets. */

@@ -1,5 +1,7 @@
+import { dequal } from 'dequal';
+
 import type { ParticipantValues, PlayFormValues } from '../library';
-import type { Game } from '../model';
+import { type Game, textSchema } from '../model';
 import { convertFromHundredths, convertToHundredths } from '../rules';
 import { readScore, updateAutomaticWinners } from './winners';
 
@@ -7,6 +9,13 @@ import { readScore, updateAutomaticWinners } from './winners';
 export function addScoreSheet(values: PlayFormValues, game: Game | undefined): PlayFormValues {
   const sheetLabels = game?.scoreSheetRows ?? [];
   return sheetLabels.length > 0 ? { ...values, sheetLabels } : addSheetRow(values);
+}
+
+/** `labels` as the game's `scoreSheetRows`, or null if they are invalid or the game has them. */
+export function getNewGameRows(game: Game, labels: readonly string[]): string[] | null {
+  const rows = labels.map((label) => label.trim());
+  const areValid = rows.every((row) => row !== '' && textSchema.safeParse(row).success);
+  return areValid && !dequal(rows, game.scoreSheetRows) ? rows : null;
 }
 
 export function addSheetRow(values: PlayFormValues): PlayFormValues {

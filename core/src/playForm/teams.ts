@@ -33,17 +33,6 @@ export function updateSide(
   return { ...values, participants };
 }
 
-/** After a participant joins a team: fills its blank scores, and extends its win to every member. */
-export function shareTeamResult(values: PlayFormValues, participantId: string): PlayFormValues {
-  const side = getSide(values, participantId);
-  const scoredMember = side.find(({ score }) => score !== '');
-  const isWinner = side.some((member) => member.isWinner);
-  return updateSide(values, participantId, (member) => {
-    const { score, sheetScores } = member.score === '' ? (scoredMember ?? member) : member;
-    return { score, sheetScores, isWinner };
-  });
-}
-
 export function haveEqualTeamResults(participants: ParticipantValues[]): boolean {
   return listSides({ participants, areTeamResultsShared: true }).every(([first, ...others]) =>
     others.every(({ score, isWinner }) => score === first?.score && isWinner === first.isWinner),

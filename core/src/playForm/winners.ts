@@ -1,4 +1,4 @@
-import type { PlayFormValues } from '../library';
+import type { ParticipantValues, PlayFormValues } from '../library';
 import { computeWinners, parseScore } from '../rules';
 import { listSides, type Side, updateSide } from './teams';
 
@@ -40,13 +40,29 @@ export function setFinishingOrder(
   return updateAutomaticWinners({ ...values, participants });
 }
 
-/** The best score wins, or first place where no score has a rank. Unchanged rows keep identity. */
+/** Whether no participant with the best score is a winner. A broken tie is no contradiction. */
+export function doWinnersContradictScores(values: PlayFormValues): boolean {
+  const bestScorers = listBestScorers(values);
+  return (
+    !values.resultIgnored && bestScorers.length > 0 && !bestScorers.some(({ isWinner }) => isWinner)
+  );
+}
+
+function listBestScorers({ participants, scoringMode }: PlayFormValues): ParticipantValues[] {
+  const scores = participants.map(({ score }) => readScore(score));
+  const bestScoreFlags = computeWinners(scores, scoringMode);
+  return participants.filter((_, index) => bestScoreFlags[index]);
+}
+
+/**
+ * The best score wins; first place decides a tie, or a play where no score has a rank.
+ * Unchanged rows keep their identity.
+ */
 function assignWinners(values: PlayFormValues): PlayFormValues {
-  const scores = values.participants.map(({ score }) => readScore(score));
-  const bestScoreFlags = computeWinners(scores, values.scoringMode);
-  const leaders = bestScoreFlags.includes(true)
-    ? values.participants.filter((_, index) => bestScoreFlags[index])
-    : values.participants.filter(({ place }) => Number(place) === 1);
+  const bestScorers = listBestScorers(values);
+  const candidates = bestScorers.length > 0 ? bestScorers : values.participants;
+  const firstPlaced = candidates.filter(({ place }) => Number(place) === 1);
+  const leaders = firstPlaced.length > 0 ? firstPlaced : bestScorers;
   const winners = listSides(values)
     .filter((side) => side.some((member) => leaders.includes(member)))
     .flat();

@@ -41,7 +41,7 @@ export interface Standing {
   position: number | null;
 }
 
-/** Participants in result order: by position, a winner heading a tie, then in seating order. */
+/** Participants in result order: by position, then winners first, then by index. */
 export function listStandings({ participants, scoringMode }: Play): Standing[] {
   const scores = participants.map(({ score }) => score);
   const ranks = computeRanks(scores, scoringMode);

@@ -15,6 +15,7 @@ import {
   saveGame,
   savePlay,
   savePlayer,
+  undoPlayDeletion,
 } from '../../src/library';
 import { buildExpansion, buildGame, buildPlay, buildPlayer, openTestLibrary } from '../support';
 
@@ -139,5 +140,15 @@ describe("a player's name", () => {
       savePlayer(transaction, { id: ana.id, archived: true }),
     );
     expect(createPlayerFormSchema(view, ben.id).parse({ ...ben, name: 'Ana' }).name).toBe('Ana');
+  });
+});
+
+describe('undoPlayDeletion', () => {
+  it('restores the deleted version, not one that an edit overwrote', async () => {
+    const { library } = await openTestLibrary(records);
+    await library.transact((transaction) => savePlay(transaction, { ...play, notes: 'Edited' }));
+    await library.transact((transaction) => deletePlay(transaction, play.id));
+    await library.transact((transaction) => undoPlayDeletion(transaction, play.id));
+    expect(library.getView().findPlay(play.id)?.notes).toBe('Edited');
   });
 });

@@ -11,6 +11,7 @@ import type { Play } from '../../src/model';
 import {
   commitPlayDraft,
   convertPlayToValues,
+  createEditDraft,
   removeParticipant,
   startTimer,
   storePlayDraft,
@@ -133,5 +134,31 @@ describe('the draft of an edit', () => {
     await library.transact((transaction) => storePlayDraft(transaction, draft));
     await library.transact((transaction) => deletePlay(transaction, play.id));
     expect(library.getState().drafts.size).toBe(0);
+  });
+});
+
+describe('moving a play to before the first one', () => {
+  const firstPlay = buildPlay('first', game, [{ playerId: ana.id, firstPlay: true }]);
+  const play = buildPlay('second', game, [{ playerId: ana.id }, { playerId: ben.id }], {
+    playedAt: '2024-06-01T12:00:00Z',
+  });
+
+  async function listFlagsAfterMove() {
+    const { library } = await openTestLibrary({ ...records, plays: [firstPlay, play] });
+    const draft = createEditDraft(library.getView(), play);
+    await library.transact((transaction) =>
+      commitPlayDraft(transaction, { ...draft, values: { ...draft.values, date: '2020-01-01' } }),
+    );
+    return listField(library.getView().findPlay(play.id), 'firstPlay') ?? [];
+  }
+
+  it('flags a player who now has no earlier play', async () => {
+    const [anaFlag] = await listFlagsAfterMove();
+    expect(anaFlag).toBe(true);
+  });
+
+  it('keeps a flag that was overridden', async () => {
+    const [, benFlag] = await listFlagsAfterMove();
+    expect(benFlag).toBe(false);
   });
 });

@@ -5,7 +5,7 @@ import type { PlayFormValues } from '../../src/library';
 import { COOP_RESULTS, type Play, SCORING_MODES } from '../../src/model';
 import {
   commitPlayDraft,
-  convertPlayToValues,
+  createEditDraft,
   updateParticipant,
   validatePlayDraft,
 } from '../../src/playForm';
@@ -68,7 +68,8 @@ const playArbitrary = fc
 
 async function editPlay(play: Play, editValues: (values: PlayFormValues) => PlayFormValues) {
   const { library } = await openTestLibrary({ ...records, plays: [play] });
-  const draft = { id: play.id, originalPlay: play, values: editValues(convertPlayToValues(play)) };
+  const initialDraft = createEditDraft(library.getView(), play);
+  const draft = { ...initialDraft, values: editValues(initialDraft.values) };
   expect(validatePlayDraft(library.getView(), draft, NOW_MS)).toEqual({});
   await library.transact((transaction) => commitPlayDraft(transaction, draft));
   return library.getState().plays.get(play.id);

@@ -1,14 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
 import {
+  assignTeams,
   convertPlayToValues,
+  doWinnersContradictScores,
+  listTeamChoices,
   markWinners,
   removeParticipant,
   setCellText,
   setFinishingOrder,
   setScoringMode,
   setWinner,
-  shareTeamResult,
 } from '../../src/playForm';
 import { buildPlay } from '../support';
 import {
@@ -79,6 +81,14 @@ describe('winners of a saved play', () => {
     expect(listField(typeScores(values, ['20']), 'isWinner')).toEqual([false, true]);
   });
 
+  it.each([
+    { scores: ['10', '5'], expected: true },
+    { scores: ['5', '5'], expected: false },
+    { scores: ['', ''], expected: false },
+  ])('contradict the scores $scores: $expected', ({ scores, expected }) => {
+    expect(doWinnersContradictScores(typeScores(values, scores))).toBe(expected);
+  });
+
   it('are recomputed once by Mark winners', () => {
     const marked = markWinners(values, { isNewPlay: false });
     expect(listField(typeScores(marked, ['1']), 'isWinner')).toEqual([true, false]);
@@ -102,11 +112,29 @@ describe('teams', () => {
   });
 
   it('give their result to a member who joins later', () => {
-    const joined = setTeams(typeScores(createValues(), ['12']), ['Red', 'Red']);
-    expect(getParticipant(shareTeamResult(joined, getParticipant(joined, 1).id), 1)).toMatchObject({
-      score: '12',
-      isWinner: true,
-    });
+    const joined = assignTeams(typeScores(createValues(), ['12']), ['Red', 'Red']);
+    expect(getParticipant(joined, 1)).toMatchObject({ score: '12', isWinner: true });
+  });
+
+  it('keep their scores when two members swap', () => {
+    const swapped = assignTeams(typeScores(values, ['12', '7']), ['Red', 'Red', 'Blue']);
+    expect(listField(swapped, 'score')).toEqual(['12', '12', '7']);
+  });
+
+  it('do not win when a member of the winning team joins', () => {
+    const redWon = setWinner(values, getParticipant(values, 0).id, true);
+    const moved = assignTeams(redWon, ['Red', 'Blue', 'Blue']);
+    expect(listField(moved, 'isWinner')).toEqual([true, false, false]);
+  });
+
+  it('keep the scores that were typed before they were formed', () => {
+    const formed = assignTeams(typeScores(createValues(), ['3', '2', '1']), ['Red', 'Red', 'Blue']);
+    expect(listField(formed, 'score')).toEqual(['3', '2', '1']);
+  });
+
+  it('are offered by their own names, then by unused default names', () => {
+    const { participants } = setTeams(createValues(), ['Red', 'team a']);
+    expect(listTeamChoices(participants, 3)).toEqual(['Red', 'team a', 'Team B']);
   });
 
   it('keep separate scores when sharing is off', () => {
@@ -132,6 +160,11 @@ describe('a finishing order', () => {
 
   it('numbers the places of those who were ordered', () => {
     expect(listField(ordered, 'place')).toEqual(['2', '', '1']);
+  });
+
+  it('breaks a tie for the best score', () => {
+    const tied = typeScores(setScoringMode(ordered, 'highest'), ['9', '1', '9']);
+    expect(listField(tied, 'isWinner')).toEqual([false, false, true]);
   });
 
   it('makes first place the winner', () => {

@@ -6,6 +6,7 @@ import {
   appendScoreCharacter,
   evaluateSum,
   findNextCell,
+  getNewGameRows,
   removeLastSheetRow,
   replaceSumWithResult,
 } from '../../src/playForm';
@@ -76,6 +77,17 @@ describe('a score sheet', () => {
       '',
     ]);
   });
+
+  it.each([
+    { labels: ['Birds', ' Eggs '], expected: ['Birds', 'Eggs'] },
+    { labels: ['Birds'], expected: null },
+    { labels: ['Birds', ''], expected: null },
+  ])(
+    'offers the rows $labels to a game with the row Birds as $expected',
+    ({ labels, expected }) => {
+      expect(getNewGameRows({ ...game, scoreSheetRows: ['Birds'] }, labels)).toEqual(expected);
+    },
+  );
 
   it('numbers rounds for a game that has no rows', () => {
     expect(addSheetRow(addScoreSheet(createValues(), game)).sheetLabels).toEqual([

@@ -8,6 +8,7 @@ import {
   listRecentGroups,
   listRecentLocations,
   selectGame,
+  selectPlayers,
   pickStartPlayer,
 } from '../../src/playForm';
 import { buildExpansion, buildGame, buildPlay, createTestId } from '../support';
@@ -136,6 +137,18 @@ describe('changing the players', () => {
       playerId: null,
       score: '3',
     });
+  });
+
+  it('keeps the row of a player who was merged into a selected one', () => {
+    const view = createView({ players: [{ ...ana, mergedInto: ben.id }, ben, cy] });
+    const values = typeScores(createValues({ playerIds: [ana.id] }), ['9']);
+    expect(listField(selectPlayers(view, values, [ben.id], createId), 'score')).toEqual(['9']);
+  });
+
+  it('to a selection keeps the guests', () => {
+    const values = createValues({ playerIds: [ana.id, null] });
+    const selected = selectPlayers(createView(), values, [ben.id], createId);
+    expect(listField(selected, 'playerId')).toEqual([null, ben.id]);
   });
 
   it('to a group drops only the rows without a score', () => {

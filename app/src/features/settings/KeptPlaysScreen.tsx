@@ -60,7 +60,10 @@ function KeptPlayRow({ keptPlay }: { keptPlay: KeptPlay }): ReactNode {
   const game = view.getGame(play.gameId);
   const results = play.participants.map((participant) => {
     const name = getParticipantName(view, participant);
-    return participant.score === null ? name : `${name} ${formatNumber(participant.score)}`;
+    const { score, isWinner } = participant;
+    return [name, score !== null && formatNumber(score), isWinner && '(won)']
+      .filter(Boolean)
+      .join(' ');
   });
 
   async function restorePlay(): Promise<void> {

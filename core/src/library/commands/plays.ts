@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 
 import { type Play, playSchema, stripPlayContent } from '../../model';
 import { applyScoringMode } from '../../rules';
-import { isKeptPlayExpired } from '../keptPlay';
+import { isKeptPlayExpired, listKeptPlays } from '../keptPlay';
 import { editUnit, getTimestamp, type Transaction } from '../transaction';
 
 /** What the user enters for a play. */
@@ -41,6 +41,14 @@ export function restoreKeptPlay(transaction: Transaction, keptPlayId: string): v
   if (!keptPlay) return;
   transaction.draft.keptPlays.delete(keptPlayId);
   editUnit(transaction, 'plays', keptPlay.play);
+}
+
+/** Restores the version that the latest deletion of `playId` removed. */
+export function undoPlayDeletion(transaction: Transaction, playId: string): void {
+  const keptPlay = listKeptPlays(transaction.state.keptPlays.values(), transaction.nowMs).find(
+    ({ play, reason }) => play.id === playId && reason === 'deleted',
+  );
+  if (keptPlay) restoreKeptPlay(transaction, keptPlay.id);
 }
 
 export function removeExpiredKeptPlays({ state, draft, nowMs }: Transaction): void {

@@ -1,10 +1,4 @@
-import {
-  deletePlay,
-  getKeptPlayId,
-  KEPT_PLAY_RETENTION_DAYS,
-  restoreKeptPlay,
-} from '@tracker/core/library';
-import type { Play } from '@tracker/core/model';
+import { deletePlay, KEPT_PLAY_RETENTION_DAYS, undoPlayDeletion } from '@tracker/core/library';
 import type { ReactNode } from 'react';
 
 import { useLeaveRecord } from '../../../navigation/hooks';
@@ -13,25 +7,25 @@ import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
 import { useSnackbar } from '../../../ui/overlays/Snackbar';
 
 interface DeletePlayDialogProps {
-  play: Play;
+  playId: string;
   onDismiss: () => void;
 }
 
 /** Deletes the play, leaves the screens that show it, and offers Undo. */
-export function DeletePlayDialog({ play, onDismiss }: DeletePlayDialogProps): ReactNode {
+export function DeletePlayDialog({ playId, onDismiss }: DeletePlayDialogProps): ReactNode {
   const leaveRecord = useLeaveRecord();
   const runCommand = useCommand();
   const showSnackbar = useSnackbar();
 
   async function confirmDeletion(): Promise<void> {
-    if (!(await runCommand((transaction) => deletePlay(transaction, play.id)))) {
+    if (!(await runCommand((transaction) => deletePlay(transaction, playId)))) {
       onDismiss();
       return;
     }
-    leaveRecord(play.id);
+    leaveRecord(playId);
     showSnackbar('Play deleted', {
       label: 'Undo',
-      onPress: () => runCommand((transaction) => restoreKeptPlay(transaction, getKeptPlayId(play))),
+      onPress: () => runCommand((transaction) => undoPlayDeletion(transaction, playId)),
     });
   }
 

@@ -70,7 +70,7 @@ function PlayDetail({
           </Card>
         </Section>
       )}
-      {isDeleting && <DeletePlayDialog play={play} onDismiss={() => setIsDeleting(false)} />}
+      {isDeleting && <DeletePlayDialog playId={playId} onDismiss={() => setIsDeleting(false)} />}
     </Screen>
   );
 }

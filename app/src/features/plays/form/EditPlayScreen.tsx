@@ -1,10 +1,10 @@
 import type { Library, PlayDraft } from '@tracker/core/library';
-import { convertPlayToValues } from '@tracker/core/playForm';
+import { createEditDraft } from '@tracker/core/playForm';
 import { type ReactNode, useState } from 'react';
 
 import { useStackNavigation } from '../../../navigation/hooks';
 import type { RouteProps } from '../../../navigation/screenDefinition';
-import { useLibrary } from '../../../state/library';
+import { useLibrary, useLibraryState } from '../../../state/library';
 import { NotFoundScreen } from '../../../ui/layout/NotFoundScreen';
 import { PlayForm } from './PlayForm';
 
@@ -13,8 +13,10 @@ export function EditPlayScreen({ route }: RouteProps<'EditPlay'>): ReactNode {
   const navigation = useStackNavigation();
   const library = useLibrary();
   const [draft] = useState(() => findOrCreateDraft(library, playId));
+  // False after Delete all data. A play deleted by sync stays stored, and Save restores it.
+  const isStored = useLibraryState(({ plays, drafts }) => plays.has(playId) || drafts.has(playId));
 
-  if (!draft) return <NotFoundScreen recordName="play" />;
+  if (!draft || !isStored) return <NotFoundScreen recordName="play" />;
   return (
     <PlayForm initialDraft={draft} onSaved={() => navigation.popTo('PlayDetail', { playId })} />
   );
@@ -23,6 +25,7 @@ export function EditPlayScreen({ route }: RouteProps<'EditPlay'>): ReactNode {
 function findOrCreateDraft(library: Library, playId: string): PlayDraft | undefined {
   const storedDraft = library.getState().drafts.get(playId);
   if (storedDraft) return storedDraft;
-  const play = library.getView().findPlay(playId);
-  return play && { id: playId, originalPlay: play, values: convertPlayToValues(play) };
+  const view = library.getView();
+  const play = view.findPlay(playId);
+  return play && createEditDraft(view, play);
 }

@@ -1,4 +1,4 @@
-import { hasScore, listTeamNames } from '@tracker/core/playForm';
+import { doWinnersContradictScores, hasScore, listTeamNames } from '@tracker/core/playForm';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +14,7 @@ import { ResultControls } from './participants/ResultControls';
 import { ScoreSheet } from './scores/ScoreSheet';
 import { useValuesContext } from './state/contexts';
 
-/** What most plays need comes first; `MoreDetails` folds the rest. */
+/** What most plays need comes first; `MoreDetails` collapses the rest. */
 export function PlayFields({ playId }: { playId: string }): ReactNode {
   const values = useValuesContext();
   const { participants, ...playValues } = values;
@@ -36,6 +36,7 @@ export function PlayFields({ playId }: { playId: string }): ReactNode {
               scoringMode={scoringMode}
               coopResult={values.coopResult}
               hasTeams={listTeamNames(participants).length > 0}
+              hasWinnerConflict={doWinnersContradictScores(values)}
               areTeamResultsShared={values.areTeamResultsShared}
             />
           </>
@@ -44,7 +45,7 @@ export function PlayFields({ playId }: { playId: string }): ReactNode {
         <AddParticipants gameId={gameId} group={participants.map(({ playerId }) => playerId)} />
       </View>
       {hasParticipants && sheetLabels.length > 0 && (
-        <ScoreSheet labels={sheetLabels} participants={participants} />
+        <ScoreSheet gameId={gameId} labels={sheetLabels} participants={participants} />
       )}
       <PlayedAtFields
         initialPlayedAtMs={values.initialPlayedAtMs}

@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useEffect, useEffectEvent, useMemo } from 
 
 import { useStackNavigation } from '../../../navigation/hooks';
 import { useBlockTouches } from '../../../ui/overlays/TouchBlocker';
+import { StaleDraftScreen } from './drafts/StaleDraftScreen';
 import { PlayFormLayout } from './PlayFormLayout';
 import {
   PlayFormContext,
@@ -53,7 +54,7 @@ export function PlayForm({
   const savePlay = useCallback(() => formRef.current.savePlay(), [formRef]);
   const discardDraft = useCallback(() => formRef.current.discardDraft(), [formRef]);
 
-  // Leaving waits for the render that lifts `UnstoredDraftGuard`.
+  // Leaving waits for the render that deactivates `UnstoredDraftGuard`.
   const leaveScreen = useEffectEvent(() => {
     blockTouches();
     if (status === 'saved') onSaved();
@@ -63,6 +64,7 @@ export function PlayForm({
     if (status !== 'editing') leaveScreen();
   }, [status]);
 
+  if (form.isStale) return <StaleDraftScreen />;
   return (
     <PlayFormContext value={context}>
       <ScoreFocusContext value={scoreFocus}>

@@ -64,9 +64,7 @@ export const PlayFormLayout = memo(function PlayFormLayout({
         <UnstoredDraftGuard isActive={isDraftUnstored} />
         {hasChanges && <DiscardDraftButton onConfirm={onDiscard} />}
       </View>
-      {isDeleting && originalPlay && (
-        <DeletePlayDialog play={originalPlay} onDismiss={() => setIsDeleting(false)} />
-      )}
+      {isDeleting && <DeletePlayDialog playId={id} onDismiss={() => setIsDeleting(false)} />}
     </Screen>
   );
 });

@@ -1,6 +1,7 @@
 import { toggleExpansion } from '@tracker/core/playForm';
 import { type ReactNode, useState } from 'react';
 
+import { useOpenScreen } from '../../../../navigation/hooks';
 import { useLibraryView } from '../../../../state/library';
 import { Chip, ChipRow } from '../../../../ui/controls/Chip';
 import { Field } from '../../../../ui/fields/Field';
@@ -14,6 +15,7 @@ interface ExpansionsFieldProps {
 
 export function ExpansionsField({ gameId, expansionIds }: ExpansionsFieldProps): ReactNode {
   const view = useLibraryView();
+  const openScreen = useOpenScreen();
   const { errors, updateValues } = usePlayFormContext();
   // A deleted expansion that the play used stays listed, also after it is unchecked.
   const [initialIds] = useState(expansionIds);
@@ -21,7 +23,6 @@ export function ExpansionsField({ gameId, expansionIds }: ExpansionsFieldProps):
     ...view.getGameExpansions(gameId),
     ...view.getPlayExpansions({ expansionIds: initialIds }),
   ]);
-  if (expansions.size === 0) return null;
 
   return (
     <ErrorTarget fieldNames={['expansionIds']}>
@@ -36,6 +37,11 @@ export function ExpansionsField({ gameId, expansionIds }: ExpansionsFieldProps):
               onPress={() => updateValues((values) => toggleExpansion(values, id))}
             />
           ))}
+          <Chip
+            icon="plus"
+            label="Add expansion"
+            onPress={() => openScreen('AddExpansion', { gameId })}
+          />
         </ChipRow>
       </Field>
     </ErrorTarget>

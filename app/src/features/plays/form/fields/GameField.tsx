@@ -1,12 +1,13 @@
 import { type PlayFormValues, saveGame } from '@tracker/core/library';
-import type { Game } from '@tracker/core/model';
-import { selectGame } from '@tracker/core/playForm';
+import type { Game, ScoringMode } from '@tracker/core/model';
+import { selectGame, setScoringMode } from '@tracker/core/playForm';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLibraryView } from '../../../../state/library';
 import { useCommand } from '../../../../state/useCommand';
 import { Chip } from '../../../../ui/controls/Chip';
+import { ChoiceChips } from '../../../../ui/controls/ChoiceChips';
 import { FieldError } from '../../../../ui/fields/Field';
 import { formatCount, joinDetails } from '../../../../ui/format';
 import { Icon } from '../../../../ui/Icon';
@@ -30,6 +31,7 @@ export const GameField = memo(function GameField({
   const view = useLibraryView();
   const { isNewPlay, errors, updateValues, closeKeypad } = usePlayFormContext();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [createdGameId, setCreatedGameId] = useState<string>();
   const game = gameId === null ? undefined : view.getGame(gameId);
   const description = joinDetails(
     SCORING_MODE_LABELS[scoringMode],
@@ -60,13 +62,38 @@ export const GameField = memo(function GameField({
         />
       </Card>
       <FieldError message={errors.gameId} />
+      {gameId === createdGameId && <DefaultScoringMode gameId={gameId} value={scoringMode} />}
       {game ? <OwnershipPrompt game={game} /> : <RecentGames onSelect={changeGame} />}
       {isPickerOpen && (
-        <PlayGamePicker onSelect={changeGame} onDismiss={() => setIsPickerOpen(false)} />
+        <PlayGamePicker
+          onCreate={setCreatedGameId}
+          onSelect={changeGame}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
       )}
     </ErrorTarget>
   );
 });
+
+/** A game created in the picker has only a name, so the choice here also becomes its default. */
+function DefaultScoringMode({ gameId, value }: { gameId: string; value: ScoringMode }): ReactNode {
+  const { updateValues } = usePlayFormContext();
+  const runCommand = useCommand();
+
+  async function changeMode(scoringMode: ScoringMode): Promise<void> {
+    updateValues((values) => setScoringMode(values, scoringMode));
+    await runCommand((transaction) => saveGame(transaction, { id: gameId, scoringMode }));
+  }
+
+  return (
+    <ChoiceChips
+      label="Default scoring mode"
+      options={SCORING_MODE_LABELS}
+      value={value}
+      onChange={changeMode}
+    />
+  );
+}
 
 /** Shown for a game that was created in the picker, until it has a play. */
 function OwnershipPrompt({ game }: { game: Game }): ReactNode {

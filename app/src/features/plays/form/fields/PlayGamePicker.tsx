@@ -12,12 +12,14 @@ import { GamePicker } from '../../../../ui/records/pickers';
 import { CreateRecordRow } from './CreateRecordRow';
 
 interface PlayGamePickerProps {
+  /** Called before `onSelect` for a game that was created here. */
+  onCreate: (gameId: string) => void;
   onSelect: (game: Game) => void;
   onDismiss: () => void;
 }
 
 /** Lists the recent games first, and creates a game that is not in the collection. */
-export function PlayGamePicker({ onSelect, onDismiss }: PlayGamePickerProps): ReactNode {
+export function PlayGamePicker({ onCreate, onSelect, onDismiss }: PlayGamePickerProps): ReactNode {
   const library = useLibrary();
   const games = useLibraryView().derive(listGameChoices);
   const { createId } = useServices();
@@ -28,7 +30,9 @@ export function PlayGamePicker({ onSelect, onDismiss }: PlayGamePickerProps): Re
     const isSaved = await runCommand((transaction) =>
       saveGame(transaction, { id, name, status: 'not_owned', scoringMode: 'highest' }),
     );
-    if (isSaved) onSelect(library.getView().getGame(id));
+    if (!isSaved) return;
+    onCreate(id);
+    onSelect(library.getView().getGame(id));
   }
 
   function renderCreateRow(query: string): ReactNode {

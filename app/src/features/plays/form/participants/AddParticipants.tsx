@@ -1,11 +1,12 @@
-import type { Game } from '@tracker/core/model';
+import { type Game, toggleItem } from '@tracker/core/model';
 import {
   addParticipant,
   applyPlayerGroup,
   getGroupKey,
   listRecentGroups,
   type PlayerGroup,
-  togglePlayer,
+  resolvePlayerIds,
+  selectPlayers,
 } from '@tracker/core/playForm';
 import { isWithinPlayerRange } from '@tracker/core/rules';
 import { memo, type ReactNode, useState } from 'react';
@@ -22,6 +23,9 @@ import { getParticipantName } from '../../participantName';
 import { ErrorTarget } from '../fields/ErrorTarget';
 import { usePlayFormContext } from '../state/contexts';
 import { PlayPlayerPicker } from './PlayPlayerPicker';
+import { TeamsChip } from './Teams';
+
+const MIN_TEAM_PLAY_SIZE = 3;
 
 interface AddParticipantsProps {
   gameId: string | null;
@@ -54,6 +58,7 @@ export const AddParticipants = memo(function AddParticipants({
             label="Add guest"
             onPress={() => updateValues((values) => addParticipant(values, createId(), null))}
           />
+          {group.length >= MIN_TEAM_PLAY_SIZE && <TeamsChip />}
         </ChipRow>
         {isNewPlay && <RecentGroups currentGroup={group} />}
       </View>
@@ -61,20 +66,40 @@ export const AddParticipants = memo(function AddParticipants({
       {game && group.length > 0 && !isWithinPlayerRange(game, group.length) && (
         <Notice tone="warning" message={describePlayerLimit(game, group.length)} />
       )}
-      {isPickerOpen && (
-        <PlayPlayerPicker
-          title="Who played?"
-          checkedIds={group.filter((playerId) => playerId !== null)}
-          onSelect={(id) => updateValues((values) => togglePlayer(values, id, createId))}
-          onDismiss={() => setIsPickerOpen(false)}
-        />
-      )}
+      {isPickerOpen && <PlayersDialog group={group} onDismiss={() => setIsPickerOpen(false)} />}
     </ErrorTarget>
   );
 }, arePropsEqual);
 
 function arePropsEqual(previous: AddParticipantsProps, next: AddParticipantsProps): boolean {
   return previous.gameId === next.gameId && getGroupKey(previous.group) === getGroupKey(next.group);
+}
+
+interface PlayersDialogProps {
+  group: PlayerGroup;
+  onDismiss: () => void;
+}
+
+/** Applies the selection on closing, so a player who is unchecked and checked again keeps their row. */
+function PlayersDialog({ group, onDismiss }: PlayersDialogProps): ReactNode {
+  const view = useLibraryView();
+  const { createId } = useServices();
+  const { updateValues } = usePlayFormContext();
+  const [checkedIds, setCheckedIds] = useState(() => resolvePlayerIds(view, group));
+
+  function applySelection(): void {
+    updateValues((values) => selectPlayers(view, values, checkedIds, createId));
+    onDismiss();
+  }
+
+  return (
+    <PlayPlayerPicker
+      title="Who played?"
+      checkedIds={checkedIds}
+      onSelect={(playerId) => setCheckedIds((current) => toggleItem(current, playerId))}
+      onDismiss={applySelection}
+    />
+  );
 }
 
 function RecentGroups({ currentGroup }: { currentGroup: PlayerGroup }): ReactNode {
@@ -87,7 +112,7 @@ function RecentGroups({ currentGroup }: { currentGroup: PlayerGroup }): ReactNod
   if (groups.length === 0) return null;
 
   return (
-    // Once a group is seated the others are unlikely, and take one line.
+    // Once a group is selected the others are unlikely, and take one line.
     <ChipRow role="group" aria-label="Recent groups" isScrollable={currentGroup.length > 1}>
       {groups.map((group) => (
         <Chip

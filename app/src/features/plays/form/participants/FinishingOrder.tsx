@@ -1,4 +1,5 @@
 import type { PlayFormValues } from '@tracker/core/library';
+import { toggleItem } from '@tracker/core/model';
 import { listSides, setFinishingOrder, type Side } from '@tracker/core/playForm';
 import { type ReactNode, useState } from 'react';
 
@@ -32,12 +33,6 @@ function FinishingOrderDialog({ values, onDismiss }: FinishingOrderDialogProps):
   const [sides] = useState(() => listSides(values));
   const [orderedSides, setOrderedSides] = useState<Side[]>([]);
 
-  function toggleSide(side: Side): void {
-    setOrderedSides((current) =>
-      current.includes(side) ? current.filter((other) => other !== side) : [...current, side],
-    );
-  }
-
   function confirmOrder(): void {
     updateValues((current) => setFinishingOrder(current, orderedSides));
     onDismiss();
@@ -62,7 +57,7 @@ function FinishingOrderDialog({ values, onDismiss }: FinishingOrderDialogProps):
               title={names.join(', ')}
               isChecked={place > 0}
               trailing={place > 0 && <Text variant="titleLarge">{place}</Text>}
-              onPress={() => toggleSide(side)}
+              onPress={() => setOrderedSides((current) => toggleItem(current, side))}
             />
           );
         })}

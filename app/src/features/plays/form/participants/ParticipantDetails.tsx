@@ -1,26 +1,19 @@
 import type { ParticipantValues } from '@tracker/core/library';
 import {
+  assignTeams,
   getParticipantFieldName,
   removeParticipant,
   setStartPlayer,
-  shareTeamResult,
   updateParticipant,
 } from '@tracker/core/playForm';
-import { getNameKey } from '@tracker/core/rules';
-import { createContext, type ReactNode, use } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../../ui/controls/Button';
-import { Chip, ChipRow } from '../../../../ui/controls/Chip';
 import { SwitchRow } from '../../../../ui/controls/SwitchRow';
 import { spacing } from '../../../../ui/theme';
 import { FormTextField } from '../fields/FormTextField';
 import { usePlayFormContext } from '../state/contexts';
-
-const DEFAULT_TEAM_NAMES = ['Team A', 'Team B'];
-
-/** The play's team names. A context, so that they do not invalidate the memoized rows. */
-export const TeamNamesContext = createContext<readonly string[]>([]);
 
 interface ParticipantDetailsProps {
   participant: ParticipantValues;
@@ -90,45 +83,39 @@ export function ParticipantDetails({
 
 function TeamField({ participant: { id, team } }: { participant: ParticipantValues }): ReactNode {
   const { updateValues } = usePlayFormContext();
-  const teamNames = [...new Set([...use(TeamNamesContext), ...DEFAULT_TEAM_NAMES])].sort();
+  const [teamBeforeTyping, setTeamBeforeTyping] = useState<string | null>(null);
 
-  function joinTeam(teamName: string): void {
+  function changeText(text: string): void {
+    setTeamBeforeTyping(teamBeforeTyping ?? team);
+    updateValues((values) => updateParticipant(values, id, { team: text }));
+  }
+
+  // Results move on blur, because a half-typed name can be that of another team.
+  function commitTeam(): void {
+    if (teamBeforeTyping === null) return;
+    setTeamBeforeTyping(null);
     updateValues((values) =>
-      shareTeamResult(updateParticipant(values, id, { team: teamName }), id),
+      assignTeams(
+        updateParticipant(values, id, { team: teamBeforeTyping }),
+        values.participants.map((participant) => participant.team),
+      ),
     );
   }
 
   return (
-    <View>
-      <FormTextField
-        fieldName={getParticipantFieldName(id, 'team')}
-        label="Team"
-        value={team}
-        onChange={(text) => updateValues((values) => updateParticipant(values, id, { team: text }))}
-        // Not on each change: a half-typed name can be that of another team.
-        onBlur={() => updateValues((values) => shareTeamResult(values, id))}
-      />
-      <ChipRow>
-        {teamNames.map((teamName) => {
-          const isSelected = getNameKey(teamName) === getNameKey(team);
-          return (
-            <Chip
-              key={teamName}
-              role="checkbox"
-              label={teamName}
-              isSelected={isSelected}
-              onPress={() => joinTeam(isSelected ? '' : teamName)}
-            />
-          );
-        })}
-      </ChipRow>
-    </View>
+    <FormTextField
+      fieldName={getParticipantFieldName(id, 'team')}
+      label="Team"
+      value={team}
+      onChange={changeText}
+      onBlur={commitTeam}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   details: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  pair: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.xs },
+  pair: { flexDirection: 'row', gap: spacing.md, marginVertical: spacing.sm },
   role: { flex: 2 },
   place: { flex: 1 },
 });

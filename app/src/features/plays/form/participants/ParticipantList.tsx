@@ -1,17 +1,11 @@
 import type { PlayFormValues } from '@tracker/core/library';
-import {
-  createFirstPlayPredicate,
-  getPlayedAtMs,
-  hasScore,
-  listTeamNames,
-} from '@tracker/core/playForm';
+import { createFirstPlayPredicate, getPlayedAtMs, hasScore } from '@tracker/core/playForm';
 import { type ReactNode, useMemo } from 'react';
 
 import { useLibraryView } from '../../../../state/library';
 import { Card } from '../../../../ui/layout/Card';
 import { useScoreFocusContext } from '../state/contexts';
 import { getDistinctName } from './distinctName';
-import { TeamNamesContext } from './ParticipantDetails';
 import { ParticipantRow } from './ParticipantRow';
 
 interface ParticipantListProps {
@@ -33,20 +27,18 @@ export function ParticipantList({ playId, values }: ParticipantListProps): React
     scoringMode !== 'none' || activeCell !== null || participants.some(hasScore);
 
   return (
-    <TeamNamesContext value={listTeamNames(participants)}>
-      <Card>
-        {participants.map((participant, index) => (
-          <ParticipantRow
-            key={participant.id}
-            participant={participant}
-            name={getDistinctName(view, participant, participants)}
-            isFirstPlay={isFirstPlay(participant)}
-            hasDivider={index > 0}
-            hasScoreInput={hasScoreInput}
-            hasWinnerToggle={scoringMode !== 'coop'}
-          />
-        ))}
-      </Card>
-    </TeamNamesContext>
+    <Card>
+      {participants.map((participant, index) => (
+        <ParticipantRow
+          key={participant.id}
+          participant={participant}
+          name={getDistinctName(view, participant, participants)}
+          isFirstPlay={isFirstPlay(participant)}
+          hasDivider={index > 0}
+          hasScoreInput={hasScoreInput}
+          hasWinnerToggle={scoringMode !== 'coop'}
+        />
+      ))}
+    </Card>
   );
 }

@@ -117,7 +117,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingVertical: spacing.xs,
+    // Four rows and Mark winners fit above the keypad on a 640-point screen.
+    paddingVertical: spacing.xs / 2,
     paddingLeft: spacing.md,
   },
   iconTarget: {

@@ -1,15 +1,18 @@
 import { isPlayerNameTaken, savePlayer } from '@tracker/core/library';
 import { getDefaultPlayerColor, playerNameSchema } from '@tracker/core/model';
 import { listPlayerChoices } from '@tracker/core/playForm';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useLibraryView } from '../../../../state/library';
 import { useServices } from '../../../../state/services';
 import { useCommand } from '../../../../state/useCommand';
+import { SwitchRow } from '../../../../ui/controls/SwitchRow';
 import { GUEST_NAME } from '../../../../ui/labels';
 import { ListRow } from '../../../../ui/layout/ListRow';
 import { PlayerPicker } from '../../../../ui/records/pickers';
 import { PlayerAvatar } from '../../../../ui/records/PlayerAvatar';
+import { spacing } from '../../../../ui/theme';
 import { CreateRecordRow } from '../fields/CreateRecordRow';
 
 interface PlayPlayerPickerProps {
@@ -31,10 +34,12 @@ export function PlayPlayerPicker({
   const players = view.derive(listPlayerChoices);
   const { createId } = useServices();
   const runCommand = useCommand();
+  const [isMe, setIsMe] = useState(view.players.size === 0);
 
   async function createPlayer(name: string, onCreated: () => void): Promise<void> {
-    const player = { id: createId(), name, color: getDefaultPlayerColor(view.players.size) };
+    const player = { id: createId(), name, isMe, color: getDefaultPlayerColor(view.players.size) };
     if (!(await runCommand((transaction) => savePlayer(transaction, player)))) return;
+    setIsMe(false);
     onCreated();
     onSelect(player.id);
   }
@@ -43,12 +48,19 @@ export function PlayPlayerPicker({
     const name = query.trim();
     if (name !== '') {
       return isPlayerNameTaken(view, name) ? null : (
-        <CreateRecordRow
-          name={name}
-          nameSchema={playerNameSchema}
-          description="New player"
-          onCreate={() => createPlayer(name, clearQuery)}
-        />
+        <>
+          <CreateRecordRow
+            name={name}
+            nameSchema={playerNameSchema}
+            description="New player"
+            onCreate={() => createPlayer(name, clearQuery)}
+          />
+          {!view.me && (
+            <View style={styles.meSwitch}>
+              <SwitchRow label="This is me" value={isMe} onChange={setIsMe} />
+            </View>
+          )}
+        </>
       );
     }
     if (onSelectGuest) {
@@ -56,7 +68,9 @@ export function PlayPlayerPicker({
       return <ListRow title={GUEST_NAME} leading={avatar} onPress={onSelectGuest} />;
     }
     if (players.length > 0) return null;
-    return <ListRow title="No players yet" description="Type a name to add one." />;
+    return (
+      <ListRow title="No players yet" description="Type a name to add one, starting with yours." />
+    );
   }
 
   return (
@@ -69,3 +83,5 @@ export function PlayPlayerPicker({
     />
   );
 }
+
+const styles = StyleSheet.create({ meSwitch: { paddingHorizontal: spacing.lg } });

@@ -22,7 +22,7 @@ interface PlayerButtonProps {
   isFirstPlay: boolean;
 }
 
-/** A row's player, above a summary of the folded details. Pressing it changes the player. */
+/** A row's player, above a summary of the collapsed details. Pressing it changes the player. */
 export function PlayerButton({ participant, name, isFirstPlay }: PlayerButtonProps): ReactNode {
   const view = useLibraryView();
   const { fontScale } = useWindowDimensions();

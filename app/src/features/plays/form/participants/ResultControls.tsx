@@ -9,6 +9,7 @@ import { Button } from '../../../../ui/controls/Button';
 import { ChoiceChips } from '../../../../ui/controls/ChoiceChips';
 import { SwitchRow } from '../../../../ui/controls/SwitchRow';
 import { Field } from '../../../../ui/fields/Field';
+import { Notice } from '../../../../ui/layout/Notice';
 import { spacing } from '../../../../ui/theme';
 import { ErrorTarget } from '../fields/ErrorTarget';
 import { usePlayFormContext } from '../state/contexts';
@@ -18,7 +19,7 @@ const COOP_RESULT_OPTIONS: Record<CoopResult, string> = { win: 'Win', loss: 'Los
 type ResultControlsProps = Pick<
   PlayFormValues,
   'scoringMode' | 'coopResult' | 'areTeamResultsShared'
-> & { hasTeams: boolean };
+> & { hasTeams: boolean; hasWinnerConflict: boolean };
 
 export const ResultControls = memo(function ResultControls(props: ResultControlsProps): ReactNode {
   const { isNewPlay, errors, updateValues } = usePlayFormContext();
@@ -29,6 +30,12 @@ export const ResultControls = memo(function ResultControls(props: ResultControls
           icon="crown"
           label="Mark winners from scores"
           onPress={() => updateValues((values) => markWinners(values, { isNewPlay }))}
+        />
+      )}
+      {props.hasWinnerConflict && (
+        <Notice
+          tone="warning"
+          message="The best score isn't marked as a win. You can still save."
         />
       )}
       {props.scoringMode === 'coop' && (

@@ -21,12 +21,13 @@ const LABEL_WIDTH = 84;
 const CELL_WIDTH = 52;
 
 interface ScoreSheetProps {
+  gameId: string | null;
   labels: readonly string[];
   participants: readonly ParticipantValues[];
 }
 
 /** A grid of rows by participants, whose column totals become the scores. */
-export function ScoreSheet({ labels, participants }: ScoreSheetProps): ReactNode {
+export function ScoreSheet({ gameId, labels, participants }: ScoreSheetProps): ReactNode {
   const view = useLibraryView();
   const { errors } = usePlayFormContext();
   const columns = participants.map((participant) => ({
@@ -72,6 +73,7 @@ export function ScoreSheet({ labels, participants }: ScoreSheetProps): ReactNode
         </Card>
       </Field>
       <SheetRowControls
+        gameId={gameId}
         labels={labels}
         hasLastRowScores={participants.some(({ sheetScores }) => sheetScores[labels.length - 1])}
       />

@@ -1,17 +1,23 @@
+import { saveGame } from '@tracker/core/library';
 import { MAX_SCORE_SHEET_ROWS } from '@tracker/core/model';
-import { addSheetRow, removeLastSheetRow } from '@tracker/core/playForm';
+import { addSheetRow, getNewGameRows, removeLastSheetRow } from '@tracker/core/playForm';
 import { memo, type ReactNode, useState } from 'react';
 
+import { useLibraryView } from '../../../../state/library';
+import { useCommand } from '../../../../state/useCommand';
 import { Chip, ChipRow } from '../../../../ui/controls/Chip';
 import { ConfirmDialog } from '../../../../ui/overlays/ConfirmDialog';
+import { useSnackbar } from '../../../../ui/overlays/Snackbar';
 import { usePlayFormContext } from '../state/contexts';
 
 interface SheetRowControlsProps {
+  gameId: string | null;
   labels: readonly string[];
   hasLastRowScores: boolean;
 }
 
 export const SheetRowControls = memo(function SheetRowControls({
+  gameId,
   labels,
   hasLastRowScores,
 }: SheetRowControlsProps): ReactNode {
@@ -33,6 +39,7 @@ export const SheetRowControls = memo(function SheetRowControls({
         label="Remove last row"
         onPress={hasLastRowScores ? () => setIsConfirming(true) : removeLastRow}
       />
+      {gameId !== null && <KeepRowsChip gameId={gameId} labels={labels} />}
       {isConfirming && (
         <ConfirmDialog
           title="Remove the last row?"
@@ -46,3 +53,26 @@ export const SheetRowControls = memo(function SheetRowControls({
     </ChipRow>
   );
 });
+
+function KeepRowsChip({
+  gameId,
+  labels,
+}: {
+  gameId: string;
+  labels: readonly string[];
+}): ReactNode {
+  const game = useLibraryView().findGame(gameId);
+  const runCommand = useCommand();
+  const showSnackbar = useSnackbar();
+  const scoreSheetRows = game && getNewGameRows(game, labels);
+  if (!game || !scoreSheetRows) return null;
+  const { id, name } = game;
+
+  async function saveRows(): Promise<void> {
+    const isSaved = await runCommand((transaction) =>
+      saveGame(transaction, { id, scoreSheetRows }),
+    );
+    if (isSaved) showSnackbar(`New plays of ${name} will have these rows`);
+  }
+  return <Chip icon="table" label="Keep rows for this game" onPress={saveRows} />;
+}

@@ -9,6 +9,8 @@ import { useLatestRef } from './useLatestRef';
 interface DraftStorage {
   /** Whether the latest write of the draft failed, so that only the form holds it. */
   hasWriteFailed: boolean;
+  /** Whether another screen changed or removed the stored draft. This form then writes no more. */
+  isStale: boolean;
   /** Runs a command that removes the draft. If it succeeds, the draft is never written again. */
   closeDraft: RunCommand;
 }
@@ -18,14 +20,29 @@ export function useDraftStorage(draft: PlayDraft, hasChanges: boolean): DraftSto
   const library = useLibrary();
   const runCommand = useCommand();
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  const [isStale, setIsStale] = useState(false);
   const latestRef = useLatestRef({ draft, hasChanges });
   const isClosedRef = useRef(false);
+  const writtenDraftRef = useRef<PlayDraft | undefined>(draft);
+
+  useEffect(
+    () =>
+      library.subscribe(({ previousState, state }) => {
+        const storedDraft = state.drafts.get(draft.id);
+        const isChanged = storedDraft !== previousState.drafts.get(draft.id);
+        if (!isChanged || storedDraft === writtenDraftRef.current || isClosedRef.current) return;
+        isClosedRef.current = true;
+        setIsStale(true);
+      }),
+    [library, draft.id],
+  );
 
   useEffect(() => {
     // Of several queued transactions, the first writes the latest values and the others nothing.
     function writeLatestDraft(transaction: Transaction): void {
       if (isClosedRef.current) return;
       const latest = latestRef.current;
+      writtenDraftRef.current = latest.hasChanges ? latest.draft : undefined;
       if (latest.hasChanges) storePlayDraft(transaction, latest.draft);
       else discardPlayDraft(transaction, latest.draft.id);
     }
@@ -41,5 +58,5 @@ export function useDraftStorage(draft: PlayDraft, hasChanges: boolean): DraftSto
     isClosedRef.current = isWritten;
     return isWritten;
   };
-  return { hasWriteFailed, closeDraft };
+  return { hasWriteFailed, isStale, closeDraft };
 }

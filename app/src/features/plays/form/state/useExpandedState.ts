@@ -10,7 +10,7 @@ interface ExpandedState {
   containerRef: RefObject<View | null>;
 }
 
-/** The state of a folded part of the form. An error at one of `fieldNames` expands it. */
+/** The state of a collapsible part of the form. An error at one of `fieldNames` expands it. */
 export function useExpandedState(fieldNames: readonly string[]): ExpandedState {
   const { errors, closeKeypad, scrollIntoView } = usePlayFormContext();
   const containerRef = useRef<View>(null);

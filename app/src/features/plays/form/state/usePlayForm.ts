@@ -25,6 +25,7 @@ interface PlayFormState {
   isResumed: boolean;
   hasChanges: boolean;
   hasDraftWriteFailed: boolean;
+  isStale: boolean;
   updateValues: UpdateValues;
   savePlay: () => Promise<void>;
   discardDraft: () => Promise<void>;
@@ -46,7 +47,7 @@ export function usePlayForm(initialDraft: PlayDraft): PlayFormState {
   });
   const draft = useMemo(() => ({ ...initialDraft, values }), [initialDraft, values]);
   const hasChanges = isResumed || dirty;
-  const { hasWriteFailed, closeDraft } = useDraftStorage(draft, hasChanges);
+  const { hasWriteFailed, isStale, closeDraft } = useDraftStorage(draft, hasChanges);
 
   async function commitValues(values: PlayFormValues): Promise<void> {
     const isSaved = await closeDraft((transaction) =>
@@ -80,6 +81,7 @@ export function usePlayForm(initialDraft: PlayDraft): PlayFormState {
     isResumed,
     hasChanges,
     hasDraftWriteFailed: hasWriteFailed,
+    isStale,
     updateValues,
     savePlay,
     discardDraft,
