@@ -103,7 +103,7 @@ test('acceptance check 11: validation', async ({ form, page }) => {
   await expect(form.getHeading('Log play')).toBeVisible();
 });
 
-test('an error in the folded details unfolds them and scrolls into view', async ({
+test('an error in the collapsed details expands them and scrolls into view', async ({
   form,
   page,
 }) => {
@@ -143,7 +143,7 @@ test("a player count outside the game's range warns, and still saves", async ({ 
   await form.expectStandings(['Guest']);
 });
 
-test('the folded details are saved with the play', async ({ form, page }) => {
+test('the collapsed details are saved with the play', async ({ form, page }) => {
   await form.open(PLAY_AGAIN_PATH, {
     ...records,
     expansions: [buildExpansion('Docks', riverTrade)],

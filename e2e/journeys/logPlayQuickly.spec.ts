@@ -29,6 +29,7 @@ test('a repeat four-player play takes five taps besides the digits', async ({ fo
   await form.tapKeys('64.5');
   for (const { name } of records.players)
     await expect(form.getScore(name)).toBeInViewport({ ratio: 1 });
+  await expect(form.getButton('Mark winners from scores')).toBeInViewport({ ratio: 1 });
   await counter.tap(form.getButton('Save'));
 
   await form.expectStandings([

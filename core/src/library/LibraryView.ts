@@ -37,7 +37,10 @@ export class LibraryView {
 
   /** Equals `create(stored)`, but reuses the plays that are not in `changedPlayIds`. */
   update(stored: UnitMaps, changedPlayIds: ReadonlySet<string>): LibraryView {
-    if (!dequal(computeMergeRedirects(stored), this.redirects)) return LibraryView.create(stored);
+    const hasSameRedirects =
+      (stored.games === this.stored.games && stored.players === this.stored.players) ||
+      dequal(computeMergeRedirects(stored), this.redirects);
+    if (!hasSameRedirects) return LibraryView.create(stored);
     if (changedPlayIds.size === 0) {
       return new LibraryView(stored, this.redirects, this.plays, this.retainedValues);
     }

@@ -11,7 +11,7 @@ interface CreateRecordRowProps {
   onCreate: () => Promise<void>;
 }
 
-/** Heads a picker's list, offering to create a record from the text that was searched for. */
+/** A picker's header row, which creates a record from the search query. */
 export function CreateRecordRow({
   name,
   nameSchema,
