@@ -12,7 +12,7 @@ export function StaleDraftScreen(): ReactNode {
     <Screen title="Play">
       <EmptyState
         title="This form has closed"
-        message="Its play was continued, saved or removed on another screen."
+        message="Its draft was continued, saved or discarded on another screen."
       >
         <Button mode="outlined" label="Go back" onPress={() => navigation.goBack()} />
       </EmptyState>
