@@ -60,7 +60,10 @@ export function PickerDialog<Item extends { id: string; name: string }>({
             leading={renderLeading?.(item)}
             isChecked={checkedIds?.includes(item.id)}
             trailing={checkedIds?.includes(item.id) && <Icon name="check" />}
-            onPress={() => onSelect(item)}
+            onPress={() => {
+              setQuery('');
+              onSelect(item);
+            }}
           />
         )}
         ListEmptyComponent={
