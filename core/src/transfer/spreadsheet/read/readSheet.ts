@@ -18,8 +18,8 @@ import {
 import { needsWinnerRule } from '../questions';
 import { createRowGrouper, type PlayRows } from './playRows';
 import { readPlay } from './readPlay';
-import { arrangeSeats } from './seats';
 import { fillDittoMarks, fillSharedDates } from './repeatedCells';
+import { arrangeSeats } from './seats';
 import { type SheetContext, SheetRow } from './SheetRow';
 
 const GROUPING_PROGRESS_SHARE = 0.25;
