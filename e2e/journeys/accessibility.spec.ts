@@ -123,3 +123,20 @@ test("a tablet's two panes are accessible", async ({ app, page }) => {
   await expect(app.getSection('Result')).toBeVisible();
   await expectAccessible(page, 'Plays');
 });
+
+test("at 200% zoom on a phone, a header's last action stays on the screen", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 195, height: 422 });
+  await app.open(`/plays/play/${newestPlay.id}`, records);
+  await expect(app.getButton('Delete')).toBeInViewport({ ratio: 1 });
+});
+
+test('in landscape, the keypad leaves the score in view', async ({ app, page }) => {
+  await page.setViewportSize({ width: 640, height: 320 });
+  await app.open(PLAY_AGAIN_PATH, records);
+  await app.getButton('9').tap();
+  await expect(app.getTextbox('Score for Ana')).toHaveValue('9');
+  await expect(app.getTextbox('Score for Ana')).toBeInViewport({ ratio: 1 });
+});

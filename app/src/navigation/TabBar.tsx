@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../ui/controls/Touchable';
 import { Icon } from '../ui/Icon';
@@ -43,22 +43,30 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     ? { backgroundColor: colors.felt, paddingTop: insets.top, paddingLeft: insets.left }
     : { backgroundColor: colors.surface, borderColor: colors.outlineVariant, borderTopWidth: 1 };
 
+  const tabList = (
+    <View role="tablist" style={isRail ? styles.rail : styles.bar}>
+      {TABS.map((tab, index) => {
+        const route = state.routes[index];
+        return (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            variant={isRail ? 'rail' : 'bar'}
+            isActive={route === activeRoute}
+            onPress={() => route && selectTab(route)}
+          />
+        );
+      })}
+    </View>
+  );
+
   return (
     <View role="navigation" style={[frameStyle, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={isRail ? styles.rail : styles.bar}>
-        {TABS.map((tab, index) => {
-          const route = state.routes[index];
-          return (
-            <TabButton
-              key={tab.name}
-              tab={tab}
-              variant={isRail ? 'rail' : 'bar'}
-              isActive={route === activeRoute}
-              onPress={() => route && selectTab(route)}
-            />
-          );
-        })}
-      </View>
+      {isRail ? (
+        <ScrollView contentContainerStyle={styles.railContent}>{tabList}</ScrollView>
+      ) : (
+        tabList
+      )}
     </View>
   );
 }
@@ -99,7 +107,8 @@ function TabButton({ tab, variant, isActive, onPress }: TabButtonProps): ReactNo
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
-  rail: { flex: 1, width: RAIL_WIDTH, justifyContent: 'center', gap: spacing.sm },
+  railContent: { flexGrow: 1, justifyContent: 'center' },
+  rail: { width: RAIL_WIDTH, gap: spacing.sm },
   tab: { alignItems: 'center', gap: 2, paddingVertical: 6 },
   barTab: { flex: 1 },
   indicator: {

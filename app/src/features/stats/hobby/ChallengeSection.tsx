@@ -1,6 +1,6 @@
 import { type Challenge, CHALLENGE_SIZE, DEFINITIONS } from '@tracker/core/stats';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useOpenPlays } from '../../../navigation/useOpenPlays';
 import { useLibraryView } from '../../../state/library';
@@ -11,6 +11,9 @@ import { Section } from '../../../ui/layout/Section';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, spacing } from '../../../ui/theme';
 import { GridCell } from './GridCell';
+
+/** At the default text size. With less room, the cells move under the name. */
+const MIN_NAME_WIDTH = 80;
 
 export function ChallengeSection({ challenge }: { challenge: Challenge }): ReactNode {
   const { rows, filledCount, cellCount, isComplete } = challenge;
@@ -31,13 +34,18 @@ export function ChallengeSection({ challenge }: { challenge: Challenge }): React
 function ChallengeRow({ row }: { row: Challenge['rows'][number] }): ReactNode {
   const openPlays = useOpenPlays();
   const { name } = useLibraryView().getGame(row.gameId);
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={`${name}: ${formatCount(row.plays.count, 'play')}`}
       onPress={() => openPlays(name, row.plays.filter)}
       style={styles.row}
     >
-      <Text variant="labelLarge" numberOfLines={3} style={styles.name}>
+      <Text
+        variant="labelLarge"
+        numberOfLines={3}
+        style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+      >
         {name}
       </Text>
       <Text variant="labelMedium" color="onSurfaceVariant">
@@ -54,7 +62,15 @@ function ChallengeRow({ row }: { row: Challenge['rows'][number] }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
-  name: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
   cells: { flexDirection: 'row', width: '52%' },
 });

@@ -46,8 +46,8 @@ function KeypadDisplay({ cell }: { cell: ScoreCell }): ReactNode {
     <View style={styles.display}>
       <Text variant="labelMedium" color="onSurfaceVariant" numberOfLines={1}>
         {joinDetails(
-          participant && getDistinctName(view, participant, values.participants),
           cell.rowIndex !== null && values.sheetLabels[cell.rowIndex],
+          participant && getDistinctName(view, participant, values.participants),
         )}
       </Text>
       <RunningSum text={getCellText(values, cell)} />
