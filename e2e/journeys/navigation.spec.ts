@@ -15,7 +15,7 @@ const HAND_EDITED_URLS: [path: string, expectedTitle: string][] = [
   ['/plays/log-play?playerIds&gameId', 'Log play'],
   ['/stats/played-games/x?period=custom&from=2024-02-01&to=2020-01-01', 'Most played'],
   ['/stats/year-in-review/x', 'Not found'],
-  ['/stats/hobby-numbers?players=a&players=b', 'Hobby numbers'],
+  ['/stats/history?title=Losses&title=Wins&filter=1&filter=2', 'Wins'],
 ];
 
 test('Back and Forward retrace screens and tabs', async ({ app, page }) => {

@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import type { ScreenName, TabParams } from './params';
 import { getScreenDefinition, listStackScreenNames, type TabDefinition, TABS } from './tabs';
@@ -25,8 +25,18 @@ function createTabConfig(tab: TabDefinition): object {
   };
 }
 
+/** Keeps one non-empty value for each query parameter. Any other form would bypass its codec. */
+function normalizeQuery(path: string): string {
+  return path.replace(/\?(.*)/, (_match, query: string) => {
+    const pairs = query.split('&').filter((pair) => /=./.test(pair));
+    const pairsByName = new Map(pairs.map((pair) => [pair.split('=')[0], pair]));
+    return `?${[...pairsByName.values()].join('&')}`;
+  });
+}
+
 export const linking: LinkingOptions<TabParams> = {
   prefixes: ['boardgametracker://'],
+  getStateFromPath: (path, options) => getStateFromPath(normalizeQuery(path), options),
   config: {
     screens: Object.fromEntries(TABS.map((tab) => [`${tab.name}Tab`, createTabConfig(tab)])),
   },

@@ -26,7 +26,7 @@ export function FilteredPlaysScreen({ route }: RouteProps<'FilteredPlays'>): Rea
   const plays = useViewQuery(filterPlays, filter);
 
   return (
-    <Screen title={title || DEFAULT_PARAMS.title} layout="fill">
+    <Screen title={title} layout="fill">
       <PlayList
         plays={plays}
         ListHeaderComponent={
