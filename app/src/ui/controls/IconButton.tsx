@@ -33,6 +33,7 @@ export function IconButton({
       disabled={isDisabled}
       onPress={() => void onPress()}
       style={styles.button}
+      contentStyle={styles.content}
     />
   );
 }
@@ -44,4 +45,6 @@ const styles = StyleSheet.create({
     borderRadius: MIN_TOUCH_SIZE / 2,
     margin: 0,
   },
+  // The focus ring follows this radius; the button would clip a square one.
+  content: { borderRadius: MIN_TOUCH_SIZE / 2 },
 });
