@@ -1,9 +1,12 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
 import { Path } from '@shopify/react-native-skia';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { deletePlay, openLibrary } from '@tracker/core/library';
 import { createTestClock } from '@tracker/core/testing';
+import { reloadAppAsync } from 'expo';
+import { getCalendars } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
+import { AppState } from 'react-native';
 import { LineGraph } from 'react-native-graph';
 
 import { createDeviceServices } from '../src/platform/deviceServices';
@@ -11,6 +14,11 @@ import { createStorage } from '../src/platform/storage';
 import { launchApp, seedPhone } from './support/launchApp';
 import { ana, januaryPlay, records } from './support/records';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+jest.mock('expo-localization', () => {
+  const localization = jest.requireActual('expo-localization');
+  return { ...localization, getCalendars: jest.fn(localization.getCalendars) };
+});
 jest.mock('expo-splash-screen');
 
 let disk: Awaited<ReturnType<typeof seedPhone>>;
@@ -69,6 +77,30 @@ test('the graph draws a Skia path once it has a size', async () => {
   fireEvent(measuredView, 'layout', layoutEvent);
 
   expect(screen.UNSAFE_getByType(Path).props.path.countPoints()).toBeGreaterThan(2);
+});
+
+describe('on returning to the foreground', () => {
+  const [launchCalendar] = getCalendars();
+
+  async function resumeInTimeZone(timeZone: string | null) {
+    await launchApp('settings');
+    jest.mocked(getCalendars).mockReturnValueOnce([{ ...launchCalendar, timeZone }]);
+    await act(async () => {
+      for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+        listener('active');
+    });
+  }
+
+  test('a changed time zone is adopted by the offered restart', async () => {
+    await resumeInTimeZone('Pacific/Auckland');
+    await pressButton('Restart');
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('an unchanged time zone offers no restart', async () => {
+    await resumeInTimeZone(launchCalendar.timeZone);
+    expect(screen.queryByRole('button', { name: 'Restart' })).not.toBeOnTheScreen();
+  });
 });
 
 describe('at launch', () => {

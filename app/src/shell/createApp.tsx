@@ -17,6 +17,7 @@ import { IndexWarmer } from './IndexWarmer';
 import { LibraryLoader } from './LibraryLoader';
 import { startLibrarySession } from './librarySession';
 import { RootErrorBoundary } from './ScreenErrorBoundary';
+import { TimeZonePrompt } from './TimeZonePrompt';
 import { UpdatePrompt } from './UpdatePrompt';
 
 export function createApp(services: AppServices): ComponentType {
@@ -34,6 +35,7 @@ export function createApp(services: AppServices): ComponentType {
               <SnackbarProvider>
                 <LibraryLoader session={session}>
                   <UpdatePrompt />
+                  <TimeZonePrompt />
                   <RootErrorBoundary>
                     <CoverCleanup />
                     <SyncProvider>

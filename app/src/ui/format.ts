@@ -1,8 +1,12 @@
 import { computeWinPercent, type DateRange, parseCalendarDate } from '@tracker/core/rules';
 import type { WinRecord } from '@tracker/core/stats';
 import { minutesInHour } from 'date-fns/constants';
+import { getCalendars } from 'expo-localization';
 
 export const NO_VALUE = '—';
+
+/** On Android, Intl follows the locale and ignores this setting of the device. */
+export const IS_24_HOUR_SETTING_ON = getCalendars()[0].uses24hourClock === true;
 
 /** Epoch milliseconds, a `Date`, or a calendar date (`YYYY-MM-DD`). */
 type DateInput = number | Date | string;
@@ -25,7 +29,11 @@ export function createDateFormatter(
 
 export const formatDate = createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
 export const formatMonth = createDateFormatter({ month: 'long', year: 'numeric' });
-export const formatTime = createDateFormatter({ hour: 'numeric', minute: '2-digit' });
+export const formatTime = createDateFormatter({
+  hour: 'numeric',
+  minute: '2-digit',
+  hourCycle: IS_24_HOUR_SETTING_ON ? 'h23' : undefined,
+});
 export const formatWeekdayDate = createDateFormatter({
   weekday: 'short',
   day: 'numeric',

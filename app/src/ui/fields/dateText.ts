@@ -1,6 +1,6 @@
 import { calendarDateSchema } from '@tracker/core/model';
 
-import { createDateFormatter } from '../format';
+import { createDateFormatter, IS_24_HOUR_SETTING_ON } from '../format';
 
 // Typed dates are always Gregorian with Latin digits; only the order and separators are local.
 const formatNumericDate = createDateFormatter({
@@ -11,15 +11,18 @@ const formatNumericDate = createDateFormatter({
   year: 'numeric',
 });
 
+const ISO_DATE_PATTERN = 'YYYY-MM-DD';
 const TIME_PATTERN = /^(\d{1,2})(?:[:.]?(\d{2}))?\s*(?:([ap])\.?m?\.?)?$/i;
 const HOURS_PER_HALF_DAY = 12;
 
 /** The device's numeric date layout, such as `DD.MM.YYYY`. */
 export function getDatePattern(): string {
-  return formatNumericDate('2033-11-22')
+  const pattern = formatNumericDate('2033-11-22')
     .replace('2033', 'YYYY')
     .replace('11', 'MM')
     .replace('22', 'DD');
+  // Hermes on iOS ignores `calendar` and `numberingSystem`, so a Thai or Arabic date has no 2033.
+  return pattern.includes('YYYY') ? pattern : ISO_DATE_PATTERN;
 }
 
 export function isCalendarDate(value: string): boolean {
@@ -71,5 +74,6 @@ export function formatTimeText({ hours, minutes }: TimeOfDay, clock: '12h' | '24
 const formatHour = createDateFormatter({ numberingSystem: 'latn', hour: 'numeric' });
 
 export function getDeviceClock(): '12h' | '24h' {
-  return formatHour(new Date(2000, 0, 1, 23)).includes('23') ? '24h' : '12h';
+  const is24Hour = IS_24_HOUR_SETTING_ON || formatHour(new Date(2000, 0, 1, 23)).includes('23');
+  return is24Hour ? '24h' : '12h';
 }
