@@ -23,6 +23,13 @@ const account = {
   sessionStore: createMemorySessionStore(),
 };
 
+/** A string outside <Text> is an error on a phone, though a browser renders it. */
+function listStringsOutsideText() {
+  return screen.UNSAFE_root.findAll(
+    ({ type }) => typeof type === 'string' && String(type) !== 'Text',
+  ).flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+}
+
 test('ROUTES lists every screen', () => {
   expect(ROUTES.map(([screenName]) => screenName).sort()).toEqual(Object.keys(SCREENS).sort());
 });
@@ -31,6 +38,7 @@ test.each(ROUTES)('%s opens from a link', async (_, path, title) => {
   await seedPhone(records);
   await launchApp(path, { account });
   expect(await screen.findAllByRole('heading', { name: title })).not.toHaveLength(0);
+  expect(listStringsOutsideText()).toEqual([]);
 });
 
 test('a crash above the navigator offers an export and can be retried', async () => {

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 
 import { watchForAppUpdate } from '../../src/platform/appUpdate';
+import { coveredScreen } from '../../src/platform/coveredScreen';
 import { DEFAULT_API_URL } from '../../src/platform/defaultApiUrl';
 import { acquireLibraryLock } from '../../src/platform/libraryLock';
 import { clearRemoteCoverCache } from '../../src/platform/remoteCoverCache';
@@ -17,6 +18,10 @@ test('a phone does not watch for updates', () => {
 
 test('a phone has no default server', () => {
   expect(DEFAULT_API_URL).toBeUndefined();
+});
+
+test('a phone pushes a screen as a card, which iOS can swipe back', () => {
+  expect(coveredScreen).toEqual({ presentation: 'card' });
 });
 
 test('clearRemoteCoverCache empties the image cache on disk', async () => {

@@ -20,6 +20,17 @@ describe('pickFiles', () => {
     expect([...((await file?.readBytes()) ?? [])]).toEqual([97, 98, 99]);
   });
 
+  test('deletes the copy once it is read', async () => {
+    const copy = createCachedFile('read-once', 'abc');
+    const asset = { name: 'plays.csv', uri: copy.uri, lastModified: 0 };
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+
+    const [file] = await pickFiles();
+    await file?.readBytes();
+
+    expect(copy.exists).toBe(false);
+  });
+
   test('resolves to no files when the user cancels', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
     expect(await pickFiles()).toEqual([]);
