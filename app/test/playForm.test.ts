@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { openLibrary } from '@tracker/core/library';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { createStorage } from '../src/platform/storage';
 import { launchApp, seedPhone } from './support/launchApp';
@@ -26,6 +27,13 @@ describe('Play again', () => {
     await pressButtons(/Continue draft/);
 
     expect(await screen.findByLabelText('Score for Ben')).toHaveDisplayValue('-3');
+  });
+
+  test('the keypad hides the system keyboard on Android only', async () => {
+    await screen.findByLabelText('Score keypad');
+
+    const expectedArguments = Platform.OS === 'android' ? [{ keepFocus: true }] : undefined;
+    expect(jest.mocked(KeyboardController.dismiss).mock.lastCall).toEqual(expectedArguments);
   });
 
   test('the Back button closes the keypad and keeps the form', async () => {

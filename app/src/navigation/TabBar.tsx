@@ -1,6 +1,6 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../ui/controls/Touchable';
@@ -27,6 +27,7 @@ const TAB_COLORS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useAppTheme();
   const isRail = useNavigationLayout() !== 'bar';
+  const reportLayout = use(TabBarLayoutCallbackContext);
   const activeRoute = state.routes[state.index];
   const topScreenName = activeRoute && getFocusedRouteNameFromRoute(activeRoute);
   if (!isRail && topScreenName && getScreenDefinition(topScreenName as ScreenName).hidesTabBar) {
@@ -61,7 +62,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   );
 
   return (
-    <View role="navigation" style={[frameStyle, { paddingBottom: insets.bottom }]}>
+    <View
+      role="navigation"
+      onLayout={({ nativeEvent }) => reportLayout?.(nativeEvent.layout)}
+      style={[frameStyle, { paddingBottom: insets.bottom }]}
+    >
       {isRail ? (
         <ScrollView contentContainerStyle={styles.railContent}>{tabList}</ScrollView>
       ) : (

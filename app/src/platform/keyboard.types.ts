@@ -11,3 +11,9 @@ export interface KeyboardComponents {
   /** Shrinks by the keyboard's height. */
   AvoidingView: ComponentType<ViewProps & { behavior?: 'padding' }>;
 }
+
+/** The height of the window that the keyboard covers; 0 while it is closed. */
+export type UseKeyboardHeight = () => number;
+
+/** For when an input with `inputMode="none"` has taken the focus, which it keeps. */
+export type HideSystemKeyboard = () => void;

@@ -27,6 +27,8 @@ export function Text({
     <NativeText
       role={headingLevel ? 'heading' : undefined}
       aria-level={headingLevel}
+      // Unlike View, React Native's Text does not translate `aria-live` for Android.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / font.fontSize)}
       numberOfLines={scaleLineLimit(numberOfLines)}
       style={[font, { color: colors[color] }, style]}

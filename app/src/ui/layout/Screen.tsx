@@ -6,6 +6,7 @@ import { KeyboardAware } from '../../platform/keyboard';
 import { spacing, useAppTheme } from '../theme';
 import { useFocusScope } from '../useFocusScope';
 import { DocumentTitle } from './DocumentTitle';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenBanner, ScreenFrameContext, ScreenStatusContext } from './screenFrame';
 import { type HeaderAction, ScreenHeader } from './ScreenHeader';
 
@@ -68,16 +69,9 @@ export function Screen({
           </KeyboardAware.ScrollView>
         )}
         {Boolean(footer) && (
-          <KeyboardAware.StickyView
-            offset={{ opened: hasTabBarBelow ? 0 : insets.bottom }}
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[
-              styles.footer,
-              { backgroundColor: colors.background, borderColor: colors.outlineVariant },
-            ]}
-          >
+          <ScreenFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
             <View style={styles.footerContent}>{footer}</View>
-          </KeyboardAware.StickyView>
+          </ScreenFooter>
         )}
       </View>
     </View>
@@ -93,7 +87,6 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     gap: spacing.lg,
   },
-  footer: { borderTopWidth: 1 },
   footerContent: {
     width: '100%',
     maxWidth: CONTENT_MAX_WIDTHS.column,

@@ -10,6 +10,10 @@ import { Text } from '../Text';
 import { radius, spacing } from '../theme';
 import { useFocusScope } from '../useFocusScope';
 
+const WIDTH_FRACTION = 0.92;
+const MAX_WIDTH = 480;
+const FILL_HEIGHT = 640;
+
 interface DialogProps {
   title: string;
   onDismiss: () => void;
@@ -32,8 +36,13 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const [availableHeight, setAvailableHeight] = useState(useWindowDimensions().height);
-  const maxHeight = availableHeight - insets.top - insets.bottom - 2 * spacing.lg;
+  const [availableSize, setAvailableSize] = useState<{ width: number; height: number }>(
+    useWindowDimensions(),
+  );
+  const maxHeight = availableSize.height - insets.top - insets.bottom - 2 * spacing.lg;
+  // On iOS, Paper applies a size to one view and its maximum to another, so each is clamped here.
+  const width = Math.min(availableSize.width * WIDTH_FRACTION, MAX_WIDTH);
+  const height = layout === 'fill' ? Math.min(FILL_HEIGHT, maxHeight) : undefined;
   const focusScopeRef = useFocusScope(true);
   useDismissWhenCovered(onDismiss);
 
@@ -50,12 +59,12 @@ export function Dialog({
         <View
           ref={focusScopeRef}
           style={styles.fill}
-          onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
+          onLayout={({ nativeEvent }) => setAvailableSize(nativeEvent.layout)}
         >
           <PaperDialog
             visible
             onDismiss={onDismiss}
-            style={[styles.dialog, layout === 'fill' && styles.tallDialog, { maxHeight }]}
+            style={[styles.dialog, { width, height, maxHeight }]}
           >
             <Text variant="headlineSmall" headingLevel={2} numberOfLines={3} style={styles.title}>
               {title}
@@ -94,13 +103,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   dialog: {
     alignSelf: 'center',
-    width: '92%',
-    maxWidth: 480,
     marginHorizontal: 0,
     marginVertical: 0,
     borderRadius: radius.card,
   },
-  tallDialog: { height: 640 },
   title: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, gap: spacing.md },
   actions: { justifyContent: 'flex-end', padding: spacing.md },

@@ -2,6 +2,7 @@ import { createContext, type ReactNode, use, useCallback, useState } from 'react
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { useKeyboardHeight } from '../../platform/keyboard';
 import { useRequiredContext } from '../../state/useRequiredContext';
 import { MIN_TOUCH_SIZE, radius } from '../theme';
 import { useAnnouncement } from '../useAnnouncement';
@@ -37,6 +38,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
   const showSnackbar = useCallback<ShowSnackbar>((message, action) => {
     setCurrent((previous) => ({ id: (previous?.id ?? 0) + 1, message, action }));
   }, []);
+  const keyboardHeight = useKeyboardHeight();
   useAnnouncement(current?.message);
 
   return (
@@ -49,7 +51,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
           duration={DISPLAY_DURATION_MS}
           action={current.action && { ...current.action, contentStyle: styles.action }}
           onDismiss={() => setCurrent(undefined)}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={[styles.wrapper, { bottom: keyboardHeight + BOTTOM_OFFSET }]}
           style={styles.snackbar}
         >
           {current.message}
@@ -60,7 +62,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET, maxWidth: 560, alignSelf: 'center' },
+  wrapper: { maxWidth: 560, alignSelf: 'center' },
   snackbar: { borderRadius: radius.control },
   action: { minHeight: MIN_TOUCH_SIZE },
 });

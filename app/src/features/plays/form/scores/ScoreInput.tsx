@@ -2,6 +2,7 @@ import { getCellFieldName, type ScoreCell, setCellText } from '@tracker/core/pla
 import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 
+import { hideSystemKeyboard } from '../../../../platform/keyboard';
 import { MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from '../../../../ui/theme';
 import { usePlayFormContext, useScoreFocusContext } from '../state/contexts';
 
@@ -39,6 +40,7 @@ export const ScoreInput = memo(function ScoreInput({
     if (!input) return;
     if (isActive) {
       input.focus();
+      hideSystemKeyboard();
       scrollIntoView(input);
     } else if (input.isFocused()) {
       input.blur();
