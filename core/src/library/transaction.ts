@@ -30,18 +30,19 @@ export interface Transaction {
 /** Stores `unit` with its own timestamps. It becomes pending if `origin` is this device. */
 export function putUnit(transaction: Transaction, unit: Unit, origin: ChangeOrigin): void {
   const { state, draft, nowMs } = transaction;
-  const ref = getUnitRef(unit);
+  const { table, id } = getUnitRef(unit);
+  const key = getUnitKey({ table, id });
 
-  if (origin === 'device') draft.pending.set(getUnitKey(ref), { ...ref, rejection: null });
-  else if (draft.pending.has(getUnitKey(ref))) draft.pending.delete(getUnitKey(ref));
+  if (origin === 'device') draft.pending.set(key, { table, id, rejection: null });
+  else draft.pending.delete(key);
 
-  if (dequal(state[ref.table].get(ref.id), unit.record)) return;
-  const records: Map<string, Unit['record']> = draft[ref.table];
+  if (dequal(state[table].get(id), unit.record)) return;
+  const records: Map<string, Unit['record']> = draft[table];
   // immer searches each new value for nested drafts, unless the value is frozen.
-  records.set(ref.id, Object.freeze(unit.record));
+  records.set(id, Object.freeze(unit.record));
 
   if (unit.table !== 'plays') return;
-  const previousPlay = state.plays.get(ref.id);
+  const previousPlay = state.plays.get(id);
   const keptPlay = previousPlay && createKeptPlay(previousPlay, unit.record, origin, nowMs);
   if (keptPlay) draft.keptPlays.set(keptPlay.id, keptPlay);
 }
