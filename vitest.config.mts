@@ -7,5 +7,7 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 60_000,
     unstubEnvs: true,
+    // No test mocks a module, so files can share one module cache.
+    isolate: false,
   },
 });

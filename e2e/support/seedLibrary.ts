@@ -15,6 +15,7 @@ export async function seedLibrary(page: Page, records: TestRecords) {
       new Promise((resolve, reject) => {
         const request = indexedDB.open('library', 1);
         request.addEventListener('upgradeneeded', () => {
+          request.result.createObjectStore('snapshot');
           const store = request.result.createObjectStore('values');
           for (const [key, value] of JSON.parse(entriesJson)) store.put(value, key);
         });

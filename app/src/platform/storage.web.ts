@@ -1,21 +1,26 @@
 import { UnsupportedStorageVersionError } from '@tracker/core/library';
-import { type DBSchema, type IDBPDatabase, openDB, unwrap, wrap } from 'idb';
+import { openDB, unwrap, wrap } from 'idb';
 
 import type { CreateStorage } from './storage.types';
 import { type StorageEntry, writeInChunks } from './storageChunks';
+import {
+  type Database,
+  type LibrarySchema,
+  markKeysStale,
+  readFromSnapshot,
+  STORE_NAMES,
+  writeSnapshot,
+  zipEntries,
+} from './storageSnapshot';
 
 const DATABASE_NAME = 'library';
 const DATABASE_VERSION = 1;
-const STORE_NAME = 'values';
-
-interface LibrarySchema extends DBSchema {
-  [STORE_NAME]: { key: string; value: string };
-}
-
-type Database = IDBPDatabase<LibrarySchema>;
+/** Long enough for a start-up, or the pages of a restore, to finish first. */
+const SNAPSHOT_DELAY_MS = 3000;
 
 export const createStorage: CreateStorage = () => {
   let database: Database | undefined;
+  let snapshotTimeout: ReturnType<typeof setTimeout> | undefined;
   let persistenceRequest: Promise<void> | undefined;
 
   async function withDatabase<Value>(
@@ -32,23 +37,38 @@ export const createStorage: CreateStorage = () => {
     }
   }
 
+  function scheduleSnapshot(): void {
+    clearTimeout(snapshotTimeout);
+    snapshotTimeout = setTimeout(() => {
+      // A failure, such as a full disk, only makes the next start slower.
+      withDatabase(writeSnapshot).catch(() => undefined);
+    }, SNAPSHOT_DELAY_MS);
+  }
+
   return {
     readAll: () =>
       withDatabase(async (connection) => {
-        const { store, done } = connection.transaction(STORE_NAME);
+        // Chromium keeps a large value in a separate file, which can be lost on its own.
+        const cachedValues = await readFromSnapshot(connection).catch(() => null);
+        if (cachedValues) return cachedValues;
+
+        const { store, done } = connection.transaction('values');
         const [keys, values] = await Promise.all([store.getAllKeys(), store.getAll(), done]);
-        return new Map(keys.map((key, index) => [key, values[index] ?? '']));
+        scheduleSnapshot();
+        return zipEntries(keys, values);
       }),
 
     write: (batch, onProgress) =>
       withDatabase(async (connection) => {
-        const transaction = connection.transaction(STORE_NAME, 'readwrite', {
+        const transaction = connection.transaction(STORE_NAMES, 'readwrite', {
           durability: 'strict',
         });
-        const store = unwrap(transaction.store);
+        const store = unwrap(transaction.objectStore('values'));
         try {
           const writing = writeInChunks(batch, (chunk) => writeChunk(store, chunk), onProgress);
-          await Promise.all([writing, transaction.done]);
+          const marking = markKeysStale(transaction, batch.keys());
+          const [hasSnapshot] = await Promise.all([marking, writing, transaction.done]);
+          if (!hasSnapshot) scheduleSnapshot();
         } catch (error) {
           abortTransaction(store.transaction);
           throw error;
@@ -61,7 +81,9 @@ export const createStorage: CreateStorage = () => {
 async function openDatabase(): Promise<Database> {
   try {
     return await openDB<LibrarySchema>(DATABASE_NAME, DATABASE_VERSION, {
-      upgrade: (database) => void database.createObjectStore(STORE_NAME),
+      upgrade(database) {
+        for (const name of STORE_NAMES) database.createObjectStore(name);
+      },
     });
   } catch (error) {
     if (error instanceof DOMException && error.name === 'VersionError') {
