@@ -37,6 +37,7 @@ const DIALOGS: [path: string, buttonName: string | RegExp][] = [
   ['/plays/log-play', 'Calendar for Date'],
   ['/plays/log-play', 'Clock for Time'],
   ['/collection', /^Sort/],
+  [PLAY_AGAIN_PATH, 'Teams'],
   [`/collection/game/${riverTrade.id}`, 'Delete'],
   ['/stats/top-winners', 'About Top winners'],
   ['/settings/duplicates', /^Merge/],

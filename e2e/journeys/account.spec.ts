@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildGame, buildPlay, buildPlayer, createTestId } from '@tracker/core/testing';
 
 import { AccountPage } from '../pages/AccountPage';
+import { expectAccessible } from '../support/accessibility';
 import { countStoredPlays, seedAccount } from '../support/accounts';
 import { test as base, expect } from '../support/fixtures';
 
@@ -44,6 +45,7 @@ test('acceptance check 10: a play logged offline reaches a second device', async
   await phone.page.context().setOffline(true);
   await phone.repeatNewestPlay();
   await expect(phone.getText(RETRY_BANNER)).toBeVisible();
+  await expectAccessible(phone.page, 'Retry banner');
   await phone.page.context().setOffline(false);
 
   await expect(phone.getText(RETRY_BANNER)).toBeHidden();
@@ -102,12 +104,14 @@ test('another account gets nothing before Merge, even after a reload', async ({
 
   await phone.signIn(email);
   await expect(phone.getText(/last synced with a different account/)).toBeVisible();
+  await expectAccessible(phone.page, 'Merge or Replace');
   await phone.open('/settings');
   await phone.getButton('Choose').click();
   expect(await countStoredPlays(backend, email)).toBe(0);
 
   await phone.getButton('Merge').click();
   await phone.expectSynced();
+  await expectAccessible(phone.page, 'Settings, signed in');
   expect(await countStoredPlays(backend, email)).toBe(1);
 });
 

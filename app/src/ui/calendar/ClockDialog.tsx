@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../controls/Button';
 import { formatTimeText, getDeviceClock, type TimeOfDay } from '../fields/dateText';
 import { Field } from '../fields/Field';
 import { Dialog } from '../overlays/Dialog';
+import { DialogActions } from '../overlays/DialogActions';
 import { Text } from '../Text';
 import { MIN_TOUCH_SIZE } from '../theme';
 import { CellButton } from './CellButton';
@@ -30,10 +30,7 @@ export function ClockDialog({ title, value, onConfirm, onDismiss }: ClockDialogP
       title={title}
       onDismiss={onDismiss}
       actions={
-        <>
-          <Button label="Cancel" onPress={onDismiss} />
-          <Button mode="contained" label="Done" onPress={() => onConfirm(time)} />
-        </>
+        <DialogActions confirmLabel="Done" onConfirm={() => onConfirm(time)} onCancel={onDismiss} />
       }
     >
       <Text variant="displaySmall" color="primary" style={styles.time}>

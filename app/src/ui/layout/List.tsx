@@ -6,6 +6,8 @@ import { ADD_BUTTON_CLEARANCE } from '../controls/AddButton';
 
 // With FlashList's default, a row inserted at the top lands out of view.
 const KEEP_SCROLL_OFFSET = { disabled: true };
+/** FlashList's default on phones. In a browser it is twice this, which delays the first paint. */
+const DRAW_DISTANCE = 250;
 
 interface ListProps<Item> extends FlashListProps<Item> {
   /** The list scrolls to the top when this changes; pass the search, filter or sort. */
@@ -24,6 +26,7 @@ export function List<Item>({ scrollResetKey, ...props }: ListProps<Item>): React
     <FlashList
       ref={listRef}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       contentContainerStyle={styles.content}

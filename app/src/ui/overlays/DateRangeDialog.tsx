@@ -2,10 +2,10 @@ import { type DateRange, dateRangeInputSchema } from '@tracker/core/rules';
 import { FormikProvider, useFormik } from 'formik';
 import type { ReactNode } from 'react';
 
-import { Button } from '../controls/Button';
 import { DateField } from '../fields/DateField';
 import { useFieldBinding, validateWithSchema } from '../fields/formik';
 import { Dialog } from './Dialog';
+import { DialogActions } from './DialogActions';
 
 interface DateRangeDialogProps {
   title: string;
@@ -35,10 +35,7 @@ export function DateRangeDialog({
       title={title}
       onDismiss={onDismiss}
       actions={
-        <>
-          <Button label="Cancel" onPress={onDismiss} />
-          <Button mode="contained" label="Apply" onPress={form.submitForm} />
-        </>
+        <DialogActions confirmLabel="Apply" onConfirm={form.submitForm} onCancel={onDismiss} />
       }
     >
       {children}

@@ -38,13 +38,21 @@ export function PickerDialog<Item extends { id: string; name: string }>({
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(() => filterByName(items, deferredQuery), [items, deferredQuery]);
+  // Done would drop a name that was typed and neither added nor cleared.
+  const hasUnaddedName = Boolean(checkedIds && renderHeader && query && matches.length === 0);
 
   return (
     <Dialog
       layout="fill"
       title={title}
       onDismiss={onDismiss}
-      actions={<Button label={checkedIds ? 'Done' : 'Cancel'} onPress={onDismiss} />}
+      actions={
+        <Button
+          label={checkedIds ? 'Done' : 'Cancel'}
+          isDisabled={hasUnaddedName}
+          onPress={onDismiss}
+        />
+      }
     >
       <View style={styles.search}>
         <SearchField label={searchLabel} value={query} onChange={setQuery} />
