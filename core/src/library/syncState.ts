@@ -9,7 +9,7 @@ const signInSchema = z.object({
   isChoiceRequired: z.boolean(),
 });
 
-/** What the device remembers of its account. The spec's `pendingChanges` is `pending.size`. */
+/** What the device remembers of its account. The count of pending changes is `pending.size`. */
 export const syncStateSchema = z.object({
   /** The account that the local data is linked to. It outlives a sign-out. */
   userId: makeOptional(z.string()),
