@@ -15,9 +15,7 @@ Object.assign(globalThis, {
 // The rest is built into the Hermes that React Native ships.
 class Utf8Encoder {
   encode(text: string): Uint8Array {
-    const byteString = encodeURIComponent(text).replace(/%(..)/g, (_, hex: string) =>
-      String.fromCharCode(Number.parseInt(hex, 16)),
-    );
+    const byteString = unescape(encodeURIComponent(text));
     return Uint8Array.from(byteString, (character) => character.charCodeAt(0));
   }
 }
