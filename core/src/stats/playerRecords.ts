@@ -31,11 +31,12 @@ export interface PlayerRecord {
   aboveExpected: AboveExpected | null;
 }
 
+/** Each play is in exactly one of the ignored, non-competitive and competitive counts. */
 export interface PlayerTally {
   playerId: string;
-  playCount: number;
-  countedPlayCount: number;
-  winCount: number;
+  ignoredPlayCount: number;
+  nonCompetitivePlayCount: number;
+  nonCompetitiveWinCount: number;
   competitivePlayCount: number;
   competitiveWinCount: number;
   expectedWins: number;
@@ -45,9 +46,9 @@ export interface PlayerTally {
 export function createPlayerTally(playerId: string): PlayerTally {
   return {
     playerId,
-    playCount: 0,
-    countedPlayCount: 0,
-    winCount: 0,
+    ignoredPlayCount: 0,
+    nonCompetitivePlayCount: 0,
+    nonCompetitiveWinCount: 0,
     competitivePlayCount: 0,
     competitiveWinCount: 0,
     expectedWins: 0,
@@ -56,17 +57,18 @@ export function createPlayerTally(playerId: string): PlayerTally {
 }
 
 export function addSeat(tally: PlayerTally, play: IndexedPlay, isWinner: boolean): void {
-  tally.playCount++;
-  if (play.kind === 'ignored') return;
-  tally.countedPlayCount++;
-  if (isWinner) tally.winCount++;
-
-  if (play.kind !== 'competitive') return;
-  const { winChance } = play;
-  tally.competitivePlayCount++;
-  if (isWinner) tally.competitiveWinCount++;
-  tally.expectedWins += winChance;
-  tally.variance += winChance * (1 - winChance);
+  const { kind, winChance } = play;
+  if (kind === 'competitive') {
+    tally.competitivePlayCount++;
+    if (isWinner) tally.competitiveWinCount++;
+    tally.expectedWins += winChance;
+    tally.variance += winChance * (1 - winChance);
+  } else if (kind === 'ignored') {
+    tally.ignoredPlayCount++;
+  } else {
+    tally.nonCompetitivePlayCount++;
+    if (isWinner) tally.nonCompetitiveWinCount++;
+  }
 }
 
 /** One record for each player who took part in `selection`, by name. */
@@ -88,12 +90,14 @@ export function createPlayerRecord(tally: PlayerTally, filter: PlayFilter): Play
   const groupIds = filter.playerIds ?? [];
   const playerIds = groupIds.includes(playerId) ? groupIds : [...groupIds, playerId];
   const winnerIds = [playerId];
+  const countedPlayCount = tally.competitivePlayCount + tally.nonCompetitivePlayCount;
+  const winCount = tally.competitiveWinCount + tally.nonCompetitiveWinCount;
   return {
     playerId,
-    plays: new NarrowedCount(tally.playCount, filter, { playerIds }),
+    plays: new NarrowedCount(countedPlayCount + tally.ignoredPlayCount, filter, { playerIds }),
     overall: createWinRecord(
-      new NarrowedCount(tally.countedPlayCount, filter, { playerIds, subset: 'counted' }),
-      new NarrowedCount(tally.winCount, filter, { winnerIds }),
+      new NarrowedCount(countedPlayCount, filter, { playerIds, subset: 'counted' }),
+      new NarrowedCount(winCount, filter, { winnerIds }),
     ),
     competitive: createWinRecord(
       new NarrowedCount(tally.competitivePlayCount, filter, { playerIds, subset: 'competitive' }),
