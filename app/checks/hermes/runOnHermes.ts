@@ -27,6 +27,8 @@ export async function bundleForHermes(entryUrl: URL): Promise<string> {
     write: false,
     target: 'es2016',
     supported: { bigint: true },
+    // Assigns class fields as Metro's preset does, instead of calling defineProperty for each.
+    tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
     // Resolves each package as Metro does for a phone.
     conditions: ['react-native'],
     mainFields: ['react-native', 'browser', 'main'],
@@ -56,7 +58,7 @@ export async function runOnHermes(
     const inputLiteral = JSON.stringify(JSON.stringify(input));
     const prelude = `'use strict'; var programInput = JSON.parse(${inputLiteral});`;
     await writeFile(programPath, prelude + bundle);
-    const { stdout } = await promisify(execFile)(HERMES_PATH, ['-w', programPath], {
+    const { stdout } = await promisify(execFile)(HERMES_PATH, ['-O', '-w', programPath], {
       env: { ...process.env, TZ: timeZone },
     });
     const output = JSON.parse(stdout) as ProgramOutput;
