@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { type Expansion, expansionSchema, type Game, gameSchema } from './game';
 import { type Play, playSchema } from './play';
@@ -28,11 +28,16 @@ export interface RejectedUnit extends UnitRef {
   reason: string;
 }
 
+/** A compiled schema parses several times as fast. Compiling on first use keeps start-up short. */
+function compileLazily<Value>(schema: z.ZodType<Value>): z.ZodType<Value> {
+  return z.lazy(() => z.compile(schema));
+}
+
 export const UNIT_SCHEMAS: { [Table in UnitTable]: z.ZodType<UnitRecords[Table]> } = {
-  games: gameSchema,
-  expansions: expansionSchema,
-  players: playerSchema,
-  plays: playSchema,
+  games: compileLazily(gameSchema),
+  expansions: compileLazily(expansionSchema),
+  players: compileLazily(playerSchema),
+  plays: compileLazily(playSchema),
 };
 
 export function getUnitRef({ table, record }: Unit): UnitRef {
