@@ -1,18 +1,26 @@
 import { dequal } from 'dequal';
 
-import { appendToGroup, type Expansion, type Game, groupBy, type Player } from '../model';
-import { compareStrings, sortByName } from '../rules';
+import { type Expansion, type Game, groupBy, type Player, type UnitRecords } from '../model';
+import { compareStrings, sliceInterval, sortByName } from '../rules';
 import { UNKNOWN_GAME, UNKNOWN_PLAYER } from './placeholders';
+import { PlayIndex } from './PlayIndex';
 import { computeRedirects, resolveId } from './redirects';
 import {
+  comparePlays,
   type MergeRedirects,
-  mergeSortedPlays,
   type ResolvedPlay,
   resolvePlays,
 } from './resolvedPlays';
+import { mergeSorted } from './sortedLists';
 import type { UnitMaps } from './state';
 
-const NO_PLAYS: readonly ResolvedPlay[] = [];
+type RecordTable = keyof MergeRedirects;
+type Derivation<Value> = (view: LibraryView) => Value;
+
+interface SharedValue {
+  value: unknown;
+  dependencies: readonly unknown[];
+}
 
 /**
  * The library as the user reads it. Rules across records (merges, the latest Me, a deleted record
@@ -20,14 +28,15 @@ const NO_PLAYS: readonly ResolvedPlay[] = [];
  * A view is immutable; any change to a unit produces a new one.
  */
 export class LibraryView {
-  private readonly derivedValues = new Map<(view: LibraryView) => unknown, unknown>();
+  private readonly derivedValues = new Map<Derivation<unknown>, unknown>();
 
   private constructor(
     readonly stored: UnitMaps,
     readonly redirects: MergeRedirects,
     /** Live plays, newest first. */
     readonly plays: readonly ResolvedPlay[],
-    private readonly retainedValues = new Map<() => unknown, unknown>(),
+    /** One map for a view and all the views that `update` makes from it. */
+    private readonly sharedValues = new Map<Derivation<unknown>, SharedValue>(),
   ) {}
 
   static create(stored: UnitMaps): LibraryView {
@@ -41,42 +50,68 @@ export class LibraryView {
       (stored.games === this.stored.games && stored.players === this.stored.players) ||
       dequal(computeMergeRedirects(stored), this.redirects);
     if (!hasSameRedirects) return LibraryView.create(stored);
-    if (changedPlayIds.size === 0) {
-      return new LibraryView(stored, this.redirects, this.plays, this.retainedValues);
-    }
 
-    const changedPlays = [...changedPlayIds].flatMap((id) => stored.plays.get(id) ?? []);
-    const plays = mergeSortedPlays(
-      this.plays.filter(({ id }) => !changedPlayIds.has(id)),
-      resolvePlays(changedPlays, this.redirects),
-    );
-    return new LibraryView(stored, this.redirects, plays, this.retainedValues);
+    const changedIds = [...changedPlayIds];
+    const unchangedPlays = changedIds.some((id) => this.stored.plays.has(id))
+      ? this.plays.filter(({ id }) => !changedPlayIds.has(id))
+      : this.plays;
+    const changedPlays = changedIds.flatMap((id) => stored.plays.get(id) ?? []);
+    const additions = resolvePlays(changedPlays, this.redirects);
+    const plays = mergeSorted(unchangedPlays, additions, comparePlays);
+    return new LibraryView(stored, this.redirects, plays, this.sharedValues);
   }
 
-  /** Calls `compute` once for this view and caches the result, keyed by the function. */
-  derive<Value>(compute: (view: LibraryView) => Value): Value {
-    if (!this.derivedValues.has(compute)) this.derivedValues.set(compute, compute(this));
+  /**
+   * Calls `compute` once for this view and caches the result, keyed by the function. Given
+   * `listDependencies`, updated views share the result for as long as the dependencies are
+   * identical, as with React's `useMemo`. Views that share results have the same `redirects`.
+   */
+  derive<Value>(
+    compute: Derivation<Value>,
+    listDependencies?: Derivation<readonly unknown[]>,
+  ): Value {
+    if (!this.derivedValues.has(compute)) {
+      const value = listDependencies
+        ? this.getSharedValue(compute, listDependencies(this))
+        : compute(this);
+      this.derivedValues.set(compute, value);
+    }
     return this.derivedValues.get(compute) as Value;
   }
 
-  /** Like `derive`, but the value is shared with the views that `update` makes from this one. */
-  retain<Value>(create: () => Value): Value {
-    if (!this.retainedValues.has(create)) this.retainedValues.set(create, create());
-    return this.retainedValues.get(create) as Value;
+  private getSharedValue(compute: Derivation<unknown>, dependencies: readonly unknown[]): unknown {
+    const shared = this.sharedValues.get(compute);
+    if (shared && areIdentical(shared.dependencies, dependencies)) return shared.value;
+    const value = compute(this);
+    this.sharedValues.set(compute, { value, dependencies });
+    return value;
+  }
+
+  /** Built on first use, from the index that a related view built last. */
+  get playIndex(): PlayIndex {
+    return this.derive(indexPlays, ({ plays }) => [plays]);
   }
 
   /** The games that the user sees, by id. */
   get games(): ReadonlyMap<string, Game> {
-    return this.derive(resolveGames);
+    return this.derive(resolveGames, (view) => listRecordDependencies(view, 'games'));
   }
 
   /** The players that the user sees, archived ones included, by id. */
   get players(): ReadonlyMap<string, Player> {
-    return this.derive(resolvePlayers);
+    return this.derive(resolvePlayers, (view) => listRecordDependencies(view, 'players'));
+  }
+
+  get gamesByName(): readonly Game[] {
+    return this.derive(sortGames, ({ games }) => [games]);
+  }
+
+  get playersByName(): readonly Player[] {
+    return this.derive(sortPlayers, ({ players }) => [players]);
   }
 
   get me(): Player | undefined {
-    const meId = this.derive(findMeId);
+    const meId = getMeId(this);
     return meId === undefined ? undefined : this.players.get(meId);
   }
 
@@ -90,7 +125,11 @@ export class LibraryView {
   }
 
   findPlay(id: string): ResolvedPlay | undefined {
-    return this.plays.find((play) => play.id === id);
+    const storedPlay = this.stored.plays.get(id);
+    if (!storedPlay) return undefined;
+    const startMs = Date.parse(storedPlay.playedAt);
+    const simultaneousPlays = sliceInterval(this.plays, { startMs, endMs: startMs + 1 });
+    return simultaneousPlays.find((play) => play.id === id);
   }
 
   /** Like `findGame`, with a placeholder for a game that has not synced yet. */
@@ -104,17 +143,18 @@ export class LibraryView {
 
   /** Newest first. */
   getGamePlays(gameId: string): readonly ResolvedPlay[] {
-    return this.derive(groupPlaysByGame).get(gameId) ?? NO_PLAYS;
+    return this.playIndex.getGamePlays(gameId).map(({ record }) => record);
   }
 
   /** Newest first. */
   getPlayerPlays(playerId: string): readonly ResolvedPlay[] {
-    return this.derive(groupPlaysByPlayer).get(playerId) ?? NO_PLAYS;
+    return this.playIndex.getPlayerPlays(playerId).map(({ record }) => record);
   }
 
   /** The game's live expansions, by name. */
   getGameExpansions(gameId: string): readonly Expansion[] {
-    return this.derive(groupExpansionsByGame).get(gameId) ?? [];
+    const groups = this.derive(groupExpansionsByGame, ({ stored }) => [stored.expansions]);
+    return groups.get(gameId) ?? [];
   }
 
   /** The expansions that a play used, deleted ones included. */
@@ -127,18 +167,26 @@ function computeMergeRedirects({ games, players }: UnitMaps): MergeRedirects {
   return { games: computeRedirects(games), players: computeRedirects(players) };
 }
 
-function groupPlaysByGame(view: LibraryView): Map<string, ResolvedPlay[]> {
-  return groupBy(view.plays, (play) => play.gameId);
+function areIdentical(left: readonly unknown[], right: readonly unknown[]): boolean {
+  return left.length === right.length && left.every((value, index) => value === right[index]);
 }
 
-function groupPlaysByPlayer(view: LibraryView): Map<string, ResolvedPlay[]> {
-  const groups = new Map<string, ResolvedPlay[]>();
-  for (const play of view.plays) {
-    for (const { playerId } of play.participants) {
-      if (playerId !== null) appendToGroup(groups, playerId, play);
-    }
-  }
-  return groups;
+function createLatestIndexRef(): { current: PlayIndex } {
+  return { current: new PlayIndex() };
+}
+
+function indexPlays(view: LibraryView): PlayIndex {
+  const latestIndex = view.derive(createLatestIndexRef, () => []);
+  latestIndex.current = latestIndex.current.update(view.plays);
+  return latestIndex.current;
+}
+
+function sortGames({ games }: LibraryView): Game[] {
+  return sortByName(games.values());
+}
+
+function sortPlayers({ players }: LibraryView): Player[] {
+  return sortByName(players.values());
 }
 
 function groupExpansionsByGame({ stored, redirects }: LibraryView): Map<string, Expansion[]> {
@@ -146,31 +194,56 @@ function groupExpansionsByGame({ stored, redirects }: LibraryView): Map<string, 
   return groupBy(sortByName(liveExpansions), ({ gameId }) => resolveId(redirects.games, gameId));
 }
 
-/** A deleted game that has a live play shows again. */
+/** The ids of the records that are deleted, other than by a merge. */
+function findDeletedIds({ stored, redirects }: LibraryView): Record<RecordTable, string[]> {
+  const listIds = (table: RecordTable): string[] =>
+    [...stored[table].values()]
+      .filter(({ id, deletedAt }) => deletedAt !== null && !redirects[table].has(id))
+      .map(({ id }) => id);
+  return { games: listIds('games'), players: listIds('players') };
+}
+
+/** A deleted record stays hidden only while it has no live play. */
+function listHiddenIds(view: LibraryView, table: RecordTable): string[] {
+  const deletedIds = view.derive(findDeletedIds, ({ stored }) => [stored.games, stored.players]);
+  return table === 'games'
+    ? deletedIds.games.filter((id) => view.playIndex.getGamePlays(id).length === 0)
+    : deletedIds.players.filter((id) => view.playIndex.getPlayerPlays(id).length === 0);
+}
+
+function listRecordDependencies(view: LibraryView, table: RecordTable): unknown[] {
+  return [view.stored[table], ...listHiddenIds(view, table)];
+}
+
+function listVisibleRecords<Table extends RecordTable>(
+  view: LibraryView,
+  table: Table,
+): UnitRecords[Table][] {
+  const excludedIds = new Set([...view.redirects[table].keys(), ...listHiddenIds(view, table)]);
+  return [...view.stored[table].values()].filter(({ id }) => !excludedIds.has(id));
+}
+
 function resolveGames(view: LibraryView): Map<string, Game> {
   const games = new Map<string, Game>();
-  for (const game of view.stored.games.values()) {
-    const isVisible = game.deletedAt === null || view.getGamePlays(game.id).length > 0;
-    if (isVisible && !view.redirects.games.has(game.id)) games.set(game.id, game);
-  }
+  for (const game of listVisibleRecords(view, 'games')) games.set(game.id, game);
   return games;
 }
 
 /** A deleted player who has a live play reads as archived. */
 function resolvePlayers(view: LibraryView): Map<string, Player> {
-  const meId = view.derive(findMeId);
+  const meId = getMeId(view);
   const players = new Map<string, Player>();
-  for (const player of view.stored.players.values()) {
-    const isDeleted = player.deletedAt !== null;
-    if (view.redirects.players.has(player.id)) continue;
-    if (isDeleted && view.getPlayerPlays(player.id).length === 0) continue;
-    players.set(player.id, {
-      ...player,
-      isMe: player.id === meId,
-      archived: player.archived || isDeleted,
-    });
+  for (const player of listVisibleRecords(view, 'players')) {
+    const isMe = player.id === meId;
+    const archived = player.archived || player.deletedAt !== null;
+    const isAsStored = isMe === player.isMe && archived === player.archived;
+    players.set(player.id, isAsStored ? player : { ...player, isMe, archived });
   }
   return players;
+}
+
+function getMeId(view: LibraryView): string | undefined {
+  return view.derive(findMeId, ({ stored }) => [stored.players]);
 }
 
 /** Two devices can each mark a different player as Me; the latest mark wins. */

@@ -1,5 +1,5 @@
 import { appendToGroup, type Game, groupBy, type Player } from '../model';
-import { areSourceIdsConflicting, foldText, sortByName, splitWords } from '../rules';
+import { areSourceIdsConflicting, foldText, sortByCount, splitWords } from '../rules';
 import type { LibraryView } from './LibraryView';
 
 export interface NamedRecord {
@@ -51,7 +51,8 @@ export function listMergeCandidates(
       .filter((ids) => ids.includes(recordId))
       .flat(),
   );
-  return sortByName<NamedRecord>(view[table].values())
+  const records: readonly NamedRecord[] = table === 'games' ? view.gamesByName : view.playersByName;
+  return records
     .filter(({ id }) => id !== recordId)
     .map(({ id, name }) => ({ id, name, isLikely: likelyIds.has(id) }))
     .sort((left, right) => Number(right.isLikely) - Number(left.isLikely));
@@ -66,14 +67,17 @@ export function countSharedPlays(view: LibraryView, playerId: string, otherId: s
 }
 
 function findDuplicateGames(view: LibraryView): DuplicatePair<Game>[] {
-  const games = sortByPlayCount(view.games.values(), (id) => view.getGamePlays(id).length);
+  const games = sortByCount(view.gamesByName, ({ id }) => view.playIndex.getGamePlays(id).length);
   return pairByKeys(games, listGameKeys, (survivor, duplicate) =>
     areSourceIdsConflicting(survivor.sourceIds, duplicate.sourceIds),
   );
 }
 
 function findDuplicatePlayers(view: LibraryView): DuplicatePair<Player>[] {
-  const players = sortByPlayCount(view.players.values(), (id) => view.getPlayerPlays(id).length);
+  const players = sortByCount(
+    view.playersByName,
+    ({ id }) => view.playIndex.getPlayerPlays(id).length,
+  );
   const shortNameUses = groupBy(players.flatMap(listShortNames), (shortName) => shortName);
   return pairByKeys(
     players,
@@ -84,13 +88,6 @@ function findDuplicatePlayers(view: LibraryView): DuplicatePair<Player>[] {
     ],
     (survivor, duplicate) => countSharedPlays(view, duplicate.id, survivor.id) > 0,
   );
-}
-
-function sortByPlayCount<Item extends NamedRecord>(
-  items: Iterable<Item>,
-  countPlays: (id: string) => number,
-): Item[] {
-  return sortByName(items).sort((left, right) => countPlays(right.id) - countPlays(left.id));
 }
 
 /** Pairs each item with the first earlier one that shares a key and is not known to be distinct. */

@@ -10,6 +10,7 @@ export * from './LibraryView';
 export * from './openLibrary';
 export * from './playDraft';
 export * from './playerForm';
+export type * from './PlayIndexer';
 export * from './preferences';
 export * from './redirects';
 export * from './resolvedPlays';

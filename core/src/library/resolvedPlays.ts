@@ -25,18 +25,38 @@ export function comparePlays(left: ResolvedPlay, right: ResolvedPlay): number {
 export function resolvePlays(plays: Iterable<Play>, redirects: MergeRedirects): ResolvedPlay[] {
   return [...plays]
     .filter((play) => play.deletedAt === null)
-    .map((play) => ({
-      playedAtMs: Date.parse(play.playedAt),
-      ...play,
-      gameId: resolveId(redirects.games, play.gameId),
-      participants: resolveParticipants(play.participants, redirects.players),
-    }))
+    .map((play) => resolvePlay(play, redirects))
     .sort(comparePlays);
+}
+
+/** Start-up copies every play, and a literal is several times as fast as a spread. */
+function resolvePlay(play: Play, redirects: MergeRedirects): Required<ResolvedPlay> {
+  return {
+    id: play.id,
+    sourceIds: play.sourceIds,
+    createdAt: play.createdAt,
+    updatedAt: play.updatedAt,
+    deletedAt: play.deletedAt,
+    gameId: resolveId(redirects.games, play.gameId),
+    playedAt: play.playedAt,
+    playedAtMs: Date.parse(play.playedAt),
+    durationMin: play.durationMin,
+    location: play.location,
+    notes: play.notes,
+    scoringMode: play.scoringMode,
+    coopResult: play.coopResult,
+    variant: play.variant,
+    resultIgnored: play.resultIgnored,
+    scoreSheet: play.scoreSheet,
+    expansionIds: play.expansionIds,
+    participants: resolveParticipants(play.participants, redirects.players),
+  };
 }
 
 /** Of two participants merged into one player, the winner, else the first, keeps the `playerId`. */
 function resolveParticipants(participants: Participant[], redirects: Redirects): Participant[] {
-  const isAffected = participants.some(({ playerId }) => playerId && redirects.has(playerId));
+  const isAffected =
+    redirects.size > 0 && participants.some(({ playerId }) => playerId && redirects.has(playerId));
   if (!isAffected) return participants;
 
   const redirected = participants.map((participant) => ({
@@ -48,23 +68,4 @@ function resolveParticipants(participants: Participant[], redirects: Redirects):
     const owner = samePlayer.find(({ isWinner }) => isWinner) ?? samePlayer[0];
     return participant === owner ? participant : { ...participant, playerId: null };
   });
-}
-
-/** Merges two sorted lists in linear time; Hermes's sort does not exploit presorted input. */
-export function mergeSortedPlays(
-  plays: readonly ResolvedPlay[],
-  additions: readonly ResolvedPlay[],
-): ResolvedPlay[] {
-  const merged: ResolvedPlay[] = [];
-  let additionIndex = 0;
-  for (const play of plays) {
-    let addition = additions[additionIndex];
-    while (addition && comparePlays(addition, play) < 0) {
-      merged.push(addition);
-      additionIndex++;
-      addition = additions[additionIndex];
-    }
-    merged.push(play);
-  }
-  return merged.concat(additions.slice(additionIndex));
 }

@@ -1,6 +1,6 @@
 import type { LibraryView } from '../library';
 import type { Game, Play, Player } from '../model';
-import { getNameKey, sortByName } from '../rules';
+import { getNameKey } from '../rules';
 
 const RECENT_GAME_COUNT = 6;
 const RECENT_GROUP_COUNT = 3;
@@ -49,7 +49,7 @@ export function listRecentLocations(view: LibraryView): string[] {
 
 /** The recent games, then the others by name. */
 export function listGameChoices(view: LibraryView): Game[] {
-  return [...new Set([...view.derive(listRecentGames), ...sortByName(view.games.values())])];
+  return [...new Set([...view.derive(listRecentGames), ...view.gamesByName])];
 }
 
 /** The active players: Me, then the members of the recent groups, then the others by name. */
@@ -57,7 +57,7 @@ export function listPlayerChoices(view: LibraryView): Player[] {
   const leadingPlayers = [view.me?.id, ...view.derive(listRecentGroups).flat()].flatMap((id) =>
     id ? view.getPlayer(id) : [],
   );
-  const players = new Set([...leadingPlayers, ...sortByName(view.players.values())]);
+  const players = new Set([...leadingPlayers, ...view.playersByName]);
   return [...players].filter(({ archived }) => !archived);
 }
 

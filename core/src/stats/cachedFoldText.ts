@@ -19,5 +19,5 @@ function createCachedFoldText(): FoldText {
 
 /** Memoized, so that a keystroke in the search field does not normalize every note again. */
 export function getCachedFoldText(view: LibraryView): FoldText {
-  return view.retain(createCachedFoldText);
+  return view.derive(createCachedFoldText, () => []);
 }

@@ -1,8 +1,6 @@
 import type { LibraryView } from '../library';
 import type { CollectionStatus, Game } from '../model';
-import { sortByName } from '../rules';
 import type { PlayCount } from './figures';
-import { getIndexedGamePlays } from './playIndex';
 
 /** Finite, so that two games with no play compare as equal and not as NaN. */
 const NEVER_PLAYED_MS = Number.MIN_SAFE_INTEGER;
@@ -29,18 +27,21 @@ export function compareLastPlayed(left: GameSummary, right: GameSummary): number
   return (right.lastPlayedAtMs ?? NEVER_PLAYED_MS) - (left.lastPlayedAtMs ?? NEVER_PLAYED_MS);
 }
 
-function summarizeGame(view: LibraryView, game: Game): GameSummary {
-  const plays = view.getGamePlays(game.id);
-  return {
-    name: game.name,
-    game,
-    plays: { count: plays.length, filter: { gameId: game.id } },
-    lastPlayedAtMs: plays[0]?.playedAtMs ?? null,
-  };
+function summarizeGames({ playIndex }: LibraryView, games: readonly Game[]): GameSummary[] {
+  return games.map((game) => {
+    const plays = playIndex.getGamePlays(game.id);
+    return {
+      name: game.name,
+      game,
+      plays: { count: plays.length, filter: { gameId: game.id } },
+      lastPlayedAtMs: plays[0]?.playedAtMs ?? null,
+    };
+  });
 }
 
-function summarizeGames(view: LibraryView): GameSummary[] {
-  return sortByName(view.games.values()).map((game) => summarizeGame(view, game));
+/** The games with `status`, or all games, by name. */
+function listGames({ gamesByName }: LibraryView, status?: CollectionStatus): readonly Game[] {
+  return status === undefined ? gamesByName : gamesByName.filter((game) => game.status === status);
 }
 
 /** The games with `status`, or all games. Equal play counts go by last play; other ties by name. */
@@ -49,9 +50,7 @@ export function listCollection(
   sort: CollectionSort,
   status?: CollectionStatus,
 ): GameSummary[] {
-  const summaries = view
-    .derive(summarizeGames)
-    .filter(({ game }) => status === undefined || game.status === status);
+  const summaries = summarizeGames(view, listGames(view, status));
   switch (sort) {
     case 'name':
       return summaries;
@@ -68,19 +67,24 @@ function findOwnedGames(view: LibraryView): Game[] {
   return [...view.games.values()].filter(({ status }) => status === 'owned');
 }
 
-function findNeverPlayedGames(view: LibraryView): Game[] {
-  return view.derive(findOwnedGames).filter(({ id }) => getIndexedGamePlays(view, id).length === 0);
+function filterNeverPlayed({ playIndex }: LibraryView, games: readonly Game[]): Game[] {
+  return games.filter(({ id }) => playIndex.getGamePlays(id).length === 0);
+}
+
+function countOwnedExpansions(view: LibraryView): number {
+  return [...view.stored.expansions.values()].filter(
+    ({ status, deletedAt, gameId }) =>
+      status === 'owned' && deletedAt === null && view.findGame(gameId) !== undefined,
+  ).length;
 }
 
 function countCollection(view: LibraryView): CollectionCounts {
-  const ownedExpansions = [...view.stored.expansions.values()].filter(
-    ({ status, deletedAt, gameId }) =>
-      status === 'owned' && deletedAt === null && view.findGame(gameId) !== undefined,
-  );
+  const { games, stored } = view;
+  const ownedGames = view.derive(findOwnedGames, () => [games]);
   return {
-    ownedCount: view.derive(findOwnedGames).length,
-    ownedExpansionCount: ownedExpansions.length,
-    neverPlayedCount: findNeverPlayedGames(view).length,
+    ownedCount: ownedGames.length,
+    ownedExpansionCount: view.derive(countOwnedExpansions, () => [games, stored.expansions]),
+    neverPlayedCount: filterNeverPlayed(view, ownedGames).length,
   };
 }
 
@@ -90,7 +94,7 @@ export function getCollectionCounts(view: LibraryView): CollectionCounts {
 
 /** Owned games with no play at any time, by name. */
 export function listNeverPlayed(view: LibraryView): GameSummary[] {
-  return sortByName(findNeverPlayedGames(view)).map((game) => summarizeGame(view, game));
+  return summarizeGames(view, filterNeverPlayed(view, listGames(view, 'owned')));
 }
 
 /** Owned games that have been played, the one with the oldest last play first. */

@@ -1,4 +1,4 @@
-import type { LibraryView } from '../library';
+import type { IndexedPlay, LibraryView } from '../library';
 import { computeWinPercent } from '../rules';
 import type { PlayFilter } from './playFilter';
 import { selectPlays } from './selection';
@@ -15,6 +15,12 @@ export interface WinRecord {
   wins: PlayCount;
   /** Null when `plays.count` is 0. */
   winPercent: number | null;
+}
+
+/** The numbers of a `WinRecord`, which rankings compare. */
+export interface WinTally {
+  playCount: number;
+  winCount: number;
 }
 
 /** Composes its filter on demand: an overview has thousands of counts, and few are ever opened. */
@@ -39,16 +45,13 @@ export function createWinRecord(plays: PlayCount, wins: PlayCount): WinRecord {
 }
 
 /** The higher exact rate first; cross-multiplied, so rounding never makes a tie. */
-export function compareWinRates(left: WinRecord, right: WinRecord): number {
-  return (
-    right.wins.count * Math.max(left.plays.count, 1) -
-    left.wins.count * Math.max(right.plays.count, 1)
-  );
+export function compareWinRates(left: WinTally, right: WinTally): number {
+  return right.winCount * (left.playCount || 1) - left.winCount * (right.playCount || 1);
 }
 
 /** More wins first, then the higher rate. */
-export function compareWins(left: WinRecord, right: WinRecord): number {
-  return right.wins.count - left.wins.count || compareWinRates(left, right);
+export function compareWins(left: WinTally, right: WinTally): number {
+  return right.winCount - left.winCount || compareWinRates(left, right);
 }
 
 /** Null when `values` is empty. */
@@ -60,10 +63,11 @@ export function computeMedian(values: readonly number[]): number | null {
 }
 
 /** The median duration in whole minutes; null when no play has a duration. */
-export function computeTypicalMinutes(
-  plays: readonly { durationMin: number | null }[],
-): number | null {
-  const median = computeMedian(plays.flatMap(({ durationMin }) => durationMin ?? []));
+export function computeTypicalMinutes(plays: readonly IndexedPlay[]): number | null {
+  if (plays.length === 0) return null;
+  const median = computeMedian(
+    plays.map(({ minutes }) => minutes).filter((minutes) => minutes > 0),
+  );
   return median === null ? null : Math.round(median);
 }
 

@@ -1,9 +1,9 @@
 import type { LibraryView } from '../library';
 import { groupBy } from '../model';
+import { countSince } from '../rules';
 import { getCachedFoldText } from './cachedFoldText';
 import type { PlayFilter } from './playFilter';
 import { selectPlays } from './selection';
-import { countSince } from './timeline';
 
 /** The distinct `texts`, ignoring case and accents: the most frequent first, as first spelled. */
 export function listDistinctTexts(view: LibraryView, texts: readonly (string | null)[]): string[] {

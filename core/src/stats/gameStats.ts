@@ -13,15 +13,17 @@ import { listTableSizes } from './filterOptions';
 import { type PlayTime, tallyGames } from './gameTallies';
 import { listPlayerRecords, type PlayerRecord } from './playerRecords';
 import type { PlayFilter } from './playFilter';
+import type { PlayScores } from './playScores';
 import { listRoleRecords, type RoleRecord } from './roleRecords';
 import {
   computeAverageScore,
   computeTypicalWinningScore,
   findRecordScore,
+  listGameScores,
   type RecordScore,
   type ScoreFigure,
 } from './scoreStats';
-import { filterPlays, selectPlays } from './selection';
+import { selectPlays } from './selection';
 import { findOutrightLeader, rankWinners } from './topWinners';
 
 const RECENT_PLAY_COUNT = 5;
@@ -68,16 +70,21 @@ export function computeGameStats(view: LibraryView, gameId: string): GameStats {
   const plays = view.getGamePlays(gameId);
   const selection = selectPlays(view, filter);
   const records = listPlayerRecords(selection);
+  const scores = listGameScores(view, gameId);
   return {
     plays: { count: plays.length, filter },
     time: tallyGames(selection).time,
-    players: [...records].sort((left, right) => compareWins(left.overall, right.overall)),
+    players: [...records].sort((left, right) =>
+      compareWins(left.tally.overall, right.tally.overall),
+    ),
     aboveExpected: rankWinners(records, 'above-expected').ranked,
     champion: findOutrightLeader(records, 'competitive'),
-    averageScore: computeAverageScore(view, filter),
-    bestScore: findRecordScore(view, gameId),
-    typicalWinningScore: computeTypicalWinningScore(view, filter),
-    tableSizes: listTableSizes(plays).map((size) => computeTableSizeStats(view, gameId, size)),
+    averageScore: computeAverageScore(scores, filter),
+    bestScore: findRecordScore(scores),
+    typicalWinningScore: computeTypicalWinningScore(scores, filter),
+    tableSizes: listTableSizes(plays).map((size) =>
+      computeTableSizeStats(view, gameId, size, scores),
+    ),
     roles: listRoleRecords(view, gameId),
     startPlayer: computeStartPlayerRecord(view, gameId),
     costPerPlay: computeCostPerPlay(view.getGame(gameId).pricePaid, plays.length),
@@ -93,16 +100,18 @@ function computeTableSizeStats(
   view: LibraryView,
   gameId: string,
   tableSize: number,
+  gameScores: readonly PlayScores[],
 ): TableSizeStats {
   const filter: PlayFilter = { gameId, tableSize };
-  const plays = filterPlays(view, filter);
+  const { plays } = selectPlays(view, filter);
+  const scores = gameScores.filter(({ play }) => play.participants.length === tableSize);
   const minutes = computeTypicalMinutes(plays);
   const timedPlays = countPlays(view, { ...filter, subset: 'timed' });
   return {
     tableSize,
     plays: { count: plays.length, filter },
-    averageScore: computeAverageScore(view, filter),
-    typicalWinningScore: computeTypicalWinningScore(view, filter),
+    averageScore: computeAverageScore(scores, filter),
+    typicalWinningScore: computeTypicalWinningScore(scores, filter),
     typicalTime: minutes === null ? null : { minutes, plays: timedPlays },
   };
 }

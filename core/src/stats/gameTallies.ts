@@ -1,9 +1,8 @@
 import type { LibraryView } from '../library';
-import { groupBy } from '../model';
+import { sortByCount } from '../rules';
 import { NarrowedCount, type PlayCount } from './figures';
 import { findNewToMePlays } from './newToMe';
 import type { PlayFilter } from './playFilter';
-import { createGameArray } from './playIndex';
 import { type PlaySelection, selectPlays } from './selection';
 
 export interface GameCount {
@@ -32,7 +31,7 @@ export interface GameTallies {
 
 export function tallyGames({ view, filter, plays }: PlaySelection): GameTallies {
   const newToMePlays = view.derive(findNewToMePlays);
-  const talliesByIndex = createGameArray<GameTally>(view);
+  const talliesByIndex = view.playIndex.createGameArray<GameTally>();
   const games: GameTally[] = [];
   const newToMeGames: GameTally[] = [];
   let minutes = 0;
@@ -52,14 +51,9 @@ export function tallyGames({ view, filter, plays }: PlaySelection): GameTallies 
   return { games, newToMeGames, time: { minutes, plays: timedPlays } };
 }
 
-/** The first `limit` games by plays, ties in input order. It sorts counts, of which there are few. */
-export function rankGames(tallies: readonly GameTally[], limit = Infinity): GameTally[] {
-  const groups = [...groupBy(tallies, ({ playCount }) => playCount)];
-  const ranked: GameTally[] = [];
-  for (const [, group] of groups.sort(([left], [right]) => right - left)) {
-    for (const tally of group.slice(0, limit - ranked.length)) ranked.push(tally);
-  }
-  return ranked;
+/** The first `limit` games by plays, ties in input order. */
+export function rankGames(tallies: readonly GameTally[], limit?: number): GameTally[] {
+  return sortByCount(tallies, ({ playCount }) => playCount, limit);
 }
 
 export function createGameCounts(tallies: readonly GameTally[], filter: PlayFilter): GameCount[] {

@@ -1,10 +1,9 @@
 import type { LibraryView } from '../library';
-import { getCalendarDate, getRangeInterval, getYearRange } from '../rules';
+import { countSince, getCalendarDate, getRangeInterval, getYearRange } from '../rules';
 import type { PlayCount } from './figures';
 import { type GameCount, listPlayedGames } from './gameTallies';
 import type { PlayFilter } from './playFilter';
 import { filterPlays } from './selection';
-import { countSince } from './timeline';
 
 export const PLAY_COUNT_MILESTONES = [5, 10, 25, 100] as const;
 

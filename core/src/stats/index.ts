@@ -27,9 +27,10 @@ export {
 export * from './playerStats';
 export { type PlayFilter, playFilterSchema } from './playFilter';
 export type { RoleRecord } from './roleRecords';
+export * from './roster';
 export type { RecordScore, ScoreFigure } from './scoreStats';
 export { filterPlays } from './selection';
 export type { Streaks } from './streaks';
 export * from './suggestions';
-export * from './topWinners';
+export { rankWinners, type TopWinners, WINNER_ORDERS, type WinnerOrder } from './topWinners';
 export * from './yearInReview';

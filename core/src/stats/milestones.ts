@@ -1,16 +1,8 @@
-import type { LibraryView } from '../library';
+import type { IndexedPlay, LibraryView, PlayerSeats } from '../library';
 import { PLAY_COUNT_MILESTONES } from './hobby';
-import {
-  getIndexedGamePlays,
-  getIndexedPlays,
-  getPlayerSeats,
-  hasWon,
-  type IndexedPlay,
-  type PlayerSeats,
-} from './playIndex';
-import { findRecordScore } from './scoreStats';
-import { selectPlays } from './selection';
-import { computeStreaks } from './streaks';
+import { findRecordScore, listGameScores } from './scoreStats';
+import { getPlayerSeats, hasLost, hasWon } from './seats';
+import { countCurrentStreak } from './streaks';
 
 const MIN_NOTABLE_STREAK_LENGTH = 3;
 
@@ -27,7 +19,9 @@ export type PlayMilestone =
 
 /** What the play achieved, given the plays before it; the most notable first. */
 export function listPlayMilestones(view: LibraryView, playId: string): PlayMilestone[] {
-  const play = getIndexedPlays(view).find(({ record }) => record.id === playId);
+  const record = view.findPlay(playId);
+  const play =
+    record && view.playIndex.getGamePlays(record.gameId).find((play) => play.record === record);
   if (!play) return [];
   const winnerMilestones = play.seats.flatMap((seat) =>
     seat?.isWinner && play.kind !== 'ignored'
@@ -48,15 +42,14 @@ function listEarlierPlays(plays: readonly IndexedPlay[], play: IndexedPlay): Ind
 
 /** A game's first score beats nothing, so it is not announced. */
 function findRecordMilestone(view: LibraryView, play: IndexedPlay): PlayMilestone | null {
-  const recordScore = findRecordScore(view, play.game.id);
-  if (recordScore?.play !== play.record) return null;
-  const scoredPlays = selectPlays(view, { gameId: play.game.id, subset: 'scored' }).plays;
-  if (listEarlierPlays(scoredPlays, play).length === 0) return null;
+  const scores = listGameScores(view, play.game.id);
+  const recordScore = findRecordScore(scores);
+  if (recordScore?.play !== play.record || scores.at(-1)?.play === play.record) return null;
   return { kind: 'record-score', score: recordScore.score, holderIds: recordScore.holderIds };
 }
 
 function findPlayCountMilestone(view: LibraryView, play: IndexedPlay): PlayMilestone | null {
-  const playCount = listEarlierPlays(getIndexedGamePlays(view, play.game.id), play).length + 1;
+  const playCount = listEarlierPlays(view.playIndex.getGamePlays(play.game.id), play).length + 1;
   const isMilestone = PLAY_COUNT_MILESTONES.some((milestone) => milestone === playCount);
   return isMilestone ? { kind: 'play-count', playCount } : null;
 }
@@ -67,17 +60,15 @@ function listWinnerMilestones(
   playerId: string,
 ): (PlayMilestone | null)[] {
   const seats = getPlayerSeats(view, playerId);
-  const earlierPlays = listEarlierPlays(
-    selectPlays(view, { playerIds: [playerId], subset: 'counted' }).plays,
-    play,
-  );
+  const earlierPlays = listEarlierPlays(view.playIndex.getPlayerPlays(playerId), play);
   return [
-    findFirstWinMilestone(play, earlierPlays, seats),
+    findFirstWinMilestone(view, play, earlierPlays, seats),
     findStreakMilestone(play, earlierPlays, seats),
   ];
 }
 
 function findFirstWinMilestone(
+  view: LibraryView,
   play: IndexedPlay,
   earlierPlays: readonly IndexedPlay[],
   seats: PlayerSeats,
@@ -86,9 +77,10 @@ function findFirstWinMilestone(
   const isWin = (earlierPlay: IndexedPlay): boolean => hasWon(earlierPlay, seats);
   if (!earlierPlays.some(isWin)) return { kind: 'first-win', playerId };
 
-  const attempts = earlierPlays.filter(({ game }) => game === play.game);
-  if (attempts.length === 0 || attempts.some(isWin)) return null;
-  return { kind: 'first-game-win', playerId, attemptCount: attempts.length + 1 };
+  const earlierGamePlays = listEarlierPlays(view.playIndex.getGamePlays(play.game.id), play);
+  if (earlierGamePlays.some(isWin)) return null;
+  const lossCount = earlierGamePlays.filter((earlierPlay) => hasLost(earlierPlay, seats)).length;
+  return lossCount === 0 ? null : { kind: 'first-game-win', playerId, attemptCount: lossCount + 1 };
 }
 
 function findStreakMilestone(
@@ -97,7 +89,7 @@ function findStreakMilestone(
   seats: PlayerSeats,
 ): PlayMilestone | null {
   if (play.kind !== 'competitive') return null;
-  const winCount = computeStreaks([play].concat(earlierPlays), seats).current?.count ?? 0;
+  const winCount = countCurrentStreak([play].concat(earlierPlays), seats);
   if (winCount < MIN_NOTABLE_STREAK_LENGTH) return null;
   return { kind: 'streak', playerId: seats.player.id, winCount };
 }

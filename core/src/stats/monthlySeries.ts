@@ -1,6 +1,5 @@
-import { getMonthRange, parseCalendarDate } from '../rules';
+import { countSince, getMonthRange, parseCalendarDate } from '../rules';
 import type { PlayFilter } from './playFilter';
-import { countSince } from './timeline';
 
 export interface MonthCount {
   /** The month's first instant in the device's time zone. */

@@ -1,8 +1,8 @@
-import type { LibraryView } from '../library';
+import type { IndexedPlay, LibraryView } from '../library';
+import { sortByCount } from '../rules';
 import { countPlays, createWinRecord, type PlayCount, type WinRecord } from './figures';
+import { countSeats, listSeatsByPlayerName, tallyPlayer } from './playerTallies';
 import type { PlayFilter } from './playFilter';
-import { createPlayerArray, getPlayerSeats, hasWon, listByPlayerName } from './playIndex';
-import type { PlaySelection } from './selection';
 
 const MIN_NEMESIS_WIN_COUNT = 3;
 
@@ -25,40 +25,37 @@ export interface HeadToHead extends Opponent {
   coop: WinRecord;
 }
 
-interface OpponentTally {
-  opponentId: string;
-  playCount: number;
-  winCount: number;
-  lossCount: number;
-}
-
-/** Everyone else in `selection`, which holds the plays of `playerId`: by shared plays, then name. */
-export function listOpponents({ view, plays }: PlaySelection, playerId: string): Opponent[] {
-  const ownSeats = getPlayerSeats(view, playerId);
-  const tallies = createPlayerArray<OpponentTally>(view);
-  for (const play of plays) {
-    const isWinner = hasWon(play, ownSeats);
-    for (const seat of play.seats) {
-      if (!seat || seat.player === ownSeats.player) continue;
-      const tally = (tallies[seat.player.index] ??= createOpponentTally(seat.player.id));
-      tally.playCount++;
-      if (play.kind !== 'competitive' || seat.isWinner === isWinner) continue;
-      if (isWinner) tally.winCount++;
-      else tally.lossCount++;
-    }
-  }
-  return listByPlayerName(view, tallies)
-    .sort((left, right) => right.playCount - left.playCount)
-    .map(({ opponentId, playCount, winCount, lossCount }) => ({
+/** Everyone else in the player's `plays`, of which they won `wins`: by shared plays, then name. */
+export function listOpponents(
+  view: LibraryView,
+  playerId: string,
+  plays: readonly IndexedPlay[],
+  wins: readonly IndexedPlay[],
+): Opponent[] {
+  const seatCountsInPlays = countSeats(view, plays);
+  const seatCountsInWins = countSeats(view, wins);
+  const opponents: Opponent[] = [];
+  for (const seats of listSeatsByPlayerName(view)) {
+    const { playerId: opponentId, playCount, competitive } = tallyPlayer(seatCountsInPlays, seats);
+    if (playCount === 0 || opponentId === playerId) continue;
+    const { playCount: ownWinCount, winCount: sharedWinCount } = tallyPlayer(
+      seatCountsInWins,
+      seats,
+    ).competitive;
+    opponents.push({
       playerId: opponentId,
       together: { count: playCount, filter: { playerIds: [playerId, opponentId] } },
-      wins: { count: winCount, filter: createDefeatFilter(playerId, opponentId) },
-      losses: { count: lossCount, filter: createDefeatFilter(opponentId, playerId) },
-    }));
-}
-
-function createOpponentTally(opponentId: string): OpponentTally {
-  return { opponentId, playCount: 0, winCount: 0, lossCount: 0 };
+      wins: {
+        count: ownWinCount - sharedWinCount,
+        filter: createDefeatFilter(playerId, opponentId),
+      },
+      losses: {
+        count: competitive.winCount - sharedWinCount,
+        filter: createDefeatFilter(opponentId, playerId),
+      },
+    });
+  }
+  return sortByCount(opponents, ({ together }) => together.count);
 }
 
 function createDefeatFilter(winnerId: string, loserId: string): PlayFilter {

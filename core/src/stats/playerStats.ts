@@ -1,40 +1,32 @@
-import type { LibraryView } from '../library';
-import type { Player } from '../model';
-import { MIN_RANKED_PLAY_COUNT, sortByName } from '../rules';
+import type { IndexedPlay, LibraryView, PlayerSeats } from '../library';
+import { sortByCount } from '../rules';
 import { compareWinRates, type WinRecord } from './figures';
 import { countByMonth, type MonthlySeries } from './monthlySeries';
 import { countWinRecord, findNemesis, listOpponents, type Opponent } from './opponents';
-import {
-  addSeat,
-  createPlayerRecord,
-  createPlayerTally,
-  listPlayerRecords,
-  type PlayerRecord,
-  type PlayerTally,
-} from './playerRecords';
-import type { PlayFilter } from './playFilter';
-import { getPlayerSeats, hasWon, type IndexedRecord } from './playIndex';
+import { LazyPlayerRecord, type PlayerRecord } from './playerRecords';
+import { addPlays, createPlayerTally, type PlayerTally } from './playerTallies';
+import { getPlayerSeats, hasWon } from './seats';
 import { type PlaySelection, selectPlays } from './selection';
 import { computeStreaks, type Streaks } from './streaks';
-
-export interface RosterEntry {
-  name: string;
-  player: Player;
-  record: PlayerRecord;
-}
+import { hasEnoughPlays } from './topWinners';
 
 export interface GameRecord {
   gameId: string;
   record: PlayerRecord;
 }
 
-export interface PlayerStats extends PlayerRecord {
-  coop: WinRecord;
-  solo: WinRecord;
+/** The figures at the top of Player Detail. */
+export interface PlayerSummary extends PlayerRecord {
   favoriteGame: GameRecord | null;
   bestGame: GameRecord | null;
   /** By plays, then by the most recent play. */
   games: GameRecord[];
+}
+
+/** The figures further down. */
+export interface PlayerHistory {
+  coop: WinRecord;
+  solo: WinRecord;
   /** From the month of the player's first play to that of their last. */
   winsPerMonth: MonthlySeries;
   streaks: Streaks;
@@ -43,87 +35,79 @@ export interface PlayerStats extends PlayerRecord {
   opponents: Opponent[];
 }
 
-/** Me, then active players, then archived ones; each group by plays, then by name. */
-export function listRoster(view: LibraryView): readonly RosterEntry[] {
-  return view.derive(buildRoster);
-}
-
-/** The players who have a play: by plays, then name. */
-export function listPlayersByPlayCount(view: LibraryView): Player[] {
-  return listRoster(view)
-    .filter(({ record }) => record.plays.count > 0)
-    .sort((left, right) => right.record.plays.count - left.record.plays.count)
-    .map(({ player }) => player);
-}
-
-function buildRoster(view: LibraryView): RosterEntry[] {
-  const records = listPlayerRecords(selectPlays(view, {}));
-  const recordsById = new Map(records.map((record) => [record.playerId, record]));
-  const entries = sortByName(view.players.values()).map((player) => ({
-    name: player.name,
-    player,
-    record: recordsById.get(player.id) ?? createPlayerRecord(createPlayerTally(player.id), {}),
-  }));
-  return entries.sort(
-    (left, right) =>
-      Number(left.player.archived) - Number(right.player.archived) ||
-      Number(right.player.isMe) - Number(left.player.isMe) ||
-      right.record.plays.count - left.record.plays.count,
-  );
-}
+export type PlayerStats = PlayerSummary & PlayerHistory;
 
 /** `playerId` is the id of a player in `view.players`. */
 export function computePlayerStats(view: LibraryView, playerId: string): PlayerStats {
-  const selection = selectPlays(view, { playerIds: [playerId] });
-  const { record, games } = tallyPlayerGames(selection, playerId);
-  const opponents = listOpponents(selection, playerId);
+  return { ...computePlayerSummary(view, playerId), ...computePlayerHistory(view, playerId) };
+}
+
+export function computePlayerSummary(view: LibraryView, playerId: string): PlayerSummary {
+  const { totalTally, gameRecords } = tallyPlayerGames(view, getPlayerSeats(view, playerId));
+  const { plays, overall, competitive, aboveExpected } = new LazyPlayerRecord(totalTally, {});
+  const games = sortByCount(gameRecords, ({ record }) => record.tally.playCount);
   return {
-    ...record,
-    coop: countWinRecord(view, [playerId], 'coop'),
-    solo: countWinRecord(view, [playerId], 'solo'),
+    playerId,
+    tally: totalTally,
+    plays,
+    overall,
+    competitive,
+    aboveExpected,
     favoriteGame: games[0] ?? null,
     bestGame: findBestGame(games),
     games,
-    winsPerMonth: computeWinsPerMonth(selection, playerId),
-    streaks: computeStreaks(selection.plays, getPlayerSeats(view, playerId)),
+  };
+}
+
+export function computePlayerHistory(view: LibraryView, playerId: string): PlayerHistory {
+  const { plays } = selectPlays(view, { playerIds: [playerId] });
+  const wins = selectPlays(view, { winnerIds: [playerId] });
+  const opponents = listOpponents(view, playerId, plays, wins.plays);
+  return {
+    coop: countWinRecord(view, [playerId], 'coop'),
+    solo: countWinRecord(view, [playerId], 'solo'),
+    winsPerMonth: computeWinsPerMonth(plays, wins),
+    streaks: computeStreaks(plays, getPlayerSeats(view, playerId)),
     nemesis: findNemesis(opponents),
     opponents,
   };
 }
 
+/** `gameRecords` has the most recently played game first. */
 function tallyPlayerGames(
-  { view, plays }: PlaySelection,
-  playerId: string,
-): { record: PlayerRecord; games: GameRecord[] } {
-  const seats = getPlayerSeats(view, playerId);
+  { playIndex }: LibraryView,
+  seats: PlayerSeats,
+): { totalTally: PlayerTally; gameRecords: GameRecord[] } {
+  const playerId = seats.player.id;
   const totalTally = createPlayerTally(playerId);
-  const gameTallies = new Map<IndexedRecord, PlayerTally>();
-  for (const play of plays) {
-    const isWinner = hasWon(play, seats);
-    const gameTally = gameTallies.get(play.game) ?? createPlayerTally(playerId);
-    gameTallies.set(play.game, gameTally);
-    addSeat(gameTally, play, isWinner);
-    addSeat(totalTally, play, isWinner);
+  const gameTallies = playIndex.createGameArray<PlayerTally>();
+  const gameRecords: GameRecord[] = [];
+  for (const play of playIndex.getPlayerPlays(playerId)) {
+    const { id: gameId, index } = play.game;
+    let gameTally = gameTallies[index];
+    if (!gameTally) {
+      gameTally = gameTallies[index] = createPlayerTally(playerId);
+      gameRecords.push({ gameId, record: new LazyPlayerRecord(gameTally, { gameId }) });
+    }
+    const winCount = hasWon(play, seats) ? 1 : 0;
+    addPlays(gameTally, play.category, 1, winCount);
+    addPlays(totalTally, play.category, 1, winCount);
   }
-  const games = Array.from(gameTallies, ([{ id: gameId }, tally]) => ({
-    gameId,
-    record: createPlayerRecord(tally, { gameId }),
-  })).sort((left, right) => right.record.plays.count - left.record.plays.count);
-  return { record: createPlayerRecord(totalTally, {}), games };
+  return { totalTally, gameRecords };
 }
 
 /** `games` is sorted by plays, then recency, which therefore breaks ties. */
 function findBestGame(games: readonly GameRecord[]): GameRecord | null {
   const [bestGame] = games
-    .filter(({ record }) => record.overall.plays.count >= MIN_RANKED_PLAY_COUNT)
-    .sort((left, right) => compareWinRates(left.record.overall, right.record.overall));
+    .filter(({ record }) => hasEnoughPlays(record.tally.overall))
+    .sort((left, right) => compareWinRates(left.record.tally.overall, right.record.tally.overall));
   return bestGame ?? null;
 }
 
-function computeWinsPerMonth({ view, plays }: PlaySelection, playerId: string): MonthlySeries {
-  const filter: PlayFilter = { winnerIds: [playerId] };
+function computeWinsPerMonth(plays: readonly IndexedPlay[], wins: PlaySelection): MonthlySeries {
+  const { filter } = wins;
   const newestMs = plays[0]?.playedAtMs;
   const oldestMs = plays.at(-1)?.playedAtMs;
   if (newestMs === undefined || oldestMs === undefined) return { months: [], filter };
-  return { months: countByMonth(selectPlays(view, filter).plays, oldestMs, newestMs), filter };
+  return { months: countByMonth(wins.plays, oldestMs, newestMs), filter };
 }

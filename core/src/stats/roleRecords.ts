@@ -1,7 +1,6 @@
-import type { LibraryView } from '../library';
+import type { IndexedPlay, LibraryView } from '../library';
 import { getCachedFoldText } from './cachedFoldText';
 import { compareWins, createWinRecord, NarrowedCount, type WinRecord } from './figures';
-import type { IndexedPlay } from './playIndex';
 import { selectPlays } from './selection';
 
 export interface RoleRecord extends WinRecord {
@@ -23,8 +22,9 @@ export function listRoleRecords(view: LibraryView, gameId: string): RoleRecord[]
   const tallies = new Map<string, RoleTally>();
   for (const play of plays) {
     for (const { role, isWinner } of play.record.participants) {
+      if (role === null) continue;
       const key = foldCachedText(role);
-      if (role === null || key === '') continue;
+      if (key === '') continue;
       const tally = tallies.get(key) ?? { role, plays: new Set(), wins: new Set() };
       tallies.set(key, tally);
       tally.plays.add(play);
@@ -32,11 +32,14 @@ export function listRoleRecords(view: LibraryView, gameId: string): RoleRecord[]
     }
   }
 
-  return Array.from(tallies.values(), (tally) => ({
-    role: tally.role,
-    ...createWinRecord(
-      new NarrowedCount(tally.plays.size, filter, { role: tally.role }),
-      new NarrowedCount(tally.wins.size, filter, { winningRole: tally.role }),
-    ),
-  })).sort(compareWins);
+  return [...tallies.values()]
+    .map(({ role, plays, wins }) => ({ role, playCount: plays.size, winCount: wins.size }))
+    .sort(compareWins)
+    .map(({ role, playCount, winCount }) => ({
+      role,
+      ...createWinRecord(
+        new NarrowedCount(playCount, filter, { role }),
+        new NarrowedCount(winCount, filter, { winningRole: role }),
+      ),
+    }));
 }

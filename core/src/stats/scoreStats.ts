@@ -1,5 +1,4 @@
 import type { LibraryView, ResolvedPlay } from '../library';
-import type { Participant, Play } from '../model';
 import {
   convertFromHundredths,
   convertToHundredths,
@@ -9,7 +8,7 @@ import {
 } from '../rules';
 import { computeMedian, type PlayCount } from './figures';
 import type { PlayFilter } from './playFilter';
-import { filterPlays } from './selection';
+import { type PlayScores, summarizeScores } from './playScores';
 
 export interface ScoreFigure {
   /** A decimal string with at most two fraction digits. */
@@ -25,68 +24,62 @@ export interface RecordScore extends ScoreFigure {
   holderIds: (string | null)[];
 }
 
-/** The mean of every score in the scored plays within `filter`. */
-export function computeAverageScore(view: LibraryView, filter: PlayFilter): ScoreFigure | null {
-  const scoredFilter: PlayFilter = { ...filter, subset: 'scored' };
-  const plays = filterPlays(view, scoredFilter);
-  const scores = plays.flatMap(({ participants }) => listHundredths(participants));
+/** The scored plays of a game, newest first. */
+export function listGameScores(view: LibraryView, gameId: string): PlayScores[] {
+  const game = view.getGame(gameId);
+  return view
+    .getGamePlays(gameId)
+    .map((play) => summarizeScores(play, game))
+    .filter((scores) => scores !== null);
+}
+
+/** The mean of every score. `scores` are those of the plays within `filter`. */
+export function computeAverageScore(
+  scores: readonly PlayScores[],
+  filter: PlayFilter,
+): ScoreFigure | null {
   if (scores.length === 0) return null;
-  const mean = scores.reduce((sum, score) => sum + score, 0) / scores.length;
-  return createScoreFigure(mean, { count: plays.length, filter: scoredFilter });
+  const mean =
+    scores.reduce((sum, { total }) => sum + total, 0) /
+    scores.reduce((sum, { count }) => sum + count, 0);
+  return createScoreFigure(mean, scores.length, { ...filter, subset: 'scored' });
 }
 
 /** The median of each play's best winning score, from three plays up. */
 export function computeTypicalWinningScore(
-  view: LibraryView,
+  scores: readonly PlayScores[],
   filter: PlayFilter,
 ): ScoreFigure | null {
-  const scoredFilter: PlayFilter = { ...filter, subset: 'winner-scored' };
-  const plays = filterPlays(view, scoredFilter);
-  const winningScores = plays.map((play) => {
-    const winners = play.participants.filter(({ isWinner }) => isWinner);
-    return findBestHundredths(play, winners);
-  });
+  const winningScores = scores
+    .map(({ bestWinning }) => bestWinning)
+    .filter((score) => score !== null);
   const median = computeMedian(winningScores);
-  if (median === null || plays.length < MIN_RANKED_PLAY_COUNT) return null;
-  return createScoreFigure(median, { count: plays.length, filter: scoredFilter });
+  if (median === null || winningScores.length < MIN_RANKED_PLAY_COUNT) return null;
+  return createScoreFigure(median, winningScores.length, { ...filter, subset: 'winner-scored' });
 }
 
-/** The game's best score under its current mode. Equaling a record does not take it. */
-export function findRecordScore(view: LibraryView, gameId: string): RecordScore | null {
-  let record: { play: ResolvedPlay; hundredths: number } | undefined;
-  for (const play of filterPlays(view, { gameId, subset: 'scored' })) {
-    const hundredths = findBestHundredths(play, play.participants);
-    if (!record || !isBetterInPlay(play, record.hundredths, hundredths)) {
-      record = { play, hundredths };
-    }
-  }
-  if (!record) return null;
-
-  const { play, hundredths } = record;
+/** `scores` is the result of `listGameScores`. Equaling a record does not take it. */
+export function findRecordScore(scores: readonly PlayScores[]): RecordScore | null {
+  if (scores.length === 0) return null;
+  const { play, best } = scores.reduce((later, earlier) =>
+    hasBetterScore(later, earlier) ? later : earlier,
+  );
   return {
-    ...createScoreFigure(hundredths, { count: 1, filter: { playIds: [play.id] } }),
+    ...createScoreFigure(best, 1, { playIds: [play.id] }),
     play,
     holderIds: play.participants
-      .filter(({ score }) => score !== null && convertToHundredths(score) === hundredths)
+      .filter(({ score }) => score !== null && convertToHundredths(score) === best)
       .map(({ playerId }) => playerId),
   };
 }
 
-function createScoreFigure(hundredths: number, plays: PlayCount): ScoreFigure {
-  return { score: convertFromHundredths(Math.round(hundredths)), plays };
+function createScoreFigure(hundredths: number, playCount: number, filter: PlayFilter): ScoreFigure {
+  return {
+    score: convertFromHundredths(Math.round(hundredths)),
+    plays: { count: playCount, filter },
+  };
 }
 
-function listHundredths(seats: readonly Participant[]): number[] {
-  return seats.flatMap(({ score }) => (score === null ? [] : convertToHundredths(score)));
-}
-
-/** At least one of `seats` has a score. */
-function findBestHundredths(play: Play, seats: readonly Participant[]): number {
-  return listHundredths(seats).reduce((best, score) =>
-    isBetterInPlay(play, score, best) ? score : best,
-  );
-}
-
-function isBetterInPlay({ scoringMode }: Play, score: number, otherScore: number): boolean {
-  return isScoredMode(scoringMode) && isBetterScore(score, otherScore, scoringMode);
+function hasBetterScore({ play: { scoringMode }, best }: PlayScores, other: PlayScores): boolean {
+  return isScoredMode(scoringMode) && isBetterScore(best, other.best, scoringMode);
 }

@@ -1,21 +1,11 @@
-import { type LibraryView, type ResolvedPlay, resolveId } from '../library';
+import { type IndexedPlay, type LibraryView, type ResolvedPlay, resolveId } from '../library';
 import type { Participant } from '../model';
-import { foldText, getRangeInterval } from '../rules';
+import { foldText, getRangeInterval, sliceInterval } from '../rules';
 import { getCachedFoldText } from './cachedFoldText';
 import { findNewToMePlays } from './newToMe';
 import type { PlayFilter, PlaySubset } from './playFilter';
-import {
-  createGameArray,
-  getIndexedGamePlays,
-  getIndexedPlays,
-  getPlayerSeats,
-  hasLost,
-  hasPlayed,
-  hasWon,
-  type IndexedPlay,
-} from './playIndex';
-import { isScored } from './playKinds';
-import { sliceInterval } from './timeline';
+import { type PlayScores, summarizeScores } from './playScores';
+import { getPlayerSeats, hasLost, hasPlayed, hasWon } from './seats';
 
 /** The plays of `view` that `filter` selects, newest first. */
 export interface PlaySelection {
@@ -30,16 +20,18 @@ function hasParticipant(play: IndexedPlay, isMatch: (seat: Participant) => boole
   return play.record.participants.some(isMatch);
 }
 
+function findScores({ record }: IndexedPlay, view: LibraryView): PlayScores | null {
+  return summarizeScores(record, view.getGame(record.gameId));
+}
+
 const SUBSET_PREDICATES: Record<PlaySubset, (play: IndexedPlay, view: LibraryView) => boolean> = {
   counted: (play) => play.kind !== 'ignored',
   competitive: (play) => play.kind === 'competitive',
   coop: (play) => play.kind === 'coop',
   solo: (play) => play.kind === 'solo',
   timed: (play) => play.minutes > 0,
-  scored: (play, view) => isScored(play.record, view.getGame(play.game.id)),
-  'winner-scored': (play, view) =>
-    SUBSET_PREDICATES.scored(play, view) &&
-    hasParticipant(play, (seat) => seat.isWinner && seat.score !== null),
+  scored: (play, view) => findScores(play, view) !== null,
+  'winner-scored': (play, view) => typeof findScores(play, view)?.bestWinning === 'number',
   'start-player': (play) =>
     play.kind === 'competitive' && hasParticipant(play, (seat) => seat.startPlayer),
   'start-player-won': (play) =>
@@ -64,30 +56,50 @@ export function filterPlays(view: LibraryView, filter: PlayFilter): readonly Res
 }
 
 export function selectPlays(view: LibraryView, filter: PlayFilter): PlaySelection {
-  const { gameId } = filter;
-  const candidates =
-    gameId === undefined ? getIndexedPlays(view) : getIndexedGamePlays(view, gameId);
-  const plays = createPredicates(view, filter).reduce(
+  const { candidates, criteria } = findCandidates(view, filter);
+  const plays = createPredicates(view, criteria).reduce(
     (matches, predicate) => matches.filter(predicate),
     sliceInterval(candidates, getRangeInterval(filter)),
   );
   return { view, filter, plays };
 }
 
+/** A short list from the index that has every match of `filter`, and the criteria left to test. */
+function findCandidates(
+  view: LibraryView,
+  filter: PlayFilter,
+): { candidates: readonly IndexedPlay[]; criteria: PlayFilter } {
+  const { playIndex, redirects } = view;
+  const { gameId, playerIds } = filter;
+  if (gameId !== undefined) {
+    const candidates = playIndex.getGamePlays(resolveId(redirects.games, gameId));
+    return { candidates, criteria: filter };
+  }
+
+  const [rarestPlayer] = PLAYER_CRITERIA.flatMap(([key]) => filter[key] ?? [])
+    .map((id) => ({ id, plays: playIndex.getPlayerPlays(resolveId(redirects.players, id)) }))
+    .sort((left, right) => left.plays.length - right.plays.length);
+  if (!rarestPlayer) return { candidates: playIndex.plays, criteria: filter };
+  return {
+    candidates: rarestPlayer.plays,
+    criteria: { ...filter, playerIds: playerIds?.filter((id) => id !== rarestPlayer.id) },
+  };
+}
+
 /** One predicate for each criterion of `filter` other than its game and dates. */
 function createPredicates(view: LibraryView, filter: PlayFilter): PlayPredicate[] {
   const { gameIds, expansionId, tableSize, subset, playIds } = filter;
   const predicates: PlayPredicate[] = [];
+  if (tableSize !== undefined) predicates.push((play) => play.seats.length === tableSize);
+  if (subset !== undefined) {
+    const isInSubset = SUBSET_PREDICATES[subset];
+    predicates.push((play) => isInSubset(play, view));
+  }
   for (const [key, isMatch] of PLAYER_CRITERIA) {
     for (const playerId of filter[key] ?? []) {
       const seats = getPlayerSeats(view, playerId);
       predicates.push((play) => isMatch(play, seats));
     }
-  }
-  if (tableSize !== undefined) predicates.push((play) => play.seats.length === tableSize);
-  if (subset !== undefined) {
-    const isInSubset = SUBSET_PREDICATES[subset];
-    predicates.push((play) => isInSubset(play, view));
   }
   if (gameIds !== undefined) {
     const gameIdSet = new Set(gameIds.map((id) => resolveId(view.redirects.games, id)));
@@ -129,7 +141,7 @@ function createTextPredicates(view: LibraryView, filter: PlayFilter): PlayPredic
 function createSearchPredicate(view: LibraryView, foldedQuery: string): PlayPredicate {
   const foldCachedText = getCachedFoldText(view);
   const hasQuery = (text: string | null): boolean => foldCachedText(text).includes(foldedQuery);
-  const gameMatches = createGameArray<boolean>(view);
+  const gameMatches = view.playIndex.createGameArray<boolean>();
   return ({ game, record }) =>
     (gameMatches[game.index] ??= hasQuery(view.getGame(game.id).name)) ||
     hasQuery(record.location) ||

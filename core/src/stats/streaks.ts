@@ -1,5 +1,6 @@
+import type { IndexedPlay, PlayerSeats } from '../library';
 import type { PlayCount } from './figures';
-import { hasWon, type IndexedPlay, type PlayerSeats } from './playIndex';
+import { hasWon } from './seats';
 
 /** A single win is not a streak. */
 const MIN_STREAK_LENGTH = 2;
@@ -19,12 +20,22 @@ export function computeStreaks(plays: readonly IndexedPlay[], seats: PlayerSeats
   let longestWins = currentWins;
   let wins = currentWins;
   for (const play of plays) {
-    if (play.kind !== 'competitive') continue;
-    if (hasWon(play, seats)) wins.push(play);
-    else wins = [];
+    if (isStreakEnd(play, seats)) wins = [];
+    else if (play.kind === 'competitive') wins.push(play);
     if (wins.length > longestWins.length) longestWins = wins;
   }
   return { current: createStreak(currentWins), longest: createStreak(longestWins) };
+}
+
+/** Reads `plays` only as far as the latest loss. */
+export function countCurrentStreak(plays: readonly IndexedPlay[], seats: PlayerSeats): number {
+  const lossIndex = plays.findIndex((play) => isStreakEnd(play, seats));
+  const unbeatenPlays = lossIndex === -1 ? plays : plays.slice(0, lossIndex);
+  return computeStreaks(unbeatenPlays, seats).current?.count ?? 0;
+}
+
+function isStreakEnd(play: IndexedPlay, seats: PlayerSeats): boolean {
+  return play.kind === 'competitive' && !hasWon(play, seats);
 }
 
 function createStreak(wins: readonly IndexedPlay[]): PlayCount | null {

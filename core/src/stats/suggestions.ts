@@ -1,17 +1,11 @@
 import { subDays } from 'date-fns/subDays';
 
-import type { LibraryView } from '../library';
+import type { IndexedPlay, LibraryView, PlayerSeats } from '../library';
 import type { Game } from '../model';
 import { isWithinPlayerRange, parseCalendarDate } from '../rules';
 import { compareLastPlayed, type GameSummary, listCollection } from './collection';
 import { computeTypicalMinutes } from './figures';
-import {
-  getIndexedGamePlays,
-  getPlayerSeats,
-  hasPlayed,
-  type IndexedPlay,
-  type PlayerSeats,
-} from './playIndex';
+import { getPlayerSeats, hasPlayed } from './seats';
 
 /** The days without a play after which that is worth saying. */
 const MIN_UNPLAYED_DAYS = 30;
@@ -24,6 +18,7 @@ export interface SuggestionRequest {
 }
 
 export interface DurationEstimate {
+  kind: 'duration';
   minutes: number;
   /** The median of this group's plays, else of this table size, else of all; else the box's time. */
   source: 'group' | 'table-size' | 'all-plays' | 'box';
@@ -32,12 +27,13 @@ export interface DurationEstimate {
 export type SuggestionReason =
   | { kind: 'everyone-knows' }
   | { kind: 'new-to-players'; playerIds: string[] }
-  | ({ kind: 'duration' } & DurationEstimate)
+  | DurationEstimate
   | { kind: 'duration-unknown' }
   | { kind: 'unplayed-since'; lastPlayedAtMs: number }
   | { kind: 'never-played' };
 
-export interface Suggestion extends GameSummary {
+export interface Suggestion {
+  game: Game;
   /** Never empty. */
   reasons: SuggestionReason[];
 }
@@ -47,6 +43,8 @@ interface Candidate {
   estimate: DurationEstimate | null;
   /** The requested players who have not played the game. */
   learnerIds: string[];
+  /** 1 when it is uncertain whether the game fits the time, else 0. */
+  fitRank: number;
 }
 
 /**
@@ -59,33 +57,31 @@ export function suggestGames(
   today: string,
 ): Suggestion[] {
   const { playerIds, guestCount, availableMinutes } = request;
+  const { playIndex } = view;
   const group = playerIds.map((id) => getPlayerSeats(view, id));
   const tableSize = playerIds.length + guestCount;
   const unplayedBeforeMs = subDays(parseCalendarDate(today), MIN_UNPLAYED_DAYS).getTime();
 
-  function isFitUncertain({ estimate }: Candidate): boolean {
-    return availableMinutes !== null && estimate === null;
-  }
-
   return listCollection(view, 'name', 'owned')
     .filter(({ game }) => tableSize === 0 || isWithinPlayerRange(game, tableSize))
     .map((summary): Candidate => {
-      const plays = getIndexedGamePlays(view, summary.game.id);
+      const plays = playIndex.getGamePlays(summary.game.id);
       const learnerIds = group
         .filter((seats) => !plays.some((play) => hasPlayed(play, seats)))
         .map(({ player }) => player.id);
       const estimate = estimateDuration(summary.game, plays, group, tableSize);
-      return { summary, learnerIds, estimate };
+      const fitRank = availableMinutes !== null && estimate === null ? 1 : 0;
+      return { summary, learnerIds, estimate, fitRank };
     })
     .filter(({ estimate }) => (estimate?.minutes ?? 0) <= (availableMinutes ?? Infinity))
     .sort(
       (left, right) =>
-        Number(isFitUncertain(left)) - Number(isFitUncertain(right)) ||
+        left.fitRank - right.fitRank ||
         left.learnerIds.length - right.learnerIds.length ||
         compareLastPlayed(right.summary, left.summary),
     )
     .map((candidate) => ({
-      ...candidate.summary,
+      game: candidate.summary.game,
       reasons: listReasons(candidate, request, unplayedBeforeMs),
     }));
 }
@@ -100,17 +96,19 @@ function estimateDuration(
   const groupPlays = tablePlays.filter(
     (play) => group.length > 0 && group.every((seats) => hasPlayed(play, seats)),
   );
-  const samples = [
-    ['group', groupPlays],
-    ['table-size', tablePlays],
-    ['all-plays', plays],
-  ] as const;
+  return (
+    createEstimate('group', computeTypicalMinutes(groupPlays)) ??
+    createEstimate('table-size', computeTypicalMinutes(tablePlays)) ??
+    createEstimate('all-plays', computeTypicalMinutes(plays)) ??
+    createEstimate('box', game.playTimeMin)
+  );
+}
 
-  for (const [source, samplePlays] of samples) {
-    const minutes = computeTypicalMinutes(samplePlays.map(({ record }) => record));
-    if (minutes !== null) return { source, minutes };
-  }
-  return game.playTimeMin === null ? null : { source: 'box', minutes: game.playTimeMin };
+function createEstimate(
+  source: DurationEstimate['source'],
+  minutes: number | null,
+): DurationEstimate | null {
+  return minutes === null ? null : { kind: 'duration', source, minutes };
 }
 
 function listReasons(
@@ -123,7 +121,7 @@ function listReasons(
   else if (learnerIds.length > 0) reasons.push({ kind: 'new-to-players', playerIds: learnerIds });
   else if (playerIds.length > 0) reasons.push({ kind: 'everyone-knows' });
 
-  reasons.push(estimate ? { kind: 'duration', ...estimate } : { kind: 'duration-unknown' });
+  reasons.push(estimate ?? { kind: 'duration-unknown' });
 
   if (lastPlayedAtMs !== null && lastPlayedAtMs < unplayedBeforeMs) {
     reasons.push({ kind: 'unplayed-since', lastPlayedAtMs });

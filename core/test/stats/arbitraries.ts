@@ -13,7 +13,7 @@ import {
 } from '../../src/library';
 import { COLLECTION_STATUSES, COOP_RESULTS, SCORING_MODES } from '../../src/model';
 import { applyScoringMode } from '../../src/rules';
-import { computeOverview, type StatsFilter } from '../../src/stats';
+import { computeOverview, listCollection, listRoster, type StatsFilter } from '../../src/stats';
 import {
   buildExpansion,
   buildGame,
@@ -141,7 +141,10 @@ export async function assertForLibraries(check: (view: LibraryView, filter: Stat
     });
     for (const applyEdit of input.edits) {
       // Fills the caches that the edit has to invalidate.
-      computeOverview(library.getView(), input.filter, TODAY);
+      const view = library.getView();
+      computeOverview(view, input.filter, TODAY);
+      listCollection(view, 'name');
+      listRoster(view);
       await library.transact(applyEdit);
     }
     check(library.getView(), input.filter);

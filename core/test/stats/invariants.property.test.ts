@@ -3,8 +3,8 @@ import assert from 'node:assert';
 import { describe, expect, it } from 'vitest';
 
 import { LibraryView } from '../../src/library';
+import { computeWinChance } from '../../src/rules';
 import * as stats from '../../src/stats';
-import { computeWinChance } from '../../src/stats/playKinds';
 import { assertForLibraries } from './arbitraries';
 import { TODAY } from './fixtures';
 import { isCompetitive, listWinners, selectPlays, sumValues } from './reference';
@@ -12,6 +12,18 @@ import { isCompetitive, listWinners, selectPlays, sumValues } from './reference'
 /** Each month as a `PlayCount`. */
 function listMonthCounts(series: stats.MonthlySeries) {
   return series.months.map((month) => ({ ...month, filter: stats.getMonthFilter(series, month) }));
+}
+
+/** A copy of `value` as plain data. An instance is read through its getters, as a screen reads it. */
+function evaluateGetters(value: unknown): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) return value.map(evaluateGetters);
+  const prototype = Object.getPrototypeOf(value) ?? Object.prototype;
+  const members = prototype === Object.prototype ? {} : Object.getOwnPropertyDescriptors(prototype);
+  const getterKeys = Object.keys(members).filter((key) => members[key].get);
+  // A tally's unrounded sums depend on the order of addition; its record's getters round them.
+  const keys = [...Object.keys(value), ...getterKeys].filter((key) => key !== 'tally');
+  return Object.fromEntries(keys.map((key) => [key, evaluateGetters(value[key])]));
 }
 
 function computeEveryFigure(view: LibraryView, filter: stats.StatsFilter) {
@@ -22,7 +34,7 @@ function computeEveryFigure(view: LibraryView, filter: stats.StatsFilter) {
     guestCount: 1,
     availableMinutes: 120,
   };
-  return {
+  return evaluateGetters({
     overview,
     months: listMonthCounts(overview.playsPerMonth),
     hIndex: stats.computeHIndex(games),
@@ -46,7 +58,7 @@ function computeEveryFigure(view: LibraryView, filter: stats.StatsFilter) {
         ),
       };
     }),
-  };
+  });
 }
 
 /** Every `PlayCount` at any depth of `value`. */

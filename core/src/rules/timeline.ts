@@ -1,4 +1,4 @@
-import type { Interval } from '../rules';
+import type { Interval } from './period';
 
 interface TimedItem {
   playedAtMs: number;

@@ -1,0 +1,38 @@
+import type { LibraryView } from '../library';
+import type { Player } from '../model';
+import { sortByCount } from '../rules';
+import { LazyPlayerRecord, type PlayerRecord } from './playerRecords';
+import { countSeats, tallyPlayer } from './playerTallies';
+import { getPlayerSeats } from './seats';
+
+export interface RosterEntry {
+  name: string;
+  player: Player;
+  record: PlayerRecord;
+}
+
+/** Me, then active players, then archived ones; each group by plays, then by name. */
+export function listRoster(view: LibraryView): readonly RosterEntry[] {
+  return view.derive(buildRoster);
+}
+
+/** The players who have a play: by plays, then name. */
+export function listPlayersByPlayCount({ playersByName, playIndex }: LibraryView): Player[] {
+  const countPlays = ({ id }: Player): number => playIndex.getPlayerPlays(id).length;
+  return sortByCount(playersByName, countPlays).filter((player) => countPlays(player) > 0);
+}
+
+function buildRoster(view: LibraryView): RosterEntry[] {
+  const seatCounts = countSeats(view, view.playIndex.plays);
+  const entries = view.playersByName.map((player) => ({
+    name: player.name,
+    player,
+    record: new LazyPlayerRecord(tallyPlayer(seatCounts, getPlayerSeats(view, player.id)), {}),
+  }));
+  return entries.sort(
+    (left, right) =>
+      Number(left.player.archived) - Number(right.player.archived) ||
+      Number(right.player.isMe) - Number(left.player.isMe) ||
+      right.record.tally.playCount - left.record.tally.playCount,
+  );
+}
