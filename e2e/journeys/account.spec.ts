@@ -53,45 +53,45 @@ test('acceptance check 10: a play logged offline reaches a second device', async
   await expect(tablet.getPlayRows('River Trade')).toHaveCount(2);
 });
 
-test('Merge keeps both libraries and offers their duplicates', async ({
-  phone,
-  backend,
-  email,
-}) => {
-  await seedAccount(backend, email, ACCOUNT_LIBRARY);
-  await phone.open('/settings', DEVICE_LIBRARY);
-  await phone.signIn(email);
+test.describe('signing in when the device and the account both have plays', () => {
+  test.beforeEach(async ({ phone, backend, email }) => {
+    await seedAccount(backend, email, ACCOUNT_LIBRARY);
+    await phone.open('/settings', DEVICE_LIBRARY);
+    await phone.signIn(email);
+  });
 
-  await phone.getButton('Merge').click();
+  test('Merge keeps both libraries and offers their duplicates', async ({
+    phone,
+    backend,
+    email,
+  }) => {
+    await phone.getButton('Merge').click();
 
-  await phone.getButton('Review duplicates').click();
-  await expect(phone.getHeading('Duplicates')).toBeVisible();
-  await phone.selectTab('Plays');
-  await expect(phone.getPlayRows('River Trade|Sky Harbour')).toHaveCount(2);
-  expect(await countStoredPlays(backend, email)).toBe(2);
-});
+    await phone.getButton('Review duplicates').click();
+    await expect(phone.getHeading('Duplicates')).toBeVisible();
+    await phone.selectTab('Plays');
+    await expect(phone.getPlayRows('River Trade|Sky Harbour')).toHaveCount(2);
+    expect(await countStoredPlays(backend, email)).toBe(2);
+  });
 
-test("Replace offers an export, and then leaves only the account's plays", async ({
-  phone,
-  backend,
-  email,
-}) => {
-  await seedAccount(backend, email, ACCOUNT_LIBRARY);
-  await phone.open('/settings', DEVICE_LIBRARY);
-  await phone.signIn(email);
+  test("Replace offers an export, and then leaves only the account's plays", async ({
+    phone,
+    backend,
+    email,
+  }) => {
+    await phone.getButton('Replace this device').click();
+    await expect(phone.getText(/Not backed up.*1 game, 1 player, 1 play\./)).toBeVisible();
+    const download = phone.page.waitForEvent('download');
+    await phone.getDialogButton('Export JSON').click();
+    expect((await download).suggestedFilename()).toMatch(/\.json$/);
+    await phone.getDialogButton('Replace').click();
 
-  await phone.getButton('Replace this device').click();
-  await expect(phone.getText(/Not backed up.*1 game, 1 player, 1 play\./)).toBeVisible();
-  const download = phone.page.waitForEvent('download');
-  await phone.getDialogButton('Export JSON').click();
-  expect((await download).suggestedFilename()).toMatch(/\.json$/);
-  await phone.getDialogButton('Replace').click();
-
-  await phone.expectSynced();
-  await phone.selectTab('Plays');
-  await expect(phone.getPlayRows('Sky Harbour')).toHaveCount(1);
-  await expect(phone.getPlayRows('River Trade')).toHaveCount(0);
-  expect(await countStoredPlays(backend, email)).toBe(1);
+    await phone.expectSynced();
+    await phone.selectTab('Plays');
+    await expect(phone.getPlayRows('Sky Harbour')).toHaveCount(1);
+    await expect(phone.getPlayRows('River Trade')).toHaveCount(0);
+    expect(await countStoredPlays(backend, email)).toBe(1);
+  });
 });
 
 test('another account gets nothing before Merge, even after a reload', async ({
