@@ -71,7 +71,6 @@ export function matchEntities(
   getCreatedId: (entity: Entity) => string,
 ): Map<string, string> {
   const recordsById = new Map(records.map((record) => [record.id, record]));
-  const recordsByName = groupBy(records, ({ name }) => getNameKey(name));
   const recordsBySourceId = new Map<string, MatchableRecord[]>();
   for (const record of records) {
     for (const sourceId of record.sourceIds) appendToGroup(recordsBySourceId, sourceId, record);
@@ -82,10 +81,9 @@ export function matchEntities(
     [recordsById.get(createdIds.get(key) ?? '') ?? [], recordsBySourceId.get(key) ?? []].flat();
   const listByOtherIds: CandidateLister = ({ sourceIds }) =>
     sourceIds.flatMap((id) => recordsBySourceId.get(id) ?? []);
-  const listByName: CandidateLister = ({ name, sourceIds }) =>
-    (recordsByName.get(getNameKey(name)) ?? []).filter(
-      (record) => !areSourceIdsConflicting(record.sourceIds, sourceIds),
-    );
+  const nameListers = [getNameKey, getSpellingKey].map((getKey) =>
+    createNameLister(records, getKey),
+  );
 
   const matches = new Map<string, string>();
   const claimedIds = new Set<string>();
@@ -103,7 +101,33 @@ export function matchEntities(
     }
   }
 
-  for (const lister of [listByOwnId, listByOtherIds, listByName]) addMatches(lister, false);
+  for (const lister of [listByOwnId, listByOtherIds, ...nameListers]) addMatches(lister, false);
   for (const lister of [listByOwnId, listByOtherIds]) addMatches(lister, true);
+
+  // New bare names that differ only in typography become one record.
+  const newNames = entities.filter((entity) => isBareName(entity) && !matches.has(entity.key));
+  for (const [first, ...others] of groupBy(newNames, ({ name }) => getSpellingKey(name)).values()) {
+    const id = createdIds.get(first?.key ?? '');
+    if (id) for (const { key } of others) matches.set(key, id);
+  }
   return new Map([...createdIds, ...matches]);
+}
+
+function createNameLister(
+  records: readonly MatchableRecord[],
+  getKey: (name: string) => string,
+): CandidateLister {
+  const recordsByKey = groupBy(records, ({ name }) => getKey(name));
+  return ({ name, sourceIds }) =>
+    (recordsByKey.get(getKey(name)) ?? []).filter(
+      (record) => !areSourceIdsConflicting(record.sourceIds, sourceIds),
+    );
+}
+
+/** Also ignores what keyboards vary: curly quotes, dashes and full-width letters. */
+function getSpellingKey(name: string): string {
+  return getNameKey(name.normalize('NFKC'))
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[–—]/g, '-');
 }
