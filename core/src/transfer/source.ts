@@ -79,6 +79,8 @@ export interface SourcePlay extends SourceRecord {
   resultIgnored?: boolean;
   participants: SourceParticipant[];
   scoreSheet?: SourceScoreSheetRow[];
+  /** Another reading of the same entry, whose game, day, names and results identify it instead. */
+  identity?: SourcePlay;
 }
 
 export interface ImportSource {

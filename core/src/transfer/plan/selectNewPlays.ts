@@ -103,7 +103,7 @@ function createPlayFinder(plays: ReadonlyMap<string, Play>): (copy: PlayCopy) =>
 
 function listCopies(play: SourcePlay, countEarlier: (key: string) => number): PlayCopy[] {
   function deriveContentId(): string {
-    const contentKey = getContentKey(play);
+    const contentKey = getContentKey(play.identity ?? play);
     return deriveId('plays', getCopySourceId(contentKey, countEarlier(contentKey)));
   }
 

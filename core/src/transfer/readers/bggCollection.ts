@@ -4,6 +4,8 @@ import type { ImportNotice } from '../notices';
 import type { ImportSource, SourceGame } from '../source';
 import { createSourceIds } from '../sourceIds';
 import { isSummaryRow } from '../spreadsheet/cells/summaryRows';
+import { clearErrors } from '../spreadsheet/grid';
+import { listRowErrors } from '../spreadsheet/read/errorCells';
 import { formatNoteLines, listStatuses } from './fields';
 import { findChild, getChildText, listChildren, type XmlElement } from './xml';
 
@@ -32,9 +34,13 @@ export function readBggCollectionGrid(grid: readonly (readonly string[])[]): Imp
 
   const rows = grid
     .slice(headerIndex + 1)
+    .map(clearErrors)
     .filter((cells) => cells.some((cell) => cell.trim() !== ''))
     .map((cells) => Object.fromEntries(columns.map((name, index) => [name, cells[index]?.trim()])));
-  return convertRows(rows);
+  const source = convertRows(rows);
+  const titledColumns = columns.map((header, index) => ({ header, index }));
+  const errorNotices = grid.flatMap((row, index) => listRowErrors(row, index + 1, titledColumns));
+  return { ...source, notices: [...errorNotices, ...source.notices] };
 }
 
 function flattenItem(item: XmlElement): CollectionRow {

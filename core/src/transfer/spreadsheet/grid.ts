@@ -1,3 +1,4 @@
+import { containsFormulaError, isFormulaError } from './cells/formulaErrors';
 import { unescapeFormula } from './exportFormat';
 
 export type Row = readonly string[];
@@ -19,6 +20,20 @@ export function readCell(row: Row, columnIndex: number): string {
 
 export function listFilledCells(row: Row): string[] {
   return row.map((_cell, columnIndex) => readCell(row, columnIndex)).filter(Boolean);
+}
+
+/** False for a blank cell and for a formula error. */
+export function hasValue(row: Row, columnIndex: number): boolean {
+  const cell = readCell(row, columnIndex);
+  return cell !== '' && !isFormulaError(cell);
+}
+
+export function hasErrors(grid: Grid): boolean {
+  return grid.some(containsFormulaError);
+}
+
+export function clearErrors(row: Row): Row {
+  return row.map((cell) => (isFormulaError(cell) ? '' : cell));
 }
 
 /** The first `cellCount` filled cells of each column, however far down they are. */

@@ -5,9 +5,12 @@ import { type ColumnMeaning, isSeatMeaning } from './meanings';
 export type DateOrder = 'day-first' | 'month-first' | 'year-first';
 export type WinnerRule = Exclude<ScoringMode, 'coop'>;
 
-export interface Column {
+export interface ColumnHeading {
   index: number;
   header: string;
+}
+
+export interface Column extends ColumnHeading {
   meaning: ColumnMeaning;
 }
 
@@ -26,6 +29,10 @@ export interface SheetMapping extends SheetLayout {
   /** For a sheet with no game column. */
   gameName: string;
   isOwnExport: boolean;
+  /** False for a CSV or TSV file. */
+  isWorksheet: boolean;
+  /** The guess with a CSV's formula errors taken as text. Only play ids derive from it. */
+  literalColumns?: Column[];
 }
 
 /** A spreadsheet stays a grid until planning, because the user can change its mapping. */
@@ -38,7 +45,7 @@ export interface ImportSheet {
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** The header, or the spreadsheet's own name for a column without one: `Column AB`. */
-export function getColumnTitle({ index, header }: Column): string {
+export function getColumnTitle({ index, header }: ColumnHeading): string {
   return header || `Column ${formatColumnLetters(index)}`;
 }
 
@@ -65,6 +72,11 @@ export function hasRowPerPlayer(columns: readonly { meaning?: ColumnMeaning }[])
 export function isAboutAuthor(columns: readonly { meaning?: ColumnMeaning }[]): boolean {
   if (findColumn(columns, 'opponents')) return true;
   return !columns.some(({ meaning }) => isSeatMeaning(meaning) || meaning === 'winners');
+}
+
+/** Templates number their rows in advance, so an id alone does not make a play. */
+export function listContentColumns(columns: readonly Column[]): Column[] {
+  return columns.filter(({ meaning }) => meaning !== 'ignored' && meaning !== 'playId');
 }
 
 export function listSampleRows(grid: Grid, { firstRowIndex }: SheetLayout): Grid {

@@ -81,7 +81,7 @@ export function setColumnMeaning(
     const isReplaced = column.meaning === meaning && !isRepeatableMeaning(meaning);
     return isReplaced ? { ...column, meaning: 'ignored' } : column;
   });
-  const changed = { ...mapping, columns };
+  const changed = { ...mapping, columns, literalColumns: undefined };
   return meaning === 'date' ? resetDateOrder(grid, changed) : changed;
 }
 

@@ -16,14 +16,15 @@ export function guessSheet(lines: string[]) {
   return { grid, mapping: guessSheetMapping(grid) };
 }
 
-/** Imports `lines` with the guessed mapping and the user's `answers`. */
+/** Imports lines of text, or a workbook, with the guessed mapping and the user's `answers`. */
 export async function importSheet(
-  lines: string[],
+  content: string[] | Uint8Array,
   answers: Partial<SheetMapping> = {},
   existingLibrary?: Library,
 ) {
   const library = existingLibrary ?? (await openTestLibrary()).library;
-  const input = await readFiles([createFile(lines.join('\n'))], ignoreProgress);
+  const file = createFile(Array.isArray(content) ? content.join('\n') : content);
+  const input = await readFiles([file], ignoreProgress);
   const sheets = input.sheets.map((sheet) => ({
     ...sheet,
     mapping: { ...sheet.mapping, ...answers },
@@ -48,7 +49,7 @@ function describeParticipant(view: LibraryView, { playerId, score, place, isWinn
 }
 
 /** A serial is a number that is formatted as a date. */
-type WorkbookCell = string | number | boolean | { serial: number };
+type WorkbookCell = string | number | boolean | { serial: number } | { error: string };
 
 const RELATIONSHIP_TYPE = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
@@ -87,6 +88,16 @@ function buildWorksheetXml(rows: WorkbookCell[][]) {
 function buildCellXml(cell: WorkbookCell, address: string) {
   if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
   if (typeof cell === 'boolean') return `<c r="${address}" t="b"><v>${Number(cell)}</v></c>`;
-  if (typeof cell === 'object') return `<c r="${address}" s="1"><v>${cell.serial}</v></c>`;
-  return `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`;
+  if (typeof cell === 'string')
+    return `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`;
+  if ('error' in cell) return `<c r="${address}" t="e"><f>Z1</f><v>${cell.error}</v></c>`;
+  return `<c r="${address}" s="1"><v>${cell.serial}</v></c>`;
+}
+
+/** Comma-separated `lines` as a workbook, in which a cell that starts with `#` is an error. */
+export function convertToWorkbook(lines: string[]) {
+  const rows = lines.map((line) =>
+    line.split(',').map((cell) => (cell.startsWith('#') ? { error: cell } : cell)),
+  );
+  return buildWorkbook({ Log: rows });
 }

@@ -162,3 +162,32 @@ describe('ids and later imports', () => {
     expect(plan.sampleView.plays).toMatchObject([{ playedAt: '2024-02-01T20:00:00.000Z' }]);
   });
 });
+
+describe('spellings that a keyboard or a number format varies', () => {
+  const HEADER = 'Date,Game,Winner';
+
+  it.each([
+    ["Tzolk'in", 'Tzolk’in'],
+    ['Azul - Summer', 'Azul – Summer'],
+    ['Ra', 'Ｒａ'],
+  ])('reads %s and %s as one game', async (name, otherName) => {
+    const { view } = await importSheet([
+      HEADER,
+      `2024-01-05,${name},Ada`,
+      `2024-01-06,${otherName},Ada`,
+    ]);
+    expect(listNames(view.games)).toEqual([name]);
+  });
+
+  it('matches a player who is already here under another spelling', async () => {
+    const { library } = await importSheet([HEADER, "2024-01-05,Ra,O'Neil"]);
+    const { view } = await importSheet([HEADER, '2024-01-06,Ra,O’Neil'], {}, library);
+    expect(listNames(view.players)).toEqual(["O'Neil"]);
+  });
+
+  it('reads a score with a trailing minus as negative', async () => {
+    expect(await readLineups('Ada,Bo,Winner', '50,40,Ada', '50-,40,Bo')).toContain(
+      'Ada -50, Bo 40 won',
+    );
+  });
+});

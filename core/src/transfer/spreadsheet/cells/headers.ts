@@ -14,6 +14,9 @@ const TERMS_BY_KEY = indexVocabulary(HEADER_TERMS, getHeaderKey);
 const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth'];
 const SEAT_NUMBER_PATTERN = /^(\D*)(\d{1,2})(?:(?:st|nd|rd|th|er|eme|e|o)\b)?(\D*)$/;
 const UNIT_PATTERN = /\(.*\)|\[.*\]|[ _](in )?(min|mins|minutes|hours|hrs)$/i;
+/** Only words whose plural differs: "Spieler" can head a list. */
+const SINGULAR_HEADER_PATTERN =
+  /^(player(name)?|participant|person|opponent|joueur|adversaire|jugador|giocatore|jogador|speler)$/;
 /** The terms that any other word can qualify, as in "Ada score" or "Session date". */
 const QUALIFIABLE_TERMS = new Set<HeaderTerm | undefined>([
   'score',
@@ -38,6 +41,11 @@ export function getHeaderKey(header: string): string {
 
 export function findHeaderTerm(header: string): HeaderTerm | undefined {
   return header.length > MAX_TEXT_LENGTH ? undefined : TERMS_BY_KEY.get(getHeaderKey(header));
+}
+
+/** True if the header announces one person, as "Player" does and "Players" does not. */
+export function isSingularHeader(header: string): boolean {
+  return SINGULAR_HEADER_PATTERN.test(getHeaderKey(header));
 }
 
 export function countKnownHeaders(row: Row): number {

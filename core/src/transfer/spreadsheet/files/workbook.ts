@@ -1,4 +1,4 @@
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import { ImportError } from '../../ImportError';
@@ -20,6 +20,8 @@ const MAX_UNZIPPED_MEGABYTES = 300;
 const BYTES_PER_MEGABYTE = 1_000_000;
 /** Spreadsheets show 15 digits, which hides binary rounding such as 64.49999999999999. */
 const SIGNIFICANT_DIGITS = 15;
+/** `<c r="B2" t="e">`, up to the end of its type. */
+const ERROR_CELL_PATTERN = /(<(?:\w+:)?c\s[^<>]*?\bt=)["']e["']/g;
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Workbook> {
   const worksheets = (await readWorksheets(bytes)).filter(({ grid }) => grid.length > 0);
@@ -30,7 +32,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Workbook> {
 
 async function readWorksheets(bytes: Uint8Array): Promise<Worksheet[]> {
   try {
-    const sheets = await readXlsxFile(decompressArchive(bytes));
+    const sheets = await readXlsxFile(repackArchive(bytes));
     // A chart on a sheet of its own has no `data`, whatever the library's types say.
     return sheets
       .filter(({ data }) => Array.isArray(data))
@@ -50,7 +52,7 @@ async function readWorksheets(bytes: Uint8Array): Promise<Worksheet[]> {
  * The same archive, stored without compression. read-excel-file inflates any entry over 512 KB in
  * a Web Worker, which React Native does not have.
  */
-function decompressArchive(bytes: Uint8Array): Uint8Array {
+function repackArchive(bytes: Uint8Array): Uint8Array {
   let unzippedBytes = 0;
   const entries = unzipSync(bytes, {
     filter: ({ name, originalSize }) => {
@@ -67,7 +69,18 @@ function decompressArchive(bytes: Uint8Array): Uint8Array {
       "This isn't an .xlsx workbook. Unpack a zip file first, and save other spreadsheets as .xlsx or CSV.",
     );
   }
-  return zipSync(entries, { level: 0 });
+  const convertedEntries = Object.entries(entries).map(
+    ([name, xmlBytes]) => [name, convertErrorsToText(xmlBytes)] as const,
+  );
+  return zipSync(Object.fromEntries(convertedEntries), { level: 0 });
+}
+
+/** read-excel-file reads an error cell as blank, so it is given the type of a formula's text. */
+function convertErrorsToText(xmlBytes: Uint8Array): Uint8Array {
+  // Latin-1 maps each byte to one character and back, so all other content stays as it is.
+  const xml = strFromU8(xmlBytes, true);
+  const convertedXml = xml.replace(ERROR_CELL_PATTERN, '$1"str"');
+  return convertedXml === xml ? xmlBytes : strToU8(convertedXml, true);
 }
 
 function formatCell(value: unknown): string {

@@ -4,7 +4,9 @@ import { findHeaderTerm, getHeaderKey } from '../cells/headers';
 import { isSummaryRow } from '../cells/summaryRows';
 import { EXPORT_COLUMNS, type ExportHeader } from '../exportFormat';
 import {
+  clearErrors,
   type Grid,
+  hasErrors,
   isMostly,
   listFilledCells,
   readCell,
@@ -20,6 +22,7 @@ import { guessFromHeader } from './fromHeader';
 import { findHeaderRow } from './headerRow';
 import {
   guessOpponentColumn,
+  guessSurnameFirstColumn,
   guessTeamColumns,
   guessUnknownNameColumns,
   guessUnknownPlayerColumn,
@@ -60,12 +63,21 @@ const ERRORS = {
 
 /** Throws an `ImportError` if `grid` is not a log of plays. */
 export function guessSheetMapping(grid: Grid, worksheetName = ''): SheetMapping {
+  if (!hasErrors(grid)) return guessMapping(grid, worksheetName);
+  const mapping = guessMapping(grid.map(clearErrors), worksheetName);
+  const headerRow = findHeaderRow(grid);
+  if (mapping.isWorksheet || mapping.isOwnExport || !headerRow) return mapping;
+  const literalColumns = guessColumns(headerRow.headers, listDataRows(grid, mapping.firstRowIndex));
+  return { ...mapping, literalColumns };
+}
+
+function guessMapping(grid: Grid, worksheetName: string): SheetMapping {
   const headerRow = findHeaderRow(grid);
   if (!headerRow) throw new ImportError(isTransposed(grid) ? ERRORS.transposed : ERRORS.noHeader);
   const { headers, firstRowIndex } = headerRow;
   if (headers.length > MAX_COLUMNS) throw new ImportError(ERRORS.tooWide);
 
-  const rows = grid.slice(firstRowIndex).filter((row) => row.some(Boolean) && !isSummaryRow(row));
+  const rows = listDataRows(grid, firstRowIndex);
   if (rows.length === 0) throw new ImportError(ERRORS.noRows);
 
   const headerKeys = headers.map(getHeaderKey);
@@ -80,10 +92,15 @@ export function guessSheetMapping(grid: Grid, worksheetName = ''): SheetMapping 
     firstRowIndex,
     columns,
     isOwnExport,
+    isWorksheet: worksheetName !== '',
     gameName,
     dateOrder: null,
     winnerRule: null,
   });
+}
+
+function listDataRows(grid: Grid, firstRowIndex: number): Grid {
+  return grid.slice(firstRowIndex).filter((row) => row.some(Boolean) && !isSummaryRow(row));
 }
 
 /** A row added by hand has no UTC time, so then every row is read by its local date and time. */
@@ -122,6 +139,7 @@ function guessColumns(headers: string[], rows: Grid): Column[] {
   guessWinnerColumns(columns, sampleRows);
   guessGameColumn(columns);
   guessUnknownPlayerColumn(columns);
+  guessSurnameFirstColumn(columns, sampleRows);
   guessPlayIdColumns(columns, sampleRows);
   guessQuantityColumn(columns, rows);
   guessPlayResults(columns);

@@ -1,22 +1,32 @@
 import type { ImportNotice, NoticeKind } from '../../notices';
 import { createExcerpt } from '../../plan/values';
 import { listFilledCells, readCell, type Row } from '../grid';
-import { type Column, getColumnTitle } from '../mapping';
+import { type Column, type ColumnHeading, getColumnTitle } from '../mapping';
 import type { ColumnMeaning } from '../meanings';
 
 /** What all rows of one sheet share. */
 export interface SheetContext {
   columnsByMeaning: ReadonlyMap<ColumnMeaning, Column[]>;
+  /** The name keys of the names that contain a comma, such as `smith, ada`. */
+  commaNameKeys: ReadonlySet<string>;
   notices: ImportNotice[];
+}
+
+export function describeCell(rowNumber: number, column: ColumnHeading, text: string): string {
+  return `Row ${rowNumber}, ${getColumnTitle(column)}: "${createExcerpt(text)}"`;
 }
 
 /** A row of the sheet, read by column meaning. It reports what it cannot read to the context. */
 export class SheetRow {
   constructor(
     readonly cells: Row,
-    private readonly rowNumber: number,
+    readonly rowNumber: number,
     private readonly context: SheetContext,
   ) {}
+
+  get commaNameKeys(): ReadonlySet<string> {
+    return this.context.commaNameKeys;
+  }
 
   getCell({ index }: Column): string {
     return readCell(this.cells, index);
@@ -53,11 +63,8 @@ export class SheetRow {
   }
 
   reportCell(column: Column, kind: NoticeKind = 'unreadable-cell'): void {
-    const location = `Row ${this.rowNumber}, ${getColumnTitle(column)}`;
-    this.context.notices.push({
-      kind,
-      subject: `${location}: "${createExcerpt(this.getCell(column))}"`,
-    });
+    const subject = describeCell(this.rowNumber, column, this.getCell(column));
+    this.context.notices.push({ kind, subject });
   }
 
   reportRow(kind: NoticeKind): void {

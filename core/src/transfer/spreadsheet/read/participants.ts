@@ -1,6 +1,6 @@
 import { getNameKey } from '../../../rules';
 import { NEW_ME_NAME } from '../../plan/options';
-import { hasBareScores, parsePlayerList } from '../cells/names';
+import { parsePlayerList } from '../cells/names';
 import { isAbsenceMark, isFlag, isNumeric, parseFlag, parseKeyword } from '../cells/values';
 import { type Column, getColumnTitle } from '../mapping';
 import { type DetailMeaning, isPlayerColumnMeaning, type PlayerColumnMeaning } from '../meanings';
@@ -72,7 +72,7 @@ function omitAbsentSeats(row: SheetRow, seats: Seat[]): Seat[] {
 }
 
 function readSeat(row: SheetRow, seat: Seat): SheetParticipant[] {
-  const { column, place } = seat;
+  const { column, place, isNumberScore } = seat;
   if (isPlayerColumnMeaning(column.meaning)) return readPlayerColumn(row, seat, column.meaning);
   if (column.meaning === 'player') {
     return readSingleName(row, seat).map((player) => ({ seatHeader: column.header, ...player }));
@@ -85,7 +85,7 @@ function readSeat(row: SheetRow, seat: Seat): SheetParticipant[] {
     row.reportCell(column);
     return [];
   }
-  const players = parsePlayerList(cell, seat.isNumberScore || hasBareScores(cell));
+  const players = parsePlayerList(cell, { isNumberScore, commaNameKeys: row.commaNameKeys });
   if (column.meaning === 'teamPlayers') {
     return players.map((player) => ({ team: getColumnTitle(column), ...player }));
   }
@@ -117,7 +117,7 @@ function readSingleName(row: SheetRow, { column, details }: Seat): SheetParticip
   }
   if (details.some(({ meaning }) => meaning === 'score')) return [{ name }];
 
-  const [listed, ...others] = parsePlayerList(name);
+  const [listed, ...others] = parsePlayerList(name, { commaNameKeys: row.commaNameKeys });
   return listed?.score !== undefined && others.length === 0 ? [listed] : [{ name }];
 }
 

@@ -17,7 +17,7 @@ export interface RowGrouper {
   addRow: (row: SheetRow) => void;
 }
 
-const KEY_MEANINGS: ColumnMeaning[] = ['game', 'date', 'time', 'year', 'month', 'day'];
+export const KEY_MEANINGS: ColumnMeaning[] = ['game', 'date', 'time', 'year', 'month', 'day'];
 
 /** The first row that has a value for `meaning`, else the first row. */
 export function findRowWith(rows: PlayRows, meaning: ColumnMeaning): SheetRow {

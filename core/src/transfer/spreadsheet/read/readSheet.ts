@@ -1,29 +1,15 @@
-import { groupBy, MAX_GAME_NAME_LENGTH } from '../../../model';
 import { getNameKey } from '../../../rules';
-import type { NoticeKind } from '../../notices';
 import { NEW_ME_NAME } from '../../plan/options';
-import { getDay } from '../../plan/values';
-import { forEachInBatches, type ProgressReporter, scaleProgress } from '../../progress';
+import { type ProgressReporter, scaleProgress } from '../../progress';
 import type { ImportSource, SourcePlay } from '../../source';
-import { createOccurrenceCounter, getCopySourceId } from '../../sourceIds';
-import { isSummaryRow } from '../cells/summaryRows';
-import { type Grid, listFilledCells, readCell } from '../grid';
-import {
-  type Column,
-  findColumn,
-  hasRowPerPlayer,
-  listSampleRows,
-  type SheetMapping,
-} from '../mapping';
+import { clearErrors, type Grid, hasErrors } from '../grid';
+import { listSampleRows, type SheetMapping } from '../mapping';
 import { needsWinnerRule } from '../questions';
-import { createRowGrouper, type PlayRows } from './playRows';
-import { readPlay } from './readPlay';
-import { fillDittoMarks, fillSharedDates } from './repeatedCells';
-import { arrangeSeats } from './seats';
-import { type SheetContext, SheetRow } from './SheetRow';
-
-const GROUPING_PROGRESS_SHARE = 0.25;
-const MAX_SHEET_ID_LENGTH = 60;
+import { findCommaNames } from './commaNames';
+import { clearErrorCells, listErrorNotices } from './errorCells';
+import { readPlays, type SheetPlays } from './readPlays';
+import { arrangeSeats, type Seating } from './seats';
+import { moveTrailingMinus } from './trailingMinus';
 
 /** Reads the plays of `grid`. A row or cell that cannot be read becomes a notice. */
 export async function readSheet(
@@ -34,88 +20,66 @@ export async function readSheet(
   // An answer no longer applies once a changed column has made its question unnecessary.
   const winnerRule = needsWinnerRule(grid, chosenMapping) ? chosenMapping.winnerRule : null;
   const mapping = { ...chosenMapping, winnerRule };
-  const context: SheetContext = {
-    columnsByMeaning: groupBy(mapping.columns, ({ meaning }) => meaning),
-    notices: [],
-  };
-  const reportGrouping = scaleProgress(reportProgress, 0, GROUPING_PROGRESS_SHARE);
-  const reportReading = scaleProgress(reportProgress, GROUPING_PROGRESS_SHARE, 1);
-
-  const filledGrid = mapping.isOwnExport
-    ? grid
-    : fillSharedDates(fillDittoMarks(grid), mapping, context.notices);
-  const rowGroups = await groupRows(filledGrid, mapping, context, reportGrouping);
   const seating = arrangeSeats(mapping.columns, listSampleRows(grid, mapping));
-  const countEarlier = createOccurrenceCounter();
-  const plays: SourcePlay[] = [];
-  await forEachInBatches(rowGroups, reportReading, (rows) => {
-    const play = readPlay(rows, seating, mapping);
-    const sheetId = rows[0].getPlayId();
-    if (sheetId && !play.id) {
-      const sourceId = createSourceId(sheetId, play);
-      // One id may cover a whole evening, rematches included.
-      play.sourceIds = [getCopySourceId(sourceId, countEarlier(sourceId))];
-    }
-    plays.push(play);
-  });
+
+  // The CSV export has no formulas and no lists of players: its text is what the user typed.
+  const { playsByRow, notices } =
+    mapping.isOwnExport && !mapping.isWorksheet
+      ? await readPlays(grid, mapping, new Set(), reportProgress)
+      : await readInterpretedPlays(grid, mapping, seating, reportProgress);
+  const plays = [...playsByRow.values()];
   shareGameIds(plays);
 
   return {
     plays: isNewestFirst(plays) ? plays.reverse() : plays,
     owner: seating.hasAuthor ? { name: NEW_ME_NAME } : undefined,
     isVerbatim: mapping.isOwnExport,
-    notices: context.notices,
+    notices,
   };
 }
 
-async function groupRows(
+/**
+ * Recognizes formula errors, trailing minus signs and names with a comma. Play ids derive from the
+ * literal reading instead, in which every comma separates and an error is blank in a worksheet and
+ * text in a CSV: those ids are in users' libraries, and must not depend on what other rows show.
+ */
+async function readInterpretedPlays(
   grid: Grid,
-  { columns, firstRowIndex }: SheetMapping,
-  context: SheetContext,
+  mapping: SheetMapping,
+  seating: Seating,
   reportProgress: ProgressReporter,
-): Promise<PlayRows[]> {
-  const headerRow = grid[firstRowIndex - 1] ?? [];
-  // Templates number their rows in advance, so an id alone does not make a play.
-  const contentColumns = columns.filter(({ meaning }) => !['ignored', 'playId'].includes(meaning));
-  const grouper = hasRowPerPlayer(columns) ? createRowGrouper() : undefined;
-  const rowGroups = grouper?.plays ?? [];
-  let isUnderOtherHeader = false;
+): Promise<SheetPlays> {
+  const hasErrorCells = hasErrors(grid);
+  const clearedGrid = hasErrorCells ? clearErrorCells(grid, mapping, seating) : grid;
+  const cleanGrid = moveTrailingMinus(clearedGrid, mapping);
+  const errorNotices = hasErrorCells ? listErrorNotices(grid, mapping) : [];
+  const commaNames = await findCommaNames(
+    cleanGrid,
+    mapping,
+    seating,
+    scaleProgress(reportProgress, 0, 0.2),
+  );
+  const { playsByRow, notices } = await readPlays(
+    cleanGrid,
+    mapping,
+    commaNames.keys,
+    scaleProgress(reportProgress, 0.2, 0.7),
+  );
 
-  await forEachInBatches(grid, reportProgress, (cells, index) => {
-    if (index < firstRowIndex) return;
-    const row = new SheetRow(cells, index + 1, context);
-    const filledColumns = contentColumns.filter((column) => row.getCell(column));
-    if (filledColumns.length === 0) return;
-
-    const repeatsHeader = (column: Column): boolean =>
-      row.getCell(column).toLowerCase() === readCell(headerRow, column.index).toLowerCase();
-    const keyColumn = findColumn(filledColumns, 'date') ?? findColumn(filledColumns, 'game');
-    if (keyColumn ? repeatsHeader(keyColumn) : filledColumns.every(repeatsHeader)) {
-      isUnderOtherHeader = !filledColumns.every(repeatsHeader);
-      return;
+  if (cleanGrid !== grid || commaNames.keys.size > 0) {
+    const literalGrid = mapping.isWorksheet ? grid.map(clearErrors) : grid;
+    const literal = await readPlays(
+      literalGrid,
+      { ...mapping, columns: mapping.literalColumns ?? mapping.columns },
+      new Set(),
+      scaleProgress(reportProgress, 0.7, 1),
+    );
+    for (const [rowNumber, play] of playsByRow) {
+      play.identity = literal.playsByRow.get(rowNumber);
+      if (play.identity) play.sourceIds = play.identity.sourceIds;
     }
-    const problem = isUnderOtherHeader ? 'other-header' : findRowProblem(row, columns.length);
-    if (problem) row.reportRow(problem);
-    else if (grouper) grouper.addRow(row);
-    else rowGroups.push([row]);
-  });
-
-  if (!findColumn(columns, 'game')) return rowGroups;
-  for (const [row] of rowGroups) if (!row.getText('game')) row.reportRow('missing-game');
-  return rowGroups.filter(([row]) => row.getText('game'));
-}
-
-function findRowProblem(row: SheetRow, columnCount: number): NoticeKind | undefined {
-  // An unquoted delimiter has moved the later cells under the wrong headers.
-  if (listFilledCells(row.cells.slice(columnCount)).length > 0) return 'too-many-cells';
-  return isSummaryRow(row.cells) ? 'summary-row' : undefined;
-}
-
-/** Other sheets use the same ids, so the game and day are part of it. */
-function createSourceId(sheetId: string, play: SourcePlay): string {
-  const gameKey = getNameKey(play.game.name).slice(0, MAX_GAME_NAME_LENGTH);
-  const day = getDay(play.playedAt);
-  return `sheet:${getNameKey(sheetId).slice(0, MAX_SHEET_ID_LENGTH)}:${gameKey}:${day}`;
+  }
+  return { playsByRow, notices: [...errorNotices, ...commaNames.notices, ...notices] };
 }
 
 /** A sheet may give a game's id on only some of its rows. */

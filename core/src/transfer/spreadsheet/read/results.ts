@@ -1,6 +1,7 @@
 import { MAX_PARTICIPANTS, type ScoringMode } from '../../../model';
 import { computeWinners, getNameKey, parseScore } from '../../../rules';
 import { areAllZero } from '../../plan/scores';
+import { isFormulaError } from '../cells/formulaErrors';
 import { parsePlayerList } from '../cells/names';
 import { isCoop, parseFlag, parseKeyword, parseScoringMode } from '../cells/values';
 import type { WinnerRule } from '../mapping';
@@ -63,24 +64,29 @@ function markNamedWinners(rows: PlayRows, participants: SheetParticipant[]): voi
       const cell = row.getCell(column);
       if (appliedCells.has(cell)) continue;
       appliedCells.add(cell);
-      if (!applyWinnerCell(cell, participants)) row.reportCell(column, 'unknown-winner');
+      if (!applyWinnerCell(cell, participants, row.commaNameKeys))
+        row.reportCell(column, 'unknown-winner');
     }
   }
 }
 
 /** False if part of `cell` fits nobody. */
-function applyWinnerCell(cell: string, participants: SheetParticipant[]): boolean {
+function applyWinnerCell(
+  cell: string,
+  participants: SheetParticipant[],
+  commaNameKeys: ReadonlySet<string>,
+): boolean {
   if (namesNobody(cell)) return true;
   if (parseKeyword(cell) === 'tie') return markWinners(findTiedWinners(participants));
   if (participants.length === 0) {
-    participants.push(...parsePlayerList(cell));
+    participants.push(...parsePlayerList(cell, { commaNameKeys }));
     return markWinners(participants);
   }
   // The whole cell is tried first, since a name or team can contain a separator: "Mum & Dad".
-  if (markWinners(findWinners(cell, participants))) return true;
+  if (markWinners(findWinners(cell, participants, commaNameKeys))) return true;
 
-  const unmatched = parsePlayerList(cell).filter(({ name, score }) => {
-    const winners = findWinners(name, participants);
+  const unmatched = parsePlayerList(cell, { commaNameKeys }).filter(({ name, score }) => {
+    const winners = findWinners(name, participants, commaNameKeys);
     for (const winner of winners) winner.score ??= score;
     return !markWinners(winners);
   });
@@ -88,7 +94,11 @@ function applyWinnerCell(cell: string, participants: SheetParticipant[]): boolea
 }
 
 /** One participant of that name, else a team, role or seat, else the only name that it abbreviates. */
-function findWinners(name: string, participants: SheetParticipant[]): SheetParticipant[] {
+function findWinners(
+  name: string,
+  participants: SheetParticipant[],
+  commaNameKeys: ReadonlySet<string>,
+): SheetParticipant[] {
   const nameKey = getNameKey(name);
   const namesakes = participants.filter((other) => getNameKey(other.name) === nameKey);
   const namesake = namesakes.find(({ isWinner }) => !isWinner) ?? namesakes[0];
@@ -102,7 +112,12 @@ function findWinners(name: string, participants: SheetParticipant[]): SheetParti
 
   // An initial or a first name. Dan, whom the row may have left out, is not Daniela.
   const prefix = nameKey.length === 1 ? nameKey : `${nameKey} `;
-  const abbreviated = participants.filter((other) => getNameKey(other.name).startsWith(prefix));
+  const abbreviated = participants.filter((other) => {
+    const otherKey = getNameKey(other.name);
+    if (!commaNameKeys.has(otherKey)) return otherKey.startsWith(prefix);
+    const [surname = '', firstName = ''] = otherKey.split(', ');
+    return `${surname} `.startsWith(prefix) || `${firstName} ${surname} `.startsWith(prefix);
+  });
   return abbreviated.length === 1 ? abbreviated : [];
 }
 
@@ -148,12 +163,12 @@ function markBestScores(
   return mode;
 }
 
-/** Undefined if a number such as "1,200" is unreadable, since it could be the best score. */
+/** Undefined if a score such as "1,200" or "#REF!" is unreadable, since it could be the best. */
 function parseScores(participants: SheetParticipant[]): (string | null)[] | undefined {
   const scores: (string | null)[] = [];
   for (const { score = '' } of participants) {
     const result = parseScore(score);
-    if (!result.ok && /\d/.test(score)) return undefined;
+    if (!result.ok && (/\d/.test(score) || isFormulaError(score))) return undefined;
     scores.push(result.ok ? result.value : null);
   }
   return scores;

@@ -31,8 +31,12 @@ export interface Seating {
 }
 
 /** Works out which participants each score, role or other detail column is about. */
-export function arrangeSeats(columns: readonly Column[], sampleRows: Grid): Seating {
-  const seats = listSeats(columns, sampleRows);
+export function arrangeSeats(
+  columns: readonly Column[],
+  sampleRows: Grid,
+  commaNameKeys?: ReadonlySet<string>,
+): Seating {
+  const seats = listSeats(columns, sampleRows, commaNameKeys);
   const details = columns.filter((column): column is DetailColumn =>
     isDetailMeaning(column.meaning),
   );
@@ -51,7 +55,11 @@ export function arrangeSeats(columns: readonly Column[], sampleRows: Grid): Seat
   return seating;
 }
 
-function listSeats(columns: readonly Column[], sampleRows: Grid): Seat[] {
+function listSeats(
+  columns: readonly Column[],
+  sampleRows: Grid,
+  commaNameKeys?: ReadonlySet<string>,
+): Seat[] {
   const placeColumns = columns.filter(({ meaning }) => meaning === 'placedPlayers');
   return columns
     .filter(({ meaning }) => isSeatMeaning(meaning))
@@ -59,15 +67,16 @@ function listSeats(columns: readonly Column[], sampleRows: Grid): Seat[] {
       column,
       headerName: getHeaderName(column),
       place: placeColumns.includes(column) ? getPlace(column, placeColumns) : undefined,
-      isNumberScore: holdsBareScores(column, sampleRows),
+      isNumberScore: holdsBareScores(
+        sampleRows.map((row) => splitNames(readCell(row, column.index), commaNameKeys)),
+      ),
       details: [],
     }));
 }
 
-function holdsBareScores({ index }: Column, sampleRows: Grid): boolean {
-  const cells = sampleRows.map((row) => readCell(row, index));
+function holdsBareScores(lists: string[][]): boolean {
   return isMostly(
-    cells.filter((cell) => splitNames(cell).length > 1),
+    lists.filter(({ length }) => length > 1),
     hasBareScores,
   );
 }
