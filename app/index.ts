@@ -1,3 +1,5 @@
+import './src/platform/storageWarmup';
+
 import { createHttpAuthClient, createHttpSyncTransport } from '@tracker/api';
 import { registerRootComponent } from 'expo';
 

@@ -1,20 +1,11 @@
 import { UnsupportedStorageVersionError } from '@tracker/core/library';
-import { openDB, unwrap, wrap } from 'idb';
+import { unwrap, wrap } from 'idb';
 
 import type { CreateStorage } from './storage.types';
 import { type StorageEntry, writeInChunks } from './storageChunks';
-import {
-  type Database,
-  type LibrarySchema,
-  markKeysStale,
-  readFromSnapshot,
-  STORE_NAMES,
-  writeSnapshot,
-  zipEntries,
-} from './storageSnapshot';
+import { type Database, DATABASE_VERSION, openDatabase, STORE_NAMES } from './storageDatabase';
+import { markKeysStale, readSnapshot, writeSnapshot, zipEntries } from './storageSnapshot';
 
-const DATABASE_NAME = 'library';
-const DATABASE_VERSION = 1;
 /** Long enough for a start-up, or the pages of a restore, to finish first. */
 const SNAPSHOT_DELAY_MS = 3000;
 
@@ -26,7 +17,7 @@ export const createStorage: CreateStorage = () => {
   async function withDatabase<Value>(
     operation: (database: Database) => Promise<Value>,
   ): Promise<Value> {
-    const connection = (database ??= await openDatabase());
+    const connection = (database ??= await openConnection());
     try {
       return await operation(connection);
     } catch (error) {
@@ -46,12 +37,10 @@ export const createStorage: CreateStorage = () => {
   }
 
   return {
+    readSnapshot: () => withDatabase(readSnapshot),
+
     readAll: () =>
       withDatabase(async (connection) => {
-        // Chromium keeps a large value in a separate file, which can be lost on its own.
-        const cachedValues = await readFromSnapshot(connection).catch(() => null);
-        if (cachedValues) return cachedValues;
-
         const { store, done } = connection.transaction('values');
         const [keys, values] = await Promise.all([store.getAllKeys(), store.getAll(), done]);
         scheduleSnapshot();
@@ -78,13 +67,9 @@ export const createStorage: CreateStorage = () => {
   };
 };
 
-async function openDatabase(): Promise<Database> {
+async function openConnection(): Promise<Database> {
   try {
-    return await openDB<LibrarySchema>(DATABASE_NAME, DATABASE_VERSION, {
-      upgrade(database) {
-        for (const name of STORE_NAMES) database.createObjectStore(name);
-      },
-    });
+    return await openDatabase();
   } catch (error) {
     if (error instanceof DOMException && error.name === 'VersionError') {
       throw new UnsupportedStorageVersionError(`IndexedDB above ${DATABASE_VERSION}`);

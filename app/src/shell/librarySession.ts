@@ -44,7 +44,7 @@ export function startLibrarySession({ storage, clock }: LibraryServices): Librar
     if (!(await acquireLibraryLock({ shouldSteal, onStolen: handleLockStolen }))) return null;
     // A library that has lost the lock is stale, and must not overwrite the new holder's data.
     const fencedStorage: KeyValueStorage = {
-      readAll: () => storage.readAll(),
+      ...storage,
       async write(batch, onProgress) {
         if (lockedStorage !== fencedStorage) throw new Error('The library lock is no longer held');
         await storage.write(batch, onProgress);

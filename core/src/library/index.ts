@@ -14,6 +14,7 @@ export type * from './PlayIndexer';
 export * from './preferences';
 export * from './redirects';
 export * from './resolvedPlays';
+export { createSnapshotPage, SNAPSHOT_VERSION } from './snapshot';
 export * from './state';
 export * from './storage';
 export * from './syncState';

@@ -19,13 +19,16 @@ export interface LoadedState {
   deferredWrites: Map<string, string | null>;
 }
 
-export function loadState(storedValues: ReadonlyMap<string, string>): LoadedState {
+/** Parses and checks `storedValues`, and adds them to `state`. */
+export function loadState(
+  storedValues: ReadonlyMap<string, string>,
+  state = castDraft(createEmptyState()),
+): LoadedState {
   const storedVersion = storedValues.get(STORAGE_VERSION_KEY);
   if (storedVersion !== undefined && storedVersion !== STORAGE_VERSION) {
     throw new UnsupportedStorageVersionError(storedVersion);
   }
 
-  const state = castDraft(createEmptyState());
   const deferredWrites = new Map<string, string | null>();
   if (storedVersion === undefined) deferredWrites.set(STORAGE_VERSION_KEY, STORAGE_VERSION);
 

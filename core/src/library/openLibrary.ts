@@ -3,7 +3,8 @@ import pLimit from 'p-limit';
 
 import type { UnitRef } from '../model';
 import { LibraryView } from './LibraryView';
-import { loadState } from './loadState';
+import { type LoadedState, loadState } from './loadState';
+import { loadSnapshot } from './snapshot';
 import type { LibraryState } from './state';
 import { type KeyValueStorage, type ProgressListener, StorageWriteError } from './storage';
 import { DEVICE_SINGLETON_SCHEMAS, parseStorageKey, serializeValue } from './storageFormat';
@@ -49,7 +50,7 @@ export async function openLibrary({ storage, clock }: LibraryServices): Promise<
   const runExclusively = pLimit(1);
   const listeners = new Set<(change: LibraryChange) => void>();
 
-  const { state: initialState, deferredWrites } = loadState(await storage.readAll());
+  const { state: initialState, deferredWrites } = await readState(storage);
   let state = initialState;
   let view = LibraryView.create(state);
 
@@ -100,6 +101,16 @@ export async function openLibrary({ storage, clock }: LibraryServices): Promise<
     },
     transact: (command, onProgress) => runExclusively(() => runTransaction(command, onProgress)),
   };
+}
+
+async function readState(storage: KeyValueStorage): Promise<LoadedState> {
+  try {
+    const snapshot = await storage.readSnapshot?.();
+    if (snapshot) return loadSnapshot(snapshot);
+  } catch {
+    // A snapshot is only a cache. An error that is not the snapshot's own recurs below.
+  }
+  return loadState(await storage.readAll());
 }
 
 function getStorageKey({ path }: Patch): string {

@@ -28,6 +28,10 @@ export const DEVICE_SINGLETON_SCHEMAS = {
   preferences: preferencesSchema,
 } satisfies Record<keyof DeviceSingletons, z.ZodType>;
 
+const TABLES_BY_KEY_PREFIX: ReadonlyMap<string, UnitTable> = new Map(
+  UNIT_TABLES.map((table) => [`${table}/`, table]),
+);
+
 export type StorageAddress =
   | { kind: 'unit'; ref: UnitRef }
   | { kind: 'map-entry'; name: keyof DeviceMaps; id: string }
@@ -35,16 +39,23 @@ export type StorageAddress =
 
 /** A key is a `LibraryState` property name, followed by `/<id>` for a map entry. */
 export function parseStorageKey(key: string): StorageAddress {
+  const ref = parseUnitKey(key);
+  if (ref) return { kind: 'unit', ref };
+  if (isKeyOf(DEVICE_SINGLETON_SCHEMAS, key)) return { kind: 'singleton', name: key };
+
   const separatorIndex = key.indexOf('/');
-  if (separatorIndex === -1) {
-    if (isKeyOf(DEVICE_SINGLETON_SCHEMAS, key)) return { kind: 'singleton', name: key };
-  } else {
-    const name = key.slice(0, separatorIndex);
-    const id = key.slice(separatorIndex + 1);
-    if (isUnitTable(name)) return { kind: 'unit', ref: { table: name, id } };
-    if (isKeyOf(DEVICE_MAP_SCHEMAS, name)) return { kind: 'map-entry', name, id };
+  const name = key.slice(0, separatorIndex);
+  if (separatorIndex === -1 || !isKeyOf(DEVICE_MAP_SCHEMAS, name)) {
+    throw new Error(`Unknown storage key: ${key}`);
   }
-  throw new Error(`Unknown storage key: ${key}`);
+  return { kind: 'map-entry', name, id: key.slice(separatorIndex + 1) };
+}
+
+/** The inverse of `getUnitKey`, or null if `key` is not a unit's. */
+export function parseUnitKey(key: string): UnitRef | null {
+  const idIndex = key.indexOf('/') + 1;
+  const table = TABLES_BY_KEY_PREFIX.get(key.slice(0, idIndex));
+  return table ? { table, id: key.slice(idIndex) } : null;
 }
 
 /** The value that `key` has in `state`, or null if `state` has no such entry. */
@@ -62,10 +73,6 @@ function selectValue(state: LibraryState, key: string): unknown {
   if (!record) return undefined;
   const mark = state.pending.get(key);
   return { record, pending: mark ? { rejection: mark.rejection } : null } satisfies StoredUnit;
-}
-
-function isUnitTable(name: string): name is UnitTable {
-  return UNIT_TABLES.some((table) => table === name);
 }
 
 function isKeyOf<Key extends string>(object: Record<Key, unknown>, key: string): key is Key {
