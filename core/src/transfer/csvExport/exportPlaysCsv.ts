@@ -1,8 +1,9 @@
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatISO9075 } from 'date-fns/formatISO9075';
 import Papa from 'papaparse';
 
 import type { LibraryView, ResolvedPlay } from '../../library';
 import { computeRanks, SCORING_MODE_LABELS } from '../../rules';
+import { memoize } from '../memoize';
 import { forEachInBatches, type ProgressReporter } from '../progress';
 import {
   EXPORT_COLUMNS,
@@ -12,7 +13,8 @@ import {
 } from '../spreadsheet/exportFormat';
 
 /** Only strings are escaped as formulas, so a negative score is passed as a number. */
-type ExportRow = Record<ExportHeader, string | number | null>;
+type ExportValue = string | number | null;
+type ExportRow = Record<ExportHeader, ExportValue>;
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -24,10 +26,15 @@ export async function exportPlaysCsv(
   view: LibraryView,
   reportProgress: ProgressReporter,
 ): Promise<string> {
-  const options = { columns: HEADERS, header: false, escapeFormulae: FORMULA_PATTERN };
+  // Most values recur, and escaping one takes several searches.
+  const formatCell = memoize((value: ExportValue) =>
+    Papa.unparse([[value]], { escapeFormulae: FORMULA_PATTERN }),
+  );
   const lines = [Papa.unparse([HEADERS])];
   await forEachInBatches([...view.plays].reverse(), reportProgress, (play) => {
-    lines.push(Papa.unparse(listPlayRows(view, play), options));
+    for (const row of listPlayRows(view, play)) {
+      lines.push(HEADERS.map((header) => formatCell(row[header])).join(','));
+    }
   });
   return BYTE_ORDER_MARK + lines.join(NEWLINE) + NEWLINE;
 }
@@ -36,9 +43,10 @@ function listPlayRows(view: LibraryView, play: ResolvedPlay): ExportRow[] {
   const scores = play.participants.map(({ score }) => score);
   const ranks = computeRanks(scores, play.scoringMode);
   const isUndecided = play.scoringMode === 'coop' && play.coopResult === null;
+  const [day = '', time = ''] = formatISO9075(play.playedAtMs).split(' ');
   const playCells = {
-    Date: lightFormat(play.playedAtMs, 'yyyy-MM-dd'),
-    Time: lightFormat(play.playedAtMs, 'HH:mm'),
+    Date: day,
+    Time: time.slice(0, 'HH:mm'.length),
     Game: view.getGame(play.gameId).name,
     'Scoring mode': SCORING_MODE_LABELS[play.scoringMode],
     "Don't count the result": formatFlag(play.resultIgnored),

@@ -1,5 +1,5 @@
 import { computeRedirects, resolvePlays } from '../../library';
-import { type Play, playSchema } from '../../model';
+import { type Play, UNIT_SCHEMAS } from '../../model';
 import { forEachInBatches, type ProgressReporter, scaleProgress } from '../progress';
 import { createOccurrenceCounter } from '../sourceIds';
 import type { ConvertedSource } from './convertSource';
@@ -21,7 +21,7 @@ export async function completePlays(
         : [{ id: createParticipantIdFactory(play.id)(0), playerId: meId }];
     const tombstone = staging.view.stored.plays.get(play.id);
     const updatedAt = tombstone ? staging.getEditTimestamp(tombstone) : play.updatedAt;
-    const record = playSchema.parse({ ...play, participants, updatedAt });
+    const record = UNIT_SCHEMAS.plays.parse({ ...play, participants, updatedAt });
     staging.mentionedIds.plays.add(play.id);
     staging.putUnit({ table: 'plays', record });
   });

@@ -1,15 +1,14 @@
 import { MAX_TEXT_LENGTH, type Participant } from '../../model';
 import type { SourcePlay } from '../source';
-import { getEntityKey } from './matching';
 import { areAllZero, readScore } from './scores';
 import { describePlay } from './selectNewPlays';
+import type { StagedPlayers } from './stagePlayers';
 import type { Staging } from './Staging';
 import { cleanText, createExcerpt, fitText, readPositiveInteger } from './values';
 
 export interface ParticipantContext {
   staging: Staging;
-  /** By entity key. */
-  playerIds: ReadonlyMap<string, string>;
+  playerIds: StagedPlayers['playerIds'];
   isVerbatim: boolean;
 }
 
@@ -23,7 +22,7 @@ export function convertParticipants(
   { staging, playerIds, isVerbatim }: ParticipantContext,
   play: SourcePlay,
 ): ConvertedParticipants {
-  const ids = play.participants.map(({ player }) => player && playerIds.get(getEntityKey(player)));
+  const ids = play.participants.map(({ player }) => player && playerIds.get(player));
   const scores = play.participants.map(({ score }) => readScore(score));
   const isUnscored = !isVerbatim && areAllZero(scores);
   if (isUnscored) staging.addNotice('zero-scores', describePlay(play));

@@ -4,7 +4,6 @@ import { forEachInBatches, type ProgressReporter, scaleProgress } from '../progr
 import type { ImportSource, SourceParticipant } from '../source';
 import { createOccurrenceCounter } from '../sourceIds';
 import { convertPlay, type PlayContext } from './convertPlay';
-import { getEntityKey } from './matching';
 import type { ImportOptions } from './options';
 import { type NewPlay, selectNewPlays } from './selectNewPlays';
 import { stageGames } from './stageGames';
@@ -35,7 +34,7 @@ export async function convertSource(
   const newSourcePlays = newPlays.map((play) => play.source);
   const { isVerbatim = false } = source;
 
-  const playerIds = stagePlayers(staging, source, newSourcePlays);
+  const { playerIds, ownerId } = stagePlayers(staging, source, newSourcePlays);
   const games = await stageGames(
     staging,
     source,
@@ -49,7 +48,7 @@ export async function convertSource(
   stageScoreSheetRows(staging, plays);
   return {
     plays,
-    ownerId: source.owner && playerIds.get(getEntityKey(source.owner)),
+    ownerId,
     hasFirstPlayMarks: isVerbatim || hasAnyMark(source, 'firstPlay'),
   };
 }

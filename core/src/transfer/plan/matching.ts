@@ -57,6 +57,15 @@ export function collectEntities<Mention extends SourceEntity>(
   });
 }
 
+/** The entities that have any of `mentions`, which must be the objects that they were collected from. */
+export function selectMentioned<Mention extends SourceEntity>(
+  entities: readonly Entity<Mention>[],
+  mentions: readonly Mention[],
+): Entity<Mention>[] {
+  const mentionSet = new Set(mentions);
+  return entities.filter((entity) => entity.mentions.some((mention) => mentionSet.has(mention)));
+}
+
 /**
  * Finds the record that each entity already is: by the id that importing it would create or its
  * most specific source id, then by its other source ids, then by name. Only the first step may give

@@ -1,6 +1,7 @@
 import { MAX_PARTICIPANTS, type Play } from '../../model';
 import { getNameKey } from '../../rules';
 import { MAX_QUANTITY } from '../limits';
+import { memoize } from '../memoize';
 import type { NoticeKind } from '../notices';
 import { forEachInBatches, type ProgressReporter } from '../progress';
 import type { SourcePlay } from '../source';
@@ -44,6 +45,7 @@ export async function selectNewPlays(
 ): Promise<NewPlay[]> {
   const findExisting = createPlayFinder(staging.records.plays);
   const countEarlier = createOccurrenceCounter();
+  const parseCachedPlayedAt = memoize(parsePlayedAt);
   const selectedIds = new Set<string>();
   const newPlays: NewPlay[] = [];
 
@@ -77,9 +79,9 @@ export async function selectNewPlays(
     const copies = listCopies(source, countEarlier).flatMap(selectCopy);
     if (copies.length === 0) return;
 
-    const ownPlayedAt = parsePlayedAt(source.playedAt);
+    const ownPlayedAt = parseCachedPlayedAt(source.playedAt);
     if (ownPlayedAt === null) staging.undatedPlayCount += copies.length;
-    const playedAt = ownPlayedAt ?? parsePlayedAt(fallbackDay);
+    const playedAt = ownPlayedAt ?? parseCachedPlayedAt(fallbackDay);
     if (playedAt === null) staging.addNotice('undated', describePlay(source));
     else newPlays.push({ source, playedAt, copies });
   });

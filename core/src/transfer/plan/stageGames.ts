@@ -5,7 +5,13 @@ import type { ImportSource, SourceGame, SourcePlay } from '../source';
 import { classifyGames } from './classifyGames';
 import { acceptsDetails, findMainCurrency, type GameEntity, mergeGameDetails } from './gameDetails';
 import { inferScoringMode } from './inferScoringMode';
-import { collectEntities, type Entity, getEntityKey, matchEntities } from './matching';
+import {
+  collectEntities,
+  type Entity,
+  getEntityKey,
+  matchEntities,
+  selectMentioned,
+} from './matching';
 import { deriveId, findOwnId } from './recordIds';
 import { type ExpansionIds, stageExpansions } from './stageExpansions';
 import { isUneditedImport, type Staging } from './Staging';
@@ -43,8 +49,7 @@ export async function stageGames(
   const playsByKey = groupBy(source.plays, ({ game }) => getEntityKey(game));
   const { gameKeys, baseGameIds } = classifyGames(staging, source, entities, gameIds);
 
-  const usedKeys = new Set(listMentions(source, newPlays).map(getEntityKey));
-  const usedEntities = entities.filter(({ key }) => usedKeys.has(key));
+  const usedEntities = selectMentioned(entities, listMentions(source, newPlays));
   const mainCurrency = findMainCurrency(source);
   const games = new Map<string, StagedGame>();
 

@@ -3,18 +3,31 @@ import { getDefaultPlayerColor, groupBy, MAX_PLAYER_NAME_LENGTH } from '../../mo
 import { getNameKey } from '../../rules';
 import type { ImportSource, SourceEntity, SourcePlay } from '../source';
 import { createOccurrenceCounter } from '../sourceIds';
-import { collectEntities, type Entity, getEntityKey, isBareName, matchEntities } from './matching';
+import {
+  collectEntities,
+  type Entity,
+  getEntityKey,
+  isBareName,
+  matchEntities,
+  selectMentioned,
+} from './matching';
 import { NEW_ME_KEY } from './options';
 import { deriveId, findOwnId, fitSourceIds } from './recordIds';
 import type { Staging } from './Staging';
 import { fitText, truncateText } from './values';
 
-/** Stages the players that `source` lists or `newPlays` include. Returns ids by entity key. */
+export interface StagedPlayers {
+  /** By each object with which the source mentions a player. */
+  playerIds: ReadonlyMap<SourceEntity, string | undefined>;
+  ownerId: string | undefined;
+}
+
+/** Stages the players that `source` lists or `newPlays` include. */
 export function stagePlayers(
   staging: Staging,
   source: ImportSource,
   newPlays: readonly SourcePlay[],
-): Map<string, string> {
+): StagedPlayers {
   const allEntities = collectEntities(listMentions(staging, source, source.plays));
   const aliases = findAliases(allEntities);
   const entities = allEntities.filter(({ key }) => !aliases.has(key));
@@ -28,11 +41,8 @@ export function stagePlayers(
   const { me } = staging.view;
   if (me && !players.has(playerIds.get(NEW_ME_KEY) ?? '')) playerIds.set(NEW_ME_KEY, me.id);
 
-  const usedKeys = new Set(
-    listMentions(staging, source, newPlays)
-      .map(getEntityKey)
-      .map((key) => aliases.get(key) ?? key),
-  );
+  const usedEntities = selectMentioned(allEntities, listMentions(staging, source, newPlays));
+  const usedKeys = new Set(usedEntities.map(({ key }) => aliases.get(key) ?? key));
   const reserveName = createNameRegistry(staging);
   for (const entity of entities.filter(({ key }) => usedKeys.has(key))) {
     const id = playerIds.get(entity.key) ?? getCreatedId(entity);
@@ -45,12 +55,17 @@ export function stagePlayers(
     });
   }
 
-  for (const [aliasKey, key] of aliases) {
-    const id = playerIds.get(key);
-    if (id !== undefined) playerIds.set(aliasKey, id);
+  function findId(key: string): string | undefined {
+    const id = playerIds.get(aliases.get(key) ?? key);
+    // A player who is only in plays that are left out has no record.
+    return id !== undefined && players.has(id) ? id : undefined;
   }
-  // A player who is only in plays that are left out has no record.
-  return new Map([...playerIds].filter(([, id]) => players.has(id)));
+  const idsByMention = new Map<SourceEntity, string | undefined>();
+  for (const { key, mentions } of allEntities) {
+    const id = findId(key);
+    for (const mention of mentions) idsByMention.set(mention, id);
+  }
+  return { playerIds: idsByMention, ownerId: source.owner && findId(getEntityKey(source.owner)) };
 }
 
 function getCreatedId(entity: Entity): string {
@@ -76,8 +91,8 @@ function findAliases(entities: readonly Entity[]): Map<string, string> {
   const names = entities
     .filter((entity) => !isBareName(entity))
     .flatMap(({ key, name, mentions }) => {
-      const allNames = [name, ...mentions.map((mention) => mention.name)];
-      const aliasKeys = new Set(allNames.map((other) => getEntityKey({ name: other })));
+      const allNames = new Set(mentions.map((mention) => mention.name)).add(name);
+      const aliasKeys = new Set([...allNames].map((other) => getEntityKey({ name: other })));
       return [...aliasKeys].map((aliasKey) => ({ aliasKey, key }));
     });
 

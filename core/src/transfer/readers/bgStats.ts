@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import { describeValidationError, type ScoringMode } from '../../model';
 import { ImportError } from '../ImportError';
 import { joinNotes } from '../notes';
@@ -40,12 +42,13 @@ export async function readBgStats(
 
   const notices: ImportNotice[] = [];
   const catalog = readCatalog(file, notices);
+  const playSchema = z.compile(bgStatsPlaySchema);
   const countEarlier = createOccurrenceCounter();
   const plays: SourcePlay[] = [];
   let photoCount = 0;
 
   await forEachInBatches(file.plays, reportProgress, (row, index) => {
-    const { data: play } = bgStatsPlaySchema.safeParse(row);
+    const { data: play } = playSchema.safeParse(row);
     if (!play) {
       notices.push({ kind: 'unreadable-row', subject: `Play ${index + 1}` });
       return;

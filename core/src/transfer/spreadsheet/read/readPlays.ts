@@ -70,6 +70,10 @@ async function groupRows(
 ): Promise<PlayRows[]> {
   const headerRow = grid[firstRowIndex - 1] ?? [];
   const contentColumns = listContentColumns(columns);
+  const gameColumn = findColumn(columns, 'game');
+  const keyColumns = [findColumn(columns, 'date'), gameColumn].filter(
+    (column) => column !== undefined,
+  );
   const grouper = hasRowPerPlayer(columns) ? createRowGrouper() : undefined;
   const rowGroups = grouper?.plays ?? [];
   let isUnderOtherHeader = false;
@@ -77,14 +81,15 @@ async function groupRows(
   await forEachInBatches(grid, reportProgress, (cells, index) => {
     if (index < firstRowIndex) return;
     const row = new SheetRow(cells, index + 1, context);
-    const filledColumns = contentColumns.filter((column) => row.getCell(column));
-    if (filledColumns.length === 0) return;
+    const isFilled = (column: Column): boolean => row.getCell(column) !== '';
+    if (!contentColumns.some(isFilled)) return;
 
     const repeatsHeader = (column: Column): boolean =>
       row.getCell(column).toLowerCase() === readCell(headerRow, column.index).toLowerCase();
-    const keyColumn = findColumn(filledColumns, 'date') ?? findColumn(filledColumns, 'game');
-    if (keyColumn ? repeatsHeader(keyColumn) : filledColumns.every(repeatsHeader)) {
-      isUnderOtherHeader = !filledColumns.every(repeatsHeader);
+    const repeatsAllHeaders = (): boolean => contentColumns.filter(isFilled).every(repeatsHeader);
+    const keyColumn = keyColumns.find(isFilled);
+    if (keyColumn ? repeatsHeader(keyColumn) : repeatsAllHeaders()) {
+      isUnderOtherHeader = !repeatsAllHeaders();
       return;
     }
     const problem = isUnderOtherHeader ? 'other-header' : findRowProblem(row, columns.length);
@@ -93,7 +98,6 @@ async function groupRows(
     else rowGroups.push([row]);
   });
 
-  const gameColumn = findColumn(columns, 'game');
   if (!gameColumn) return rowGroups;
   const hasGame = (rows: PlayRows): boolean => hasValue(rows[0].cells, gameColumn.index);
   for (const rows of rowGroups) if (!hasGame(rows)) rows[0].reportRow('missing-game');
