@@ -9,6 +9,7 @@ import {
 import { type RawBuilder, sql } from 'kysely';
 
 import type { StampRange, UnitMetadata } from '../sync/syncStore';
+import { bindArray } from './arrayParameter';
 import type { Database, PlayChildTable } from './database';
 import { RECORD_COLUMNS, type RecordRow } from './recordColumns';
 
@@ -22,9 +23,10 @@ export async function readVersions(
 ): Promise<(UnitRef & UnitVersion)[]> {
   const versions: (UnitRef & UnitVersion)[] = [];
   for (const [table, tableRefs] of groupBy(refs, (ref) => ref.table)) {
+    const ids = tableRefs.map(({ id }) => id);
     const { rows } = await sql<UnitVersion>`
       select stored.*
-      from unnest(${tableRefs.map(({ id }) => id)}::uuid[]) as requested (id), lateral (
+      from unnest(${bindArray('uuid', ids)}) as requested (id), lateral (
         select id, "updatedAt" from ${sql.table(table)}
         where "userId" = ${userId} and id = requested.id limit 1
       ) as stored
@@ -40,11 +42,13 @@ export async function listMetadata(
   afterStamp: number,
   limit: number,
 ): Promise<UnitMetadata[]> {
+  // The planner expects an account to have fewer rows than a limit that it can see, and would
+  // sort all the rest of them for each page. With a subquery as the limit, it follows the index.
   const tableQueries = UNIT_TABLES.map(
     (table) => sql`(
       select stamp, "byteCount" from ${sql.table(table)}
       where "userId" = ${userId} and stamp > ${afterStamp}
-      order by stamp limit ${limit}
+      order by stamp limit (select ${limit}::integer)
     )`,
   );
   const { rows } = await sql<UnitMetadata>`

@@ -1,7 +1,8 @@
 import { type Changes, flattenUnits, groupBy, type UnitRef } from '@tracker/core/model';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { StoredUnit } from '../sync/syncStore';
+import { bindArray } from './arrayParameter';
 import { type Database, PLAY_CHILD_TABLES } from './database';
 import { RECORD_COLUMNS, type SqlType } from './recordColumns';
 
@@ -35,62 +36,50 @@ export async function deleteUnits(
   }
 }
 
-/** Runs one statement for each affected table, however many units there are. */
+/** Runs one statement, during which the server is free to parse the account's next push. */
 export async function insertUnits(
   transaction: Database,
   userId: string,
   storedUnits: StoredUnit[],
 ): Promise<void> {
   const changes = flattenUnits(storedUnits.map(({ unit }) => unit));
+  const unitsByTable = groupBy(storedUnits, ({ unit }) => unit.table);
 
-  for (const [table, tableUnits] of groupBy(storedUnits, ({ unit }) => unit.table)) {
-    await insertRows(transaction, table, userId, [
+  const unitInserts = [...unitsByTable].map(([table, tableUnits]) =>
+    buildInsertClause(table, userId, [
       { name: 'stamp', type: 'bigint', values: tableUnits.map(({ stamp }) => stamp) },
       { name: 'byteCount', type: 'integer', values: tableUnits.map(({ byteCount }) => byteCount) },
       ...transposeRows(table, changes[table]),
-    ]);
-  }
-
-  for (const table of PLAY_CHILD_TABLES) {
-    if (changes[table].length === 0) continue;
-    await insertRows(transaction, table, userId, [
+    ]),
+  );
+  const childInserts = PLAY_CHILD_TABLES.map((table) =>
+    buildInsertClause(table, userId, [
       { name: 'position', type: 'integer', values: [...changes[table].keys()] },
       ...transposeRows(table, changes[table]),
-    ]);
-  }
+    ]),
+  );
+  await sql`with ${sql.join([...unitInserts, ...childInserts])} select`.execute(transaction);
 }
 
 function transposeRows(table: keyof Changes, rows: object[]): ColumnValues[] {
-  return Object.entries(RECORD_COLUMNS[table]).map(([name, type]) => {
-    const values = rows.map((row) => (row as Record<string, unknown>)[name]);
-    return { name, type, values: type === 'jsonb' ? values.map(serializeJson) : values };
-  });
+  return Object.entries(RECORD_COLUMNS[table]).map(([name, type]) => ({
+    name,
+    type,
+    values: rows.map((row) => (row as Record<string, unknown>)[name]),
+  }));
 }
 
-function serializeJson(value: unknown): string | null {
-  return value === null ? null : JSON.stringify(value);
-}
-
-/**
- * pg escapes an array one element at a time, which only text needs. For the other types, the JSON
- * elements in braces are already a PostgreSQL array literal.
- */
-function encodeArray({ type, values }: ColumnValues): unknown[] | string {
-  if (type === 'text' || type === 'jsonb') return values;
-  return `{${JSON.stringify(values).slice(1, -1)}}`;
-}
-
-/** Sends one array parameter for each column, because a statement takes at most 65,535. */
-async function insertRows(
-  transaction: Database,
+/** A `with` clause. It has one array parameter for each column, as a statement takes at most 65,535. */
+function buildInsertClause(
   table: keyof Changes,
   userId: string,
   columns: ColumnValues[],
-): Promise<void> {
+): RawBuilder<unknown> {
   const names = columns.map(({ name }) => sql.id(name));
-  const arrays = columns.map((column) => sql`${encodeArray(column)}::${sql.raw(column.type)}[]`);
-  await sql`
+  // In the select list `unnest` streams its rows; in `from` it would first copy each array.
+  const values = columns.map((column) => sql`unnest(${bindArray(column.type, column.values)})`);
+  return sql`${sql.id(`${table}Insert`)} as (
     insert into ${sql.table(table)} ("userId", ${sql.join(names)})
-    select ${userId}, * from unnest(${sql.join(arrays)})
-  `.execute(transaction);
+    select ${userId}, ${sql.join(values)}
+  )`;
 }

@@ -10,6 +10,7 @@ export async function openPostgresStore() {
   const database = openDatabase(scratchDatabase.url);
 
   return {
+    database,
     store: createPostgresSyncStore(database),
     async createAccount(userId: string) {
       const account = { userId, email: `${userId}@example.com`, createdAt: new Date() };

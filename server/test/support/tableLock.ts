@@ -4,8 +4,8 @@ import { expect, onTestFinished } from 'vitest';
 import type { ScratchDatabase } from './scratchDatabase';
 
 /**
- * Pauses each push after it has locked its account and written its plays, by blocking writes to
- * `participants` until the returned function is called. Reads are not blocked.
+ * Pauses each push after it has locked its account, by blocking writes to `participants`
+ * until the returned function is called. Reads are not blocked.
  */
 export async function pausePushes(database: ScratchDatabase) {
   const client = new pg.Client(database.url);
