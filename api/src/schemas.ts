@@ -54,5 +54,5 @@ export const pushReplySchema = z.object({
   rejected: z
     .array(z.object({ table: z.enum(UNIT_TABLES), id: z.string(), reason: z.string() }))
     .default([]),
-  serverTime: instantSchema.optional(),
+  cursors: z.object({ before: instantSchema, after: instantSchema }).optional(),
 });

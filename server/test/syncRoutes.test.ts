@@ -2,7 +2,7 @@ import { gunzipSync } from 'node:zlib';
 
 import { createUnit, flattenUnits } from '@tracker/core/model';
 import { buildExpansion, buildPlayer } from '@tracker/core/testing';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { startTestServer } from './support/testServer';
 import { buildPlayUnit, buildPlayUnits, buildRawChanges, GAME } from './support/units';
@@ -72,6 +72,33 @@ test('a userId in a row does not choose the account', async () => {
 
   expect((await pullPage(other)).changes.games).toEqual([]);
   expect((await pullPage()).changes.games).toEqual([GAME]);
+});
+
+describe('a push with since', () => {
+  async function pushPlaysSince(since: string) {
+    const { headers } = session;
+    const body = { changes: flattenUnits(buildPlayUnits(2)), since };
+    return (await server.inject({ method: 'POST', url: '/sync', headers, body })).json();
+  }
+
+  test('from an up-to-date device gets the serverTime past its own units', async () => {
+    const { serverTime } = await pullPage();
+
+    const receipt = await pushPlaysSince(serverTime);
+
+    expect(receipt.serverTime).toBe((await pullPage()).serverTime);
+  });
+
+  test('from a device that is behind gets the cursors around it, and no serverTime', async () => {
+    const { serverTime: staleCursor } = await pullPage();
+    await pushChanges({ games: [GAME] });
+    const { serverTime: before } = await pullPage();
+
+    const receipt = await pushPlaysSince(staleCursor);
+
+    const { serverTime: after } = await pullPage();
+    expect(receipt).toEqual({ accepted: 6, cursors: { before, after } });
+  });
 });
 
 test.each([

@@ -60,6 +60,10 @@ export class SyncRun {
     return this.services.library.getState();
   }
 
+  get timers(): Timers {
+    return this.services.timers;
+  }
+
   cancel(): void {
     this.isCanceled = true;
   }
@@ -86,10 +90,11 @@ export class SyncRun {
 
   /** Lets a request that has just started reach the network before more work blocks the thread. */
   yieldToEventLoop(): Promise<void> {
-    return new Promise((resolve) => this.services.timers.schedule(resolve, 0));
+    return new Promise((resolve) => this.timers.schedule(resolve, 0));
   }
 
-  pushUnits(units: readonly Unit[], since: string | null): Promise<SyncResult<PushReceipt>> {
+  pushUnits(units: readonly Unit[]): Promise<SyncResult<PushReceipt>> {
+    const since = this.state.syncState.lastPulledAt;
     return this.sendRequest((token) =>
       this.services.transport.push(token, flattenUnits(units), since),
     );

@@ -1,7 +1,7 @@
 import { listUnits, putUnit, removeUnit, type Transaction } from '../library';
 import { getUnitKey, getUnitRef, type Unit } from '../model';
 import { dispatchAccountEvent } from './accountEvents';
-import { downloadPages, parsePage } from './phases/pull';
+import { downloadPages, indexUnitsByKey, parsePage } from './phases/pull';
 import { SyncError, type SyncRun } from './SyncRun';
 
 /** Downloads the whole account, and only then swaps it for the local data in one transaction. */
@@ -9,11 +9,11 @@ export async function replaceDevice(run: SyncRun): Promise<void> {
   const { syncState, pending: confirmedQueue } = run.state;
   if (!syncState.signIn?.isChoiceRequired) throw new SyncError({ kind: 'canceled' });
 
-  // Keyed, because a unit that another device edits during the download appears on two pages.
-  const unitsByKey = new Map<string, Unit>();
+  const units: Unit[] = [];
   const { serverTime: cursor } = await downloadPages(run, null, (page) => {
-    for (const unit of parsePage(page)) unitsByKey.set(getUnitKey(getUnitRef(unit)), unit);
+    units.push(...parsePage(page));
   });
+  const unitsByKey = indexUnitsByKey(units);
 
   await run.transact((transaction) => {
     // The user did not agree to lose an edit that was saved after the confirmation.

@@ -18,11 +18,17 @@ export interface PullPage {
   digest?: Digest;
 }
 
+/** The account's latest cursor on each side of a push. Every stamp between them is from that push. */
+export interface PushCursors {
+  before: string;
+  after: string;
+}
+
 export interface PushReceipt {
   accepted: number;
   rejected: RejectedUnit[];
-  /** The cursor past this push. Present only if the account had no other change after `since`. */
-  serverTime?: string;
+  /** Present only if the request had a `since`. */
+  cursors?: PushCursors;
 }
 
 export interface SyncTransport {

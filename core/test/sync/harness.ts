@@ -1,10 +1,11 @@
 import { vi } from 'vitest';
 
 import { type Library, openLibrary, savePlay } from '../../src/library';
-import { flattenUnits, type Play, rawChangesSchema, type RejectedUnit } from '../../src/model';
+import { flattenUnits, type Play, rawChangesSchema } from '../../src/model';
 import {
   type AuthClient,
   type PullPage,
+  type PushReceipt,
   SyncEngine,
   type SyncTransport,
   type TransportFailure,
@@ -39,7 +40,7 @@ export function buildPage(records: TestRecords = {}, fields: Partial<PullPage> =
   return { ok: true, value: { changes, serverTime: CURSOR, hasMore: false, ...fields } } as const;
 }
 
-export function buildReceipt(fields: { rejected?: RejectedUnit[]; serverTime?: string } = {}) {
+export function buildReceipt(fields: Partial<PushReceipt> = {}) {
   return { ok: true, value: { accepted: 1, rejected: fields.rejected ?? [], ...fields } } as const;
 }
 

@@ -4,6 +4,7 @@ import { EMPTY_DIGEST, updateDigest } from '../../src/model';
 import {
   buildFailure,
   buildGuestPlay,
+  buildGuestPlays,
   buildPage,
   buildReceipt,
   CURSOR,
@@ -68,6 +69,39 @@ describe('applying a page', () => {
     await engine.sync();
 
     expect(library.getState().covers.get(GAME.id)).toBe('cover-key');
+  });
+});
+
+describe('pages that are small against the library', () => {
+  const FIRST_PAGE = buildPage(
+    { plays: [{ ...PLAY, notes: 'first page', updatedAt: LATER }] },
+    { serverTime: NEXT_CURSOR, hasMore: true },
+  );
+
+  function startWithLargeLibrary() {
+    return startSyncedEngine({ plays: [PLAY, ...buildGuestPlays(30)] });
+  }
+
+  test('are applied in one write, in which the later page wins', async () => {
+    const { library, engine, transport } = await startWithLargeLibrary();
+    const secondPage = buildPageWithPlay('2024-01-04T00:00:00.000Z');
+    transport.pull.mockResolvedValueOnce(FIRST_PAGE).mockResolvedValueOnce(secondPage);
+    const publishedNotes = new Set<unknown>();
+    library.subscribe(({ state }) => publishedNotes.add(state.plays.get(PLAY.id)?.notes));
+
+    await engine.sync();
+
+    expect([...publishedNotes]).toEqual(['server']);
+  });
+
+  test('are applied with their cursor when a later page fails', async () => {
+    const { library, engine, transport } = await startWithLargeLibrary();
+    transport.pull.mockResolvedValueOnce(FIRST_PAGE).mockResolvedValueOnce(buildFailure());
+
+    await engine.sync();
+
+    expect(library.getState().plays.get(PLAY.id)?.notes).toBe('first page');
+    expect(library.getState().syncState.lastPulledAt).toBe(NEXT_CURSOR);
   });
 });
 

@@ -55,7 +55,8 @@ test('an edit made during a push is pushed afterwards', async () => {
 
 test('the pull after a push starts from the cursor in the receipt', async () => {
   const { library, transport } = await startSyncedEngine();
-  transport.push.mockResolvedValueOnce(buildReceipt({ serverTime: NEXT_CURSOR }));
+  const cursors = { before: CURSOR, after: NEXT_CURSOR };
+  transport.push.mockResolvedValueOnce(buildReceipt({ cursors }));
 
   await logPlay(library, PLAY);
   await waitForIdle();
@@ -64,20 +65,84 @@ test('the pull after a push starts from the cursor in the receipt', async () => 
   expect(transport.pull).toHaveBeenCalledExactlyOnceWith(`token:${ANA}`, NEXT_CURSOR, undefined);
 });
 
-test('a backup of several batches reports its progress', async () => {
-  const { engine, transport } = await startEngine({ plays: buildGuestPlays(2500) });
-  const reports: unknown[] = [];
-  transport.push.mockImplementation(async () => {
-    reports.push(engine.getStatus().progress);
-    return buildReceipt();
+describe('a backup of several batches', () => {
+  const BATCH_PLAY_COUNT = 750;
+  const PLAYS = buildGuestPlays(11 * BATCH_PLAY_COUNT);
+
+  function startWithBatches(batchCount: number) {
+    return startEngine({ plays: PLAYS.slice(0, batchCount * BATCH_PLAY_COUNT) });
+  }
+
+  function buildCursor(stampCount: number) {
+    return new Date(Date.parse(CURSOR) + stampCount).toISOString();
+  }
+
+  function buildStampedReceipt(before: number, after: number) {
+    return buildReceipt({ cursors: { before: buildCursor(before), after: buildCursor(after) } });
+  }
+
+  test('reports its progress', async () => {
+    const { engine, transport } = await startWithBatches(2);
+    const reports: unknown[] = [];
+    transport.push.mockImplementation(async () => {
+      reports.push(engine.getStatus().progress);
+      return buildReceipt();
+    });
+
+    await signInAndSync(engine);
+
+    expect(reports).toEqual([
+      { direction: 'upload', unitCount: 0, totalUnitCount: 1500 },
+      { direction: 'upload', unitCount: 750, totalUnitCount: 1500 },
+    ]);
   });
 
-  await signInAndSync(engine);
+  test.each([
+    { speed: 'fast', concurrency: 3 },
+    { speed: 'slow', concurrency: 1 },
+  ])('sends $concurrency at a time after a $speed reply', async ({ speed, concurrency }) => {
+    const { engine, transport, timers } = await startWithBatches(5);
+    transport.push.mockReturnValue(new Promise(() => {})).mockImplementationOnce(async () => {
+      if (speed === 'slow') timers.fireAll();
+      return buildReceipt();
+    });
 
-  expect(reports).toEqual([
-    { direction: 'upload', unitCount: 0, totalUnitCount: 2500 },
-    { direction: 'upload', unitCount: 2000, totalUnitCount: 2500 },
-  ]);
+    await signInAndSync(engine);
+
+    expect(transport.push).toHaveBeenCalledTimes(1 + concurrency);
+  });
+
+  test('skips its own batches when they commit out of order', async () => {
+    const { engine, transport } = await startWithBatches(3);
+    transport.push
+      .mockResolvedValueOnce(buildStampedReceipt(0, 10))
+      .mockResolvedValueOnce(buildStampedReceipt(20, 30))
+      .mockResolvedValueOnce(buildStampedReceipt(10, 20));
+
+    await signInAndSync(engine);
+
+    expect(transport.pull.mock.lastCall?.[1]).toBe(buildCursor(30));
+  });
+
+  test("does not skip another device's push between two batches", async () => {
+    const { engine, transport } = await startWithBatches(2);
+    transport.push
+      .mockResolvedValueOnce(buildStampedReceipt(0, 10))
+      .mockResolvedValueOnce(buildStampedReceipt(11, 20));
+
+    await signInAndSync(engine);
+
+    expect(transport.pull.mock.lastCall?.[1]).toBe(buildCursor(10));
+  });
+
+  test('acknowledges a buffered batch when the next one fails', async () => {
+    const { engine, transport } = await startWithBatches(11);
+    transport.push.mockResolvedValue(buildFailure()).mockResolvedValueOnce(buildReceipt());
+
+    await signInAndSync(engine);
+
+    expect(engine.getStatus().pendingCount).toBe(10 * BATCH_PLAY_COUNT);
+  });
 });
 
 describe('batch size', () => {

@@ -82,3 +82,13 @@ test('the simulation fails if a reply acknowledges a later edit (rule 7)', async
 
   await expect(simulation).rejects.toThrow('neither stored nor pending');
 });
+
+test('the simulation fails if the cursor skips a push that does not follow it (rule 13)', async () => {
+  const simulation = runMutatedSimulations({
+    file: /phases.push\.ts$/,
+    original: 'if (before === cursor)',
+    replacement: '',
+  });
+
+  await expect(simulation).rejects.toThrow(/needed self-repair|did not converge/);
+});

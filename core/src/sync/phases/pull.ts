@@ -12,18 +12,26 @@ import { dispatchAccountEvent } from '../accountEvents';
 import { enqueueUnit } from '../queue';
 import { SyncError, type SyncRun, unwrapResult } from '../SyncRun';
 import type { PullPage } from '../transport';
+import { WriteBuffer } from '../WriteBuffer';
 
 const REDUCED_PAGE_UNITS = 100;
 
+interface ParsedPage {
+  units: Unit[];
+  cursor: string;
+}
+
 /** Applies everything after the cursor, and returns the account's digest as of the last page. */
 export async function pullChanges(run: SyncRun): Promise<Digest | undefined> {
-  const lastPage = await downloadPages(run, run.state.syncState.lastPulledAt, (page) =>
-    run.transact((transaction) => {
-      for (const unit of parsePage(page)) applyUnit(transaction, unit);
-      dispatchAccountEvent(transaction, { type: 'cursor-advanced', cursor: page.serverTime });
-    }),
-  );
-  return lastPage.digest;
+  const buffer = new WriteBuffer(run, applyPages);
+  try {
+    const lastPage = await downloadPages(run, run.state.syncState.lastPulledAt, (page) =>
+      buffer.addReply({ units: parsePage(page), cursor: page.serverTime }),
+    );
+    return lastPage.digest;
+  } finally {
+    await buffer.flushReplies();
+  }
 }
 
 /** Passes each page after `since` to `handlePage`, in order, and returns the last one. */
@@ -59,6 +67,19 @@ export function parsePage({ changes }: PullPage): Unit[] {
 
 export function countPageUnits({ changes }: PullPage): number {
   return UNIT_TABLES.reduce((unitCount, table) => unitCount + changes[table].length, 0);
+}
+
+/** A unit that another device edits during a download is on two pages; the later page wins. */
+export function indexUnitsByKey(units: readonly Unit[]): Map<string, Unit> {
+  return new Map(units.map((unit) => [getUnitKey(getUnitRef(unit)), unit]));
+}
+
+function applyPages(transaction: Transaction, pages: readonly ParsedPage[]): void {
+  const unitsByKey = indexUnitsByKey(pages.flatMap(({ units }) => units));
+  for (const unit of unitsByKey.values()) applyUnit(transaction, unit);
+
+  const cursor = pages.at(-1)?.cursor;
+  if (cursor) dispatchAccountEvent(transaction, { type: 'cursor-advanced', cursor });
 }
 
 function applyUnit(transaction: Transaction, unit: Unit): void {
