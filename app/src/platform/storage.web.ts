@@ -78,12 +78,15 @@ async function openConnection(): Promise<Database> {
   }
 }
 
-/** Requests complete in order, and awaiting the last one keeps the transaction active. */
+/**
+ * Awaiting a request keeps the transaction active. With the first one, the next chunk is queued
+ * while the browser still writes this one. A later request that fails aborts the transaction.
+ */
 async function writeChunk(store: IDBObjectStore, entries: StorageEntry[]): Promise<void> {
-  const lastRequest: IDBRequest | undefined = entries
-    .map(([key, value]) => (value === null ? store.delete(key) : store.put(value, key)))
-    .at(-1);
-  if (lastRequest) await wrap(lastRequest);
+  const [firstRequest] = entries.map(([key, value]): IDBRequest =>
+    value === null ? store.delete(key) : store.put(value, key),
+  );
+  if (firstRequest) await wrap(firstRequest);
 }
 
 /** A failed request aborts its transaction, but after an exception it would commit in part. */
