@@ -128,6 +128,16 @@ describe('at launch', () => {
     expect(SplashScreen.hide).toHaveBeenCalled();
   });
 
+  test('a lost MMKV file is reported before the app opens empty', async () => {
+    disk.mmkv.clearAll();
+    await launchApp('plays');
+    await screen.findByRole('heading', { name: 'Some saved data is missing' });
+
+    await pressButton('Continue');
+
+    expect(await screen.findByText('No plays yet')).toBeOnTheScreen();
+  });
+
   test('a corrupt record is reported even on a full disk', async () => {
     disk.mmkv.set(`plays/${januaryPlay.id}`, '{');
     disk.remainingWriteCount = 0;

@@ -10,6 +10,7 @@ import {
   writeEntry,
   writeJournaledChunk,
 } from './storageJournal';
+import { assertNoLostWrites, countWrite, WRITE_COUNT_KEY } from './storageLoss';
 
 export const createStorage: CreateStorage = () => {
   let instance: MMKV | undefined;
@@ -24,8 +25,17 @@ export const createStorage: CreateStorage = () => {
     writeJournaledChunk(getInstance(), entries, chunkIndex);
   }
 
+  function readValues(): Map<string, string> {
+    const mmkv = getInstance();
+    assertNoLostWrites(mmkv);
+    const values = readCommittedValues(mmkv);
+    // Release 1.0.0 did not count its writes.
+    if (values.size > 0 && !mmkv.contains(WRITE_COUNT_KEY)) countWrite(mmkv);
+    return values;
+  }
+
   return {
-    readAll: () => new Promise((resolve) => resolve(readCommittedValues(getInstance()))),
+    readAll: () => new Promise((resolve) => resolve(readValues())),
 
     async write(batch, onProgress) {
       const mmkv = getInstance();
@@ -33,11 +43,12 @@ export const createStorage: CreateStorage = () => {
       if (batch.size === 1) {
         for (const entry of batch) writeEntry(mmkv, entry);
         onProgress?.(1);
-        return;
+      } else {
+        beginTransaction(mmkv);
+        await writeInChunks(batch, writeChunk, onProgress);
+        commitTransaction(mmkv);
       }
-      beginTransaction(mmkv);
-      await writeInChunks(batch, writeChunk, onProgress);
-      commitTransaction(mmkv);
+      countWrite(mmkv);
     },
   };
 };

@@ -5,8 +5,8 @@ import type { StorageEntry } from './storageChunks';
 // MMKV writes one key atomically and has no transactions, so a batch uses a rollback journal:
 // the previous values of each chunk are stored under `journal/<chunk index>` before it is written.
 // The journal applies only while ACTIVE_KEY exists, so removing that one key commits the batch.
-const KEY_PREFIX = 'journal/';
-const ACTIVE_KEY = `${KEY_PREFIX}active`;
+export const INTERNAL_KEY_PREFIX = 'journal/';
+const ACTIVE_KEY = `${INTERNAL_KEY_PREFIX}active`;
 
 export function writeEntry(mmkv: MMKV, [key, value]: StorageEntry): void {
   if (value !== null) {
@@ -48,7 +48,7 @@ export function recoverJournal(mmkv: MMKV): void {
 export function readCommittedValues(mmkv: MMKV): Map<string, string> {
   const values = new Map<string, string>();
   for (const key of mmkv.getAllKeys()) {
-    if (!key.startsWith(KEY_PREFIX)) values.set(key, mmkv.getString(key) ?? '');
+    if (!key.startsWith(INTERNAL_KEY_PREFIX)) values.set(key, mmkv.getString(key) ?? '');
   }
   for (const [key, value] of listRollbackEntries(mmkv)) {
     if (value === null) values.delete(key);
@@ -78,5 +78,5 @@ function listChunkKeys(mmkv: MMKV): string[] {
 }
 
 function getChunkKey(chunkIndex: number): string {
-  return `${KEY_PREFIX}${chunkIndex}`;
+  return `${INTERNAL_KEY_PREFIX}${chunkIndex}`;
 }

@@ -57,11 +57,20 @@ function LoadFailureScreen({ state, onReopen }: LoadFailureScreenProps): ReactNo
           message="Your plays were saved by a newer version of the app. They are safe and unchanged, and will open once you update."
         />
       );
+    case 'data-lost':
+      return (
+        <FailureScreen
+          title="Some saved data is missing"
+          message="This device's storage was damaged, which can happen after a sudden loss of power. Your latest changes, and possibly more, couldn't be recovered. Continue to see what is left. You can then bring plays back from your account or a backup file."
+        >
+          <Button mode="contained" label="Continue" onPress={onReopen} />
+        </FailureScreen>
+      );
     case 'unavailable':
       return (
         <FailureScreen
           title="Couldn't open your plays"
-          message="This device's storage isn't available. Nothing has been deleted. Check that there is free space and, in a browser, that this site may store data."
+          message="This device's storage isn't available. Nothing has been deleted. Check that there is free space and, in a browser, that this site may store data. If it keeps happening, close the app and open it again."
           error={state.error}
         >
           <Button mode="contained" label="Try again" onPress={onReopen} />

@@ -8,18 +8,20 @@ import {
 } from '@tracker/core/library';
 
 import { acquireLibraryLock } from '../platform/libraryLock';
+import { StorageLossError } from '../platform/storage.types';
 
 export type LibrarySessionState =
   | { status: 'loading' }
   | { status: 'ready'; library: Library }
   | { status: 'locked' }
   | { status: 'newer-version' }
+  | { status: 'data-lost'; error: StorageLossError }
   | { status: 'unavailable'; error: unknown };
 
 export interface LibrarySession {
   getState: () => LibrarySessionState;
   subscribe: (listener: () => void) => () => void;
-  /** Loads the library again, taking it from another browser tab if one holds it. */
+  /** Loads the library again, taking it from another browser tab or accepting a reported loss. */
   reopen: () => void;
 }
 
@@ -53,7 +55,11 @@ export function startLibrarySession({ storage, clock }: LibraryServices): Librar
     return fencedStorage;
   }
 
-  async function loadLibrary(shouldSteal: boolean): Promise<LibrarySessionState> {
+  async function loadLibrary({
+    shouldSteal,
+  }: {
+    shouldSteal: boolean;
+  }): Promise<LibrarySessionState> {
     const heldStorage = (lockedStorage ??= await acquireStorage(shouldSteal));
     if (!heldStorage) return { status: 'locked' };
     const library = await openLibrary({ storage: heldStorage, clock });
@@ -63,24 +69,29 @@ export function startLibrarySession({ storage, clock }: LibraryServices): Librar
     return { status: 'ready', library };
   }
 
-  function startLoading({ shouldSteal }: { shouldSteal: boolean }): void {
+  async function reloadLibrary(): Promise<LibrarySessionState> {
+    if (state.status === 'data-lost') state.error.acceptLoss();
     setState({ status: 'loading' });
-    void loadLibrary(shouldSteal).catch(getFailureState).then(setState);
+    return loadLibrary({ shouldSteal: true });
   }
 
-  startLoading({ shouldSteal: false });
+  function publishOutcome(loading: Promise<LibrarySessionState>): void {
+    void loading.catch(getFailureState).then(setState);
+  }
+
+  publishOutcome(loadLibrary({ shouldSteal: false }));
   return {
     getState: () => state,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    reopen: () => startLoading({ shouldSteal: true }),
+    reopen: () => publishOutcome(reloadLibrary()),
   };
 }
 
 function getFailureState(error: unknown): LibrarySessionState {
-  return error instanceof UnsupportedStorageVersionError
-    ? { status: 'newer-version' }
-    : { status: 'unavailable', error };
+  if (error instanceof UnsupportedStorageVersionError) return { status: 'newer-version' };
+  if (error instanceof StorageLossError) return { status: 'data-lost', error };
+  return { status: 'unavailable', error };
 }

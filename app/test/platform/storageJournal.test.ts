@@ -2,6 +2,7 @@ import { createMMKV } from 'react-native-mmkv';
 
 import { createStorage } from '../../src/platform/storage';
 import { ENTRIES_PER_CHUNK } from '../../src/platform/storageChunks';
+import { WRITE_COUNT_KEY } from '../../src/platform/storageLoss';
 import { installMmkvDisk } from '../support/mmkvDisk';
 
 const ADDED_ENTRIES = Array.from(
@@ -18,7 +19,7 @@ const FINAL_VALUES = { kept: 'old', edited: 'new', ...Object.fromEntries(ADDED_E
 
 /** Every write from the start to within the first chunk, and from there to past the clean-up. */
 const INTERRUPTION_POINTS = [0, ENTRIES_PER_CHUNK].flatMap((start) =>
-  Array.from({ length: 10 }, (_, offset) => start + offset),
+  Array.from({ length: 11 }, (_, offset) => start + offset),
 );
 
 async function readValues() {
@@ -48,7 +49,8 @@ describe.each(INTERRUPTION_POINTS)('a batch interrupted after %i writes', (write
     const { disk, expectedValues } = await interruptBatch(writeCount);
     disk.remainingWriteCount = Infinity;
     await createStorage().write(new Map([['edited', 'newest']]));
-    const rawEntries = disk.mmkv.getAllKeys().map((key) => [key, disk.mmkv.getString(key)]);
+    const rawKeys = disk.mmkv.getAllKeys().filter((key) => key !== WRITE_COUNT_KEY);
+    const rawEntries = rawKeys.map((key) => [key, disk.mmkv.getString(key)]);
     expect(Object.fromEntries(rawEntries)).toEqual({ ...expectedValues, edited: 'newest' });
   });
 });

@@ -1,5 +1,7 @@
 import { createMMKV } from 'react-native-mmkv';
 
+import { getWriteCountFile } from '../../src/platform/storageLoss';
+
 /**
  * Makes every `createMMKV` call return one instance, as if it were the file on a phone, so that a
  * new storage reads what an earlier one wrote. Once `remainingWriteCount` reaches 0 it fails as
@@ -11,6 +13,8 @@ export function installMmkvDisk() {
     .requireActual<typeof import('react-native-mmkv')>('react-native-mmkv')
     .createMMKV();
   const disk = { mmkv, remainingWriteCount: Infinity };
+  // The mocked file system outlives a test, and its count belongs to the previous MMKV file.
+  if (getWriteCountFile().exists) getWriteCountFile().delete();
 
   function consumeWrite() {
     if (disk.remainingWriteCount === 0) return false;
