@@ -13,6 +13,11 @@ const SCORES = ['Date,Game,Ada,Bo', '2024-01-05,Ra,50,40'];
 it.each([
   ['names with a comma', COMMA_NAMES, 'adbbd27c-9b5c-5cba-9b0c-6c6c8d941d12'],
   ['a trailing minus', [...SCORES, '2024-01-06,Ra,50-,40'], 'c28f2105-c4e6-5a36-b7e5-ef4f4c6dbc1e'],
+  [
+    'an error that looks like a list',
+    [...NAME_ERROR.slice(0, 2), '2024-01-06,Ra,Ada,#DIV/0!'],
+    '64468e64-bbdb-5e5d-8a88-9ae63f52b556',
+  ],
   ['an error for a name in a CSV', NAME_ERROR, 'f6e04cab-e319-5da3-b930-2e61e511cf7e'],
   [
     'an error for a name in a workbook',
