@@ -70,13 +70,23 @@ export class LibraryView {
     compute: Derivation<Value>,
     listDependencies?: Derivation<readonly unknown[]>,
   ): Value {
-    if (!this.derivedValues.has(compute)) {
-      const value = listDependencies
-        ? this.getSharedValue(compute, listDependencies(this))
-        : compute(this);
-      this.derivedValues.set(compute, value);
-    }
-    return this.derivedValues.get(compute) as Value;
+    const cachedValue = this.derivedValues.get(compute);
+    if (cachedValue !== undefined || this.derivedValues.has(compute)) return cachedValue as Value;
+    const value = listDependencies
+      ? this.getSharedValue(compute, listDependencies(this))
+      : compute(this);
+    this.derivedValues.set(compute, value);
+    return value as Value;
+  }
+
+  /** Like `derive`, but `update` also gets its latest result, which may be for a newer view. */
+  deriveIncrementally<Value>(update: (view: LibraryView, previous?: Value) => Value): Value {
+    const cachedValue = this.derivedValues.get(update);
+    if (cachedValue !== undefined) return cachedValue as Value;
+    const value = update(this, this.sharedValues.get(update)?.value as Value | undefined);
+    this.derivedValues.set(update, value);
+    this.sharedValues.set(update, { value, dependencies: [] });
+    return value;
   }
 
   private getSharedValue(compute: Derivation<unknown>, dependencies: readonly unknown[]): unknown {
@@ -87,9 +97,9 @@ export class LibraryView {
     return value;
   }
 
-  /** Built on first use, from the index that a related view built last. */
+  /** Built on first use, so that the first screen does not wait for it. */
   get playIndex(): PlayIndex {
-    return this.derive(indexPlays, ({ plays }) => [plays]);
+    return this.deriveIncrementally(updatePlayIndex);
   }
 
   /** The games that the user sees, by id. */
@@ -171,14 +181,8 @@ function areIdentical(left: readonly unknown[], right: readonly unknown[]): bool
   return left.length === right.length && left.every((value, index) => value === right[index]);
 }
 
-function createLatestIndexRef(): { current: PlayIndex } {
-  return { current: new PlayIndex() };
-}
-
-function indexPlays(view: LibraryView): PlayIndex {
-  const latestIndex = view.derive(createLatestIndexRef, () => []);
-  latestIndex.current = latestIndex.current.update(view.plays);
-  return latestIndex.current;
+function updatePlayIndex({ plays }: LibraryView, previous = new PlayIndex()): PlayIndex {
+  return previous.update(plays);
 }
 
 function sortGames({ games }: LibraryView): Game[] {

@@ -26,6 +26,7 @@ export class PlayIndex {
   /** The index of `records`, which shares every unchanged play and list with this one. */
   update(records: readonly ResolvedPlay[]): PlayIndex {
     const changes = this.findChanges(records);
+    if (changes.removed.length === 0 && changes.added.length === 0) return this;
     return new PlayIndex(
       this.indexer,
       applyChanges(this.plays, changes.removed, changes.added),
@@ -46,12 +47,12 @@ export class PlayIndex {
 
   /** An array with one undefined element for each played game, addressed by `game.index`. */
   createGameArray<Value>(): (Value | undefined)[] {
-    return new Array<Value | undefined>(this.indexer.games.size).fill(undefined);
+    return createArray(this.indexer.games.size);
   }
 
-  /** Like `createGameArray`, addressed by `player.index`. */
-  createPlayerArray<Value>(): (Value | undefined)[] {
-    return new Array<Value | undefined>(this.indexer.players.size).fill(undefined);
+  /** Like `createGameArray`, addressed by `location.index`. */
+  createLocationArray<Value>(): (Value | undefined)[] {
+    return createArray(this.indexer.locations.size);
   }
 
   /** Walks `records` alongside `plays`. Both are sorted, and an unchanged record is identical. */
@@ -79,12 +80,16 @@ export class PlayIndex {
   }
 
   private groupByPlayer(plays: readonly IndexedPlay[]): PlayGroups {
-    const groups = this.createPlayerArray<IndexedPlay[]>();
+    const groups = createArray<IndexedPlay[]>(this.indexer.players.size);
     for (const play of plays) {
       for (const seat of play.seats) if (seat) (groups[seat.player.index] ??= []).push(play);
     }
     return groups;
   }
+}
+
+function createArray<Value>(length: number): (Value | undefined)[] {
+  return new Array<Value | undefined>(length).fill(undefined);
 }
 
 function updateGroups(

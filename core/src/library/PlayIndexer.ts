@@ -1,7 +1,7 @@
 import { classifyPlay, computeWinChance, type PlayKind } from '../rules';
 import type { ResolvedPlay } from './resolvedPlays';
 
-/** A game or a player, numbered so that a tally can be an array instead of a map of strings. */
+/** A game, player or location, numbered so that a tally can be an array instead of a map. */
 export interface IndexedRecord {
   id: string;
   index: number;
@@ -32,6 +32,8 @@ export interface IndexedPlay {
   record: ResolvedPlay;
   playedAtMs: number;
   game: IndexedRecord;
+  /** Its id is the location's text, which is empty when there is none. */
+  location: IndexedRecord;
   /** 0 when the play has no duration. */
   minutes: number;
   kind: PlayKind;
@@ -43,9 +45,10 @@ export interface IndexedPlay {
 /** Numbers are only ever appended, so an indexed play stays valid as the library changes. */
 export class PlayIndexer {
   readonly games = new Map<string, IndexedRecord>();
+  readonly locations = new Map<string, IndexedRecord>();
   readonly players = new Map<string, PlayerSeats>();
   /** Competitive categories are keyed by their win chance, and the others by their kind. */
-  private readonly categories = new Map<number | PlayKind, PlayCategory>();
+  readonly categories = new Map<number | PlayKind, PlayCategory>();
   seatCount = 0;
 
   indexPlay(record: ResolvedPlay): IndexedPlay {
@@ -53,7 +56,8 @@ export class PlayIndexer {
     return {
       record,
       playedAtMs: record.playedAtMs,
-      game: this.indexGame(record.gameId),
+      game: indexRecord(this.games, record.gameId),
+      location: indexRecord(this.locations, record.location ?? ''),
       minutes: record.durationMin ?? 0,
       kind: category.kind,
       category,
@@ -79,15 +83,6 @@ export class PlayIndexer {
     return seats;
   }
 
-  private indexGame(id: string): IndexedRecord {
-    let game = this.games.get(id);
-    if (!game) {
-      game = { id, index: this.games.size };
-      this.games.set(id, game);
-    }
-    return game;
-  }
-
   private indexCategory(record: ResolvedPlay): PlayCategory {
     const kind = classifyPlay(record);
     const winChance = kind === 'competitive' ? computeWinChance(record) : 0;
@@ -99,4 +94,13 @@ export class PlayIndexer {
     }
     return category;
   }
+}
+
+function indexRecord(records: Map<string, IndexedRecord>, id: string): IndexedRecord {
+  let record = records.get(id);
+  if (!record) {
+    record = { id, index: records.size };
+    records.set(id, record);
+  }
+  return record;
 }

@@ -20,12 +20,11 @@ export function removeArchivedPlayers(view: LibraryView, group: PlayerGroup): Pl
 }
 
 export function listRecentGames(view: LibraryView): Game[] {
-  return listRecentValues(
-    view,
-    RECENT_GAME_COUNT,
-    ({ gameId }) => view.findGame(gameId),
-    ({ id }) => id,
-  );
+  return listRecentValues(view, RECENT_GAME_COUNT, {
+    getSource: ({ gameId }) => gameId,
+    getValue: ({ gameId }) => view.findGame(gameId),
+    getKey: ({ id }) => id,
+  });
 }
 
 /** Groups of two or more, without their archived players. */
@@ -35,16 +34,19 @@ export function listRecentGroups(view: LibraryView): PlayerGroup[] {
     const group = removeArchivedPlayers(view, playerIds);
     return group.length > 1 ? group : undefined;
   }
-  return listRecentValues(view, RECENT_GROUP_COUNT, getGroup, getGroupKey);
+  return listRecentValues(view, RECENT_GROUP_COUNT, {
+    getSource: ({ participants }) => participants.map(({ playerId }) => playerId).join(),
+    getValue: getGroup,
+    getKey: getGroupKey,
+  });
 }
 
 export function listRecentLocations(view: LibraryView): string[] {
-  return listRecentValues(
-    view,
-    RECENT_LOCATION_COUNT,
-    ({ location }) => location?.trim() || undefined,
-    getNameKey,
-  );
+  return listRecentValues(view, RECENT_LOCATION_COUNT, {
+    getSource: ({ location }) => location,
+    getValue: ({ location }) => location?.trim() || undefined,
+    getKey: getNameKey,
+  });
 }
 
 /** The recent games, then the others by name. */
@@ -61,15 +63,26 @@ export function listPlayerChoices(view: LibraryView): Player[] {
   return [...players].filter(({ archived }) => !archived);
 }
 
+interface RecentValueReader<Value> {
+  /** The text that determines a play's value. A play that repeats a newer play's is skipped. */
+  getSource: (play: Play) => string | null;
+  getValue: (play: Play) => Value | undefined;
+  getKey: (value: Value) => string;
+}
+
 /** The first `maxCount` values with distinct keys, from the newest play back. */
 function listRecentValues<Value>(
   view: LibraryView,
   maxCount: number,
-  getValue: (play: Play) => Value | undefined,
-  getKey: (value: Value) => string,
+  { getSource, getValue, getKey }: RecentValueReader<Value>,
 ): Value[] {
+  const seenSources = new Set<string | null>();
   const valuesByKey = new Map<string, Value>();
   for (const play of view.plays) {
+    const source = getSource(play);
+    if (seenSources.has(source)) continue;
+    seenSources.add(source);
+
     const value = getValue(play);
     if (value === undefined) continue;
     const key = getKey(value);

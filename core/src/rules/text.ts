@@ -1,3 +1,4 @@
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ß: 'ss', æ: 'ae', œ: 'oe' };
@@ -6,9 +7,9 @@ const WORD_SEPARATORS = /[\s!-/:-@[-`{-¿\u2000-\u206f]+/;
 
 /** The form that search and sort compare: without case, accents or outer spaces. */
 export function foldText(text: string): string {
-  return text
-    .trim()
-    .toLowerCase()
+  const lowerCaseText = text.trim().toLowerCase();
+  if (!NON_ASCII_CHARACTER.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
     .replace(/[øłđßæœ]/g, (letter) => BASE_LETTERS[letter] ?? letter);

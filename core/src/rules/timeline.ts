@@ -21,5 +21,7 @@ export function sliceInterval<Item extends TimedItem>(
   items: readonly Item[],
   { startMs, endMs }: Interval,
 ): readonly Item[] {
-  return items.slice(countSince(items, endMs), countSince(items, startMs));
+  const startIndex = countSince(items, endMs);
+  const endIndex = countSince(items, startMs);
+  return endIndex - startIndex === items.length ? items : items.slice(startIndex, endIndex);
 }

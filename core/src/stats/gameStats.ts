@@ -42,8 +42,8 @@ export interface TableSizeStats {
   typicalTime: PlayTime | null;
 }
 
-/** A figure with too little data is null, or an empty list. */
-export interface GameStats {
+/** The figures at the top of Game Detail. One with too little data is null, or an empty list. */
+export interface GameHighlights {
   plays: PlayCount;
   time: PlayTime;
   /** Everyone who has played the game: by wins, then rate, then name. */
@@ -51,6 +51,11 @@ export interface GameStats {
   /** The players with three or more competitive plays, by wins above expected. */
   aboveExpected: PlayerRecord[];
   champion: PlayerRecord | null;
+  recentPlays: ResolvedPlay[];
+}
+
+/** The figures further down. */
+export interface GameBreakdown {
   averageScore: ScoreFigure | null;
   bestScore: RecordScore | null;
   typicalWinningScore: ScoreFigure | null;
@@ -60,17 +65,21 @@ export interface GameStats {
   startPlayer: WinRecord | null;
   /** A decimal string. */
   costPerPlay: string | null;
-  recentPlays: ResolvedPlay[];
   expansions: ExpansionCount[];
 }
 
+export type GameStats = GameHighlights & GameBreakdown;
+
 /** `gameId` is the id of a game in `view.games`. */
 export function computeGameStats(view: LibraryView, gameId: string): GameStats {
+  return { ...computeGameHighlights(view, gameId), ...computeGameBreakdown(view, gameId) };
+}
+
+export function computeGameHighlights(view: LibraryView, gameId: string): GameHighlights {
   const filter: PlayFilter = { gameId };
   const plays = view.getGamePlays(gameId);
   const selection = selectPlays(view, filter);
   const records = listPlayerRecords(selection);
-  const scores = listGameScores(view, gameId);
   return {
     plays: { count: plays.length, filter },
     time: tallyGames(selection).time,
@@ -79,6 +88,15 @@ export function computeGameStats(view: LibraryView, gameId: string): GameStats {
     ),
     aboveExpected: rankWinners(records, 'above-expected').ranked,
     champion: findOutrightLeader(records, 'competitive'),
+    recentPlays: plays.slice(0, RECENT_PLAY_COUNT),
+  };
+}
+
+export function computeGameBreakdown(view: LibraryView, gameId: string): GameBreakdown {
+  const filter: PlayFilter = { gameId };
+  const plays = view.getGamePlays(gameId);
+  const scores = listGameScores(view, gameId);
+  return {
     averageScore: computeAverageScore(scores, filter),
     bestScore: findRecordScore(scores),
     typicalWinningScore: computeTypicalWinningScore(scores, filter),
@@ -88,7 +106,6 @@ export function computeGameStats(view: LibraryView, gameId: string): GameStats {
     roles: listRoleRecords(view, gameId),
     startPlayer: computeStartPlayerRecord(view, gameId),
     costPerPlay: computeCostPerPlay(view.getGame(gameId).pricePaid, plays.length),
-    recentPlays: plays.slice(0, RECENT_PLAY_COUNT),
     expansions: view.getGameExpansions(gameId).map((expansion) => ({
       expansion,
       plays: countPlays(view, { gameId, expansionId: expansion.id }),

@@ -1,6 +1,6 @@
 import type { LibraryView } from '../library';
 import { sortByCount } from '../rules';
-import { NarrowedCount, type PlayCount } from './figures';
+import type { PlayCount } from './figures';
 import { findNewToMePlays } from './newToMe';
 import type { PlayFilter } from './playFilter';
 import { type PlaySelection, selectPlays } from './selection';
@@ -16,33 +16,49 @@ export interface PlayTime {
   plays: PlayCount;
 }
 
-export interface GameTally {
-  gameId: string;
-  playCount: number;
+/** Like `NarrowedCount`, but `tallyGames` counts in it, which saves objects for every game. */
+class GamePlayCount implements PlayCount {
+  count = 0;
+
+  constructor(
+    private readonly baseFilter: PlayFilter,
+    private readonly gameId: string,
+  ) {}
+
+  get filter(): PlayFilter {
+    return { ...this.baseFilter, gameId: this.gameId };
+  }
+}
+
+interface GameTally extends GameCount {
+  plays: GamePlayCount;
 }
 
 export interface GameTallies {
   /** The most recently played game first. */
-  games: GameTally[];
+  games: GameCount[];
   /** The most recently learned game first. */
-  newToMeGames: GameTally[];
+  newToMeGames: GameCount[];
   time: PlayTime;
 }
 
 export function tallyGames({ view, filter, plays }: PlaySelection): GameTallies {
   const newToMePlays = view.derive(findNewToMePlays);
   const talliesByIndex = view.playIndex.createGameArray<GameTally>();
-  const games: GameTally[] = [];
-  const newToMeGames: GameTally[] = [];
+  const games: GameCount[] = [];
+  const newToMeGames: GameCount[] = [];
   let minutes = 0;
   let timedPlayCount = 0;
 
   for (const play of plays) {
     const { id, index } = play.game;
-    const tally = (talliesByIndex[index] ??= { gameId: id, playCount: 0 });
-    if (tally.playCount === 0) games.push(tally);
+    let tally = talliesByIndex[index];
+    if (!tally) {
+      tally = talliesByIndex[index] = { gameId: id, plays: new GamePlayCount(filter, id) };
+      games.push(tally);
+    }
     if (play === newToMePlays[index]) newToMeGames.push(tally);
-    tally.playCount++;
+    tally.plays.count++;
     minutes += play.minutes;
     if (play.minutes > 0) timedPlayCount++;
   }
@@ -52,18 +68,11 @@ export function tallyGames({ view, filter, plays }: PlaySelection): GameTallies 
 }
 
 /** The first `limit` games by plays, ties in input order. */
-export function rankGames(tallies: readonly GameTally[], limit?: number): GameTally[] {
-  return sortByCount(tallies, ({ playCount }) => playCount, limit);
-}
-
-export function createGameCounts(tallies: readonly GameTally[], filter: PlayFilter): GameCount[] {
-  return tallies.map(({ gameId, playCount }) => ({
-    gameId,
-    plays: new NarrowedCount(playCount, filter, { gameId }),
-  }));
+export function rankGames(games: readonly GameCount[], limit?: number): GameCount[] {
+  return sortByCount(games, ({ plays }) => plays.count, limit);
 }
 
 /** Every game played within `filter`: by plays, then by the most recent play. */
 export function listPlayedGames(view: LibraryView, filter: PlayFilter): GameCount[] {
-  return createGameCounts(rankGames(tallyGames(selectPlays(view, filter)).games), filter);
+  return rankGames(tallyGames(selectPlays(view, filter)).games);
 }

@@ -1,6 +1,8 @@
+import { startOfDay } from 'date-fns/startOfDay';
+
 import type { LibraryView } from '../library';
-import { countSince, getCalendarDate, getRangeInterval, getYearRange } from '../rules';
-import type { PlayCount } from './figures';
+import { countSince, getCalendarDate, getYearRange } from '../rules';
+import { NarrowedCount, type PlayCount } from './figures';
 import { type GameCount, listPlayedGames } from './gameTallies';
 import type { PlayFilter } from './playFilter';
 import { filterPlays } from './selection';
@@ -80,9 +82,9 @@ export function listPlayDays(view: LibraryView, filter: PlayFilter): PlayDay[] {
   let startIndex = 0;
   for (let play = plays[0]; play; play = plays[startIndex]) {
     const date = getCalendarDate(play.playedAtMs);
-    const endIndex = countSince(plays, getRangeInterval({ from: date }).startMs);
+    const endIndex = countSince(plays, startOfDay(play.playedAtMs).getTime());
     const count = endIndex - startIndex;
-    days.push({ date, plays: { count, filter: { ...filter, from: date, to: date } } });
+    days.push({ date, plays: new NarrowedCount(count, filter, { from: date, to: date }) });
     startIndex = endIndex;
   }
   return days;

@@ -1,8 +1,9 @@
-import type { IndexedPlay, LibraryView } from '../library';
+import type { LibraryView } from '../library';
 import { sortByCount } from '../rules';
 import { countPlays, createWinRecord, type PlayCount, type WinRecord } from './figures';
-import { countSeats, listSeatsByPlayerName, tallyPlayer } from './playerTallies';
+import { listSeatsByPlayerName, tallyPlayer } from './playerTallies';
 import type { PlayFilter } from './playFilter';
+import type { SeatCounts } from './seatCounts';
 
 const MIN_NEMESIS_WIN_COUNT = 3;
 
@@ -25,15 +26,13 @@ export interface HeadToHead extends Opponent {
   coop: WinRecord;
 }
 
-/** Everyone else in the player's `plays`, of which they won `wins`: by shared plays, then name. */
+/** Everyone else in the plays of `playerId`: by shared plays, then name. */
 export function listOpponents(
   view: LibraryView,
   playerId: string,
-  plays: readonly IndexedPlay[],
-  wins: readonly IndexedPlay[],
+  seatCountsInPlays: SeatCounts,
+  seatCountsInWins: SeatCounts,
 ): Opponent[] {
-  const seatCountsInPlays = countSeats(view, plays);
-  const seatCountsInWins = countSeats(view, wins);
   const opponents: Opponent[] = [];
   for (const seats of listSeatsByPlayerName(view)) {
     const { playerId: opponentId, playCount, competitive } = tallyPlayer(seatCountsInPlays, seats);
@@ -86,18 +85,9 @@ export function computeHeadToHead(
     competitive: countPlays(view, { subset: 'competitive', playerIds }),
     bothWon: countPlays(view, { subset: 'competitive', winnerIds: playerIds }),
     neitherWon: countPlays(view, { subset: 'competitive', loserIds: playerIds }),
-    coop: countWinRecord(view, playerIds, 'coop'),
+    coop: createWinRecord(
+      countPlays(view, { subset: 'coop', playerIds }),
+      countPlays(view, { subset: 'coop', winnerIds: playerIds }),
+    ),
   };
-}
-
-/** The plays in `subset` that all of `playerIds` took part in, and those that they all won. */
-export function countWinRecord(
-  view: LibraryView,
-  playerIds: string[],
-  subset: 'coop' | 'solo',
-): WinRecord {
-  return createWinRecord(
-    countPlays(view, { subset, playerIds }),
-    countPlays(view, { subset, winnerIds: playerIds }),
-  );
 }

@@ -1,13 +1,7 @@
 import type { LibraryView } from '../library';
 import { type CollectionCounts, getCollectionCounts } from './collection';
 import type { PlayCount } from './figures';
-import {
-  createGameCounts,
-  type GameCount,
-  type PlayTime,
-  rankGames,
-  tallyGames,
-} from './gameTallies';
+import { type GameCount, type PlayTime, rankGames, tallyGames } from './gameTallies';
 import { computePeriodSeries, type MonthlySeries } from './monthlySeries';
 import { listPlayerRecords, type PlayerRecord } from './playerRecords';
 import type { PlayFilter } from './playFilter';
@@ -43,12 +37,12 @@ export function computeOverview(view: LibraryView, filter: StatsFilter, today: s
     plays: { count: selection.plays.length, filter },
     time,
     distinctGameCount: games.length,
-    mostPlayed: createGameCounts(rankGames(games, MOST_PLAYED_GAME_COUNT), filter),
+    mostPlayed: rankGames(games, MOST_PLAYED_GAME_COUNT),
     players,
     topWinners: rankWinners(players, 'wins'),
     playsPerMonth: computePeriodSeries(selection.plays, filter, today),
     newToMe: {
-      games: createGameCounts(newToMeGames, filter),
+      games: newToMeGames,
       firstPlays: { count: newToMeGames.length, filter: { ...filter, subset: 'new-to-me' } },
     },
     collection: getCollectionCounts(view),

@@ -1,7 +1,8 @@
 import { MIN_RANKED_PLAY_COUNT } from '../rules';
 import { createWinRecord, NarrowedCount, type PlayCount, type WinRecord } from './figures';
-import { countSeats, listSeatsByPlayerName, type PlayerTally, tallyPlayer } from './playerTallies';
+import { listSeatsByPlayerName, type PlayerTally, tallyPlayer } from './playerTallies';
 import type { PlayFilter } from './playFilter';
+import { countSeats } from './seatCounts';
 import type { PlaySelection } from './selection';
 
 /** Below this many competitive plays, a gap from the expected wins is too early to tell. */
@@ -81,8 +82,9 @@ export class LazyPlayerRecord implements PlayerRecord {
 }
 
 /** One record for each player who took part in `selection`, by name. */
-export function listPlayerRecords({ view, filter, plays }: PlaySelection): PlayerRecord[] {
-  const seatCounts = countSeats(view, plays);
+export function listPlayerRecords(selection: PlaySelection): PlayerRecord[] {
+  const { view, filter } = selection;
+  const seatCounts = countSeats(selection);
   return listSeatsByPlayerName(view)
     .map((seats) => tallyPlayer(seatCounts, seats))
     .filter(({ playCount }) => playCount > 0)

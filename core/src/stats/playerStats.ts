@@ -1,10 +1,11 @@
 import type { IndexedPlay, LibraryView, PlayerSeats } from '../library';
 import { sortByCount } from '../rules';
-import { compareWinRates, type WinRecord } from './figures';
+import { compareWinRates, createWinRecord, type WinRecord } from './figures';
 import { countByMonth, type MonthlySeries } from './monthlySeries';
-import { countWinRecord, findNemesis, listOpponents, type Opponent } from './opponents';
+import { findNemesis, listOpponents, type Opponent } from './opponents';
 import { LazyPlayerRecord, type PlayerRecord } from './playerRecords';
-import { addPlays, createPlayerTally, type PlayerTally } from './playerTallies';
+import { addPlays, createPlayerTally, type PlayerTally, tallyPlayer } from './playerTallies';
+import { countSeats, type SeatCounts } from './seatCounts';
 import { getPlayerSeats, hasWon } from './seats';
 import { type PlaySelection, selectPlays } from './selection';
 import { computeStreaks, type Streaks } from './streaks';
@@ -16,7 +17,7 @@ export interface GameRecord {
 }
 
 /** The figures at the top of Player Detail. */
-export interface PlayerSummary extends PlayerRecord {
+export interface PlayerHighlights extends PlayerRecord {
   favoriteGame: GameRecord | null;
   bestGame: GameRecord | null;
   /** By plays, then by the most recent play. */
@@ -24,7 +25,7 @@ export interface PlayerSummary extends PlayerRecord {
 }
 
 /** The figures further down. */
-export interface PlayerHistory {
+export interface PlayerBreakdown {
   coop: WinRecord;
   solo: WinRecord;
   /** From the month of the player's first play to that of their last. */
@@ -35,20 +36,21 @@ export interface PlayerHistory {
   opponents: Opponent[];
 }
 
-export type PlayerStats = PlayerSummary & PlayerHistory;
+export type PlayerStats = PlayerHighlights & PlayerBreakdown;
 
 /** `playerId` is the id of a player in `view.players`. */
 export function computePlayerStats(view: LibraryView, playerId: string): PlayerStats {
-  return { ...computePlayerSummary(view, playerId), ...computePlayerHistory(view, playerId) };
+  return { ...computePlayerHighlights(view, playerId), ...computePlayerBreakdown(view, playerId) };
 }
 
-export function computePlayerSummary(view: LibraryView, playerId: string): PlayerSummary {
-  const { totalTally, gameRecords } = tallyPlayerGames(view, getPlayerSeats(view, playerId));
-  const { plays, overall, competitive, aboveExpected } = new LazyPlayerRecord(totalTally, {});
-  const games = sortByCount(gameRecords, ({ record }) => record.tally.playCount);
+export function computePlayerHighlights(view: LibraryView, playerId: string): PlayerHighlights {
+  const seats = getPlayerSeats(view, playerId);
+  const tally = tallyPlayer(countSeats(selectPlays(view, {})), seats);
+  const { plays, overall, competitive, aboveExpected } = new LazyPlayerRecord(tally, {});
+  const games = sortByCount(listGameRecords(view, seats), ({ record }) => record.tally.playCount);
   return {
     playerId,
-    tally: totalTally,
+    tally,
     plays,
     overall,
     competitive,
@@ -59,27 +61,38 @@ export function computePlayerSummary(view: LibraryView, playerId: string): Playe
   };
 }
 
-export function computePlayerHistory(view: LibraryView, playerId: string): PlayerHistory {
-  const { plays } = selectPlays(view, { playerIds: [playerId] });
-  const wins = selectPlays(view, { winnerIds: [playerId] });
-  const opponents = listOpponents(view, playerId, plays, wins.plays);
+export function computePlayerBreakdown(view: LibraryView, playerId: string): PlayerBreakdown {
+  const seats = getPlayerSeats(view, playerId);
+  const played = selectPlays(view, { playerIds: [playerId] });
+  const won = selectPlays(view, { winnerIds: [playerId] });
+  const seatCounts = countSeats(played);
+  const opponents = listOpponents(view, playerId, seatCounts, countSeats(won));
   return {
-    coop: countWinRecord(view, [playerId], 'coop'),
-    solo: countWinRecord(view, [playerId], 'solo'),
-    winsPerMonth: computeWinsPerMonth(plays, wins),
-    streaks: computeStreaks(plays, getPlayerSeats(view, playerId)),
+    coop: createKindRecord(seatCounts, seats, 'coop'),
+    solo: createKindRecord(seatCounts, seats, 'solo'),
+    winsPerMonth: computeWinsPerMonth(played.plays, won),
+    streaks: computeStreaks(played.plays, seats),
     nemesis: findNemesis(opponents),
     opponents,
   };
 }
 
-/** `gameRecords` has the most recently played game first. */
-function tallyPlayerGames(
-  { playIndex }: LibraryView,
+function createKindRecord(
+  seatCounts: SeatCounts,
   seats: PlayerSeats,
-): { totalTally: PlayerTally; gameRecords: GameRecord[] } {
+  kind: 'coop' | 'solo',
+): WinRecord {
+  const kindCounts = seatCounts.filter(({ category }) => category.kind === kind);
+  const { playerId, overall } = tallyPlayer(kindCounts, seats);
+  return createWinRecord(
+    { count: overall.playCount, filter: { subset: kind, playerIds: [playerId] } },
+    { count: overall.winCount, filter: { subset: kind, winnerIds: [playerId] } },
+  );
+}
+
+/** The most recently played game first. */
+function listGameRecords({ playIndex }: LibraryView, seats: PlayerSeats): GameRecord[] {
   const playerId = seats.player.id;
-  const totalTally = createPlayerTally(playerId);
   const gameTallies = playIndex.createGameArray<PlayerTally>();
   const gameRecords: GameRecord[] = [];
   for (const play of playIndex.getPlayerPlays(playerId)) {
@@ -89,11 +102,9 @@ function tallyPlayerGames(
       gameTally = gameTallies[index] = createPlayerTally(playerId);
       gameRecords.push({ gameId, record: new LazyPlayerRecord(gameTally, { gameId }) });
     }
-    const winCount = hasWon(play, seats) ? 1 : 0;
-    addPlays(gameTally, play.category, 1, winCount);
-    addPlays(totalTally, play.category, 1, winCount);
+    addPlays(gameTally, play.category, 1, hasWon(play, seats) ? 1 : 0);
   }
-  return { totalTally, gameRecords };
+  return gameRecords;
 }
 
 /** `games` is sorted by plays, then recency, which therefore breaks ties. */

@@ -1,6 +1,7 @@
-import type { IndexedPlay, LibraryView, PlayCategory, PlayerSeats } from '../library';
+import type { LibraryView, PlayCategory, PlayerSeats } from '../library';
 import { sortByName } from '../rules';
 import type { WinTally } from './figures';
+import type { SeatCounts } from './seatCounts';
 
 export interface PlayerTally {
   playerId: string;
@@ -10,15 +11,6 @@ export interface PlayerTally {
   expectedWins: number;
   variance: number;
 }
-
-/** How often each seat occurs in the plays of one category. */
-interface CategorySeatCounts {
-  category: PlayCategory;
-  /** Addressed by `seat.index`. */
-  counts: Int32Array;
-}
-
-export type SeatCounts = readonly CategorySeatCounts[];
 
 export function createPlayerTally(playerId: string): PlayerTally {
   return {
@@ -47,20 +39,6 @@ export function addPlays(
   tally.competitive.winCount += winCount;
   tally.expectedWins += playCount * winChance;
   tally.variance += playCount * winChance * (1 - winChance);
-}
-
-/** The only pass over every seat, so it does no more than count; `tallyPlayer` applies the rules. */
-export function countSeats(view: LibraryView, plays: readonly IndexedPlay[]): SeatCounts {
-  const { seatCount } = view.playIndex.indexer;
-  const countsByCategory: (CategorySeatCounts | undefined)[] = [];
-  for (const { category, seats } of plays) {
-    const { counts } = (countsByCategory[category.index] ??= {
-      category,
-      counts: new Int32Array(seatCount),
-    });
-    for (const seat of seats) if (seat) counts[seat.index] = (counts[seat.index] ?? 0) + 1;
-  }
-  return countsByCategory.filter((counts) => counts !== undefined);
 }
 
 export function tallyPlayer(

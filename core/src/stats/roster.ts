@@ -2,8 +2,10 @@ import type { LibraryView } from '../library';
 import type { Player } from '../model';
 import { sortByCount } from '../rules';
 import { LazyPlayerRecord, type PlayerRecord } from './playerRecords';
-import { countSeats, tallyPlayer } from './playerTallies';
+import { tallyPlayer } from './playerTallies';
+import { countSeats } from './seatCounts';
 import { getPlayerSeats } from './seats';
+import { selectPlays } from './selection';
 
 export interface RosterEntry {
   name: string;
@@ -23,7 +25,7 @@ export function listPlayersByPlayCount({ playersByName, playIndex }: LibraryView
 }
 
 function buildRoster(view: LibraryView): RosterEntry[] {
-  const seatCounts = countSeats(view, view.playIndex.plays);
+  const seatCounts = countSeats(selectPlays(view, {}));
   const entries = view.playersByName.map((player) => ({
     name: player.name,
     player,

@@ -12,6 +12,8 @@ export interface PlaySelection {
   view: LibraryView;
   filter: PlayFilter;
   plays: readonly IndexedPlay[];
+  /** Whether `filter` has no criterion other than its dates. */
+  isWholePeriod: boolean;
 }
 
 type PlayPredicate = (play: IndexedPlay) => boolean;
@@ -57,11 +59,13 @@ export function filterPlays(view: LibraryView, filter: PlayFilter): readonly Res
 
 export function selectPlays(view: LibraryView, filter: PlayFilter): PlaySelection {
   const { candidates, criteria } = findCandidates(view, filter);
-  const plays = createPredicates(view, criteria).reduce(
+  const predicates = createPredicates(view, criteria);
+  const plays = predicates.reduce(
     (matches, predicate) => matches.filter(predicate),
     sliceInterval(candidates, getRangeInterval(filter)),
   );
-  return { view, filter, plays };
+  const isWholePeriod = candidates === view.playIndex.plays && predicates.length === 0;
+  return { view, filter, plays, isWholePeriod };
 }
 
 /** A short list from the index that has every match of `filter`, and the criteria left to test. */
@@ -121,7 +125,7 @@ function createTextPredicates(view: LibraryView, filter: PlayFilter): PlayPredic
   const predicates: PlayPredicate[] = [];
   if (location !== undefined) {
     const key = foldText(location);
-    predicates.push(({ record }) => foldCachedText(record.location) === key);
+    predicates.push(createLocationPredicate(view, (text) => foldCachedText(text) === key));
   }
   if (role !== undefined) {
     const key = foldText(role);
@@ -138,12 +142,32 @@ function createTextPredicates(view: LibraryView, filter: PlayFilter): PlayPredic
   return predicates;
 }
 
+/** Calls `isMatch` once for each distinct location. */
+function createLocationPredicate(
+  view: LibraryView,
+  isMatch: (text: string) => boolean,
+): PlayPredicate {
+  const matches = view.playIndex.createLocationArray<boolean>();
+  return ({ location }) => (matches[location.index] ??= isMatch(location.id));
+}
+
 function createSearchPredicate(view: LibraryView, foldedQuery: string): PlayPredicate {
   const foldCachedText = getCachedFoldText(view);
-  const hasQuery = (text: string | null): boolean => foldCachedText(text).includes(foldedQuery);
-  const gameMatches = view.playIndex.createGameArray<boolean>();
-  return ({ game, record }) =>
-    (gameMatches[game.index] ??= hasQuery(view.getGame(game.id).name)) ||
-    hasQuery(record.location) ||
-    hasQuery(record.notes);
+  const hasQuery = (text: string): boolean => foldCachedText(text).includes(foldedQuery);
+  const hasQueryInLocation = createLocationPredicate(view, hasQuery);
+  const gameMatches = view
+    .derive(foldGameNames, ({ games, playIndex }) => [games, playIndex.indexer.games.size])
+    .map((name) => name.includes(foldedQuery));
+  return (play) =>
+    gameMatches[play.game.index] === true ||
+    hasQueryInLocation(play) ||
+    (play.record.notes !== null && hasQuery(play.record.notes));
+}
+
+/** By `game.index`. */
+function foldGameNames(view: LibraryView): string[] {
+  const foldCachedText = getCachedFoldText(view);
+  return Array.from(view.playIndex.indexer.games.keys(), (id) =>
+    foldCachedText(view.getGame(id).name),
+  );
 }

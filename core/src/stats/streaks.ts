@@ -18,11 +18,11 @@ export interface Streaks {
 export function computeStreaks(plays: readonly IndexedPlay[], seats: PlayerSeats): Streaks {
   const currentWins: IndexedPlay[] = [];
   let longestWins = currentWins;
-  let wins = currentWins;
+  let wins: IndexedPlay[] | null = currentWins;
   for (const play of plays) {
-    if (isStreakEnd(play, seats)) wins = [];
-    else if (play.kind === 'competitive') wins.push(play);
-    if (wins.length > longestWins.length) longestWins = wins;
+    if (isStreakEnd(play, seats)) wins = null;
+    else if (play.kind === 'competitive') (wins ??= []).push(play);
+    if (wins && wins.length > longestWins.length) longestWins = wins;
   }
   return { current: createStreak(currentWins), longest: createStreak(longestWins) };
 }
