@@ -2,7 +2,7 @@ import type { Result } from '@tracker/core/model';
 import type { SyncTransport, TransportFailure } from '@tracker/core/sync';
 import type * as z from 'zod';
 
-import { API_PATHS, pullReplySchema, pushReplySchema } from './schemas';
+import { API_PATHS, NEXT_CURSOR_HEADER, pullReplySchema, pushReplySchema } from './schemas';
 import {
   HTTP_STATUS,
   type HttpClientOptions,
@@ -26,9 +26,13 @@ export function createHttpSyncTransport({ baseUrl }: HttpClientOptions): SyncTra
   }
 
   return {
-    pull(token, since, limit) {
+    pull(token, since, limit, onNextCursor) {
+      function onHeaders(headers: Headers): void {
+        const cursor = headers.get(NEXT_CURSOR_HEADER);
+        if (cursor !== null) onNextCursor?.(cursor);
+      }
       const path = getPullPath(since, limit);
-      return requestJson({ method: 'GET', path, token }, pullReplySchema);
+      return requestJson({ method: 'GET', path, token, onHeaders }, pullReplySchema);
     },
 
     push(token, changes, since) {

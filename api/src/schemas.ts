@@ -10,6 +10,9 @@ export const API_PATHS = {
   health: '/health',
 } as const;
 
+/** Repeats the `serverTime` of a page that has more after it, ahead of the body. */
+export const NEXT_CURSOR_HEADER = 'Next-Cursor';
+
 export const CODE_DIGIT_COUNT = 6;
 
 /** The longest address that fits an SMTP path (RFC 5321). */

@@ -25,6 +25,8 @@ export interface HttpRequest {
   path: string;
   token?: string;
   body?: object;
+  /** Called before the body is read. */
+  onHeaders?: (headers: Headers) => void;
 }
 
 export interface HttpReply {
@@ -56,7 +58,7 @@ export async function sendRequest(baseUrl: string, request: HttpRequest): Promis
 
 async function fetchReply(
   baseUrl: string,
-  { method, path, token, body }: HttpRequest,
+  { method, path, token, body, onHeaders }: HttpRequest,
   signal: AbortSignal,
 ): Promise<HttpResult> {
   try {
@@ -71,6 +73,7 @@ async function fetchReply(
       body: body && JSON.stringify(body),
     });
     const { ok, status, headers } = response;
+    onHeaders?.(headers);
     return { ok: true, value: { ok, status, headers, text: await response.text() } };
   } catch {
     return { ok: false, error: { kind: 'network-error' } };

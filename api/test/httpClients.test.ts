@@ -40,6 +40,16 @@ describe('the sync transport', () => {
     expect(fetchMock.mock.calls[0]?.[0]).toBe('https://sync.example.com/sync?limit=100');
   });
 
+  test('reports the next cursor from the header, whatever the body', async () => {
+    const cursor = '2024-01-01T00:00:00.000Z';
+    stubResponse('{"changes":', { headers: { 'Next-Cursor': cursor } });
+    const onNextCursor = vi.fn();
+
+    await transport.pull('secret', null, undefined, onNextCursor);
+
+    expect(onNextCursor).toHaveBeenCalledExactlyOnceWith(cursor);
+  });
+
   test.each([
     [401, { kind: 'unauthorized' }],
     [413, { kind: 'payload-too-large' }],

@@ -3,7 +3,7 @@ import { constants as zlibConstants } from 'node:zlib';
 import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import fastifyHelmet from '@fastify/helmet';
-import { API_PATHS, HTTP_STATUS } from '@tracker/api';
+import { API_PATHS, HTTP_STATUS, NEXT_CURSOR_HEADER } from '@tracker/api';
 import fastify, { type FastifyInstance } from 'fastify';
 
 import { registerSignInRoutes } from './auth/routes';
@@ -52,7 +52,7 @@ export async function createServer(services: ServerServices): Promise<FastifyIns
     await server.register(fastifyCors, {
       origin: config.CORS_ORIGINS,
       methods: ['GET', 'POST', 'DELETE'],
-      exposedHeaders: ['Retry-After'],
+      exposedHeaders: ['Retry-After', NEXT_CURSOR_HEADER],
     });
   }
   // The fastest levels: most of a page is repeated keys and random ids, so higher ones gain little.

@@ -130,6 +130,16 @@ test.each([
   expect(reply.json().hasMore).toBe(true);
 });
 
+test('only a page that has more after it repeats its serverTime in Next-Cursor', async () => {
+  await pushChanges(flattenUnits(buildPlayUnits(2)));
+
+  const partialReply = await server.inject({ url: '/sync?limit=1', headers: session.headers });
+  const wholeReply = await server.inject({ url: '/sync', headers: session.headers });
+
+  expect(partialReply.headers['next-cursor']).toBe(partialReply.json().serverTime);
+  expect(wholeReply.headers).not.toHaveProperty('next-cursor');
+});
+
 test.each(['0', '1.5', 'all', ''])('limit = %j gets 400', async (limit) => {
   const reply = await server.inject({ url: '/sync', query: { limit }, headers: session.headers });
 

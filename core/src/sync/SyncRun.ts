@@ -100,8 +100,14 @@ export class SyncRun {
     );
   }
 
-  pullPage(since: string | null, limit?: number): Promise<SyncResult<PullPage>> {
-    return this.sendRequest((token) => this.services.transport.pull(token, since, limit));
+  pullPage(
+    since: string | null,
+    limit?: number,
+    onNextCursor?: (cursor: string) => void,
+  ): Promise<SyncResult<PullPage>> {
+    return this.sendRequest((token) =>
+      this.services.transport.pull(token, since, limit, onNextCursor),
+    );
   }
 
   requestAccountDeletion(): Promise<SyncResult> {

@@ -1,7 +1,7 @@
 import { listUnits, putUnit, removeUnit, type Transaction } from '../library';
 import { getUnitKey, getUnitRef, type Unit } from '../model';
 import { dispatchAccountEvent } from './accountEvents';
-import { downloadPages, indexUnitsByKey, parsePage } from './phases/pull';
+import { downloadPages, indexUnitsByKey, parsePage } from './pages';
 import { SyncError, type SyncRun } from './SyncRun';
 
 /** Downloads the whole account, and only then swaps it for the local data in one transaction. */

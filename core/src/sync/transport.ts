@@ -32,11 +32,15 @@ export interface PushReceipt {
 }
 
 export interface SyncTransport {
-  /** `limit` lowers the number of units in the page. */
+  /**
+   * `limit` lowers the number of units in the page. If another page follows, `onNextCursor` may
+   * receive this page's `serverTime` before the page has arrived.
+   */
   pull(
     token: string,
     since: string | null,
     limit?: number,
+    onNextCursor?: (cursor: string) => void,
   ): Promise<Result<PullPage, TransportFailure>>;
   push(
     token: string,

@@ -121,6 +121,21 @@ describe('the cursor', () => {
     expect(cursors).toEqual([CURSOR, NEXT_CURSOR, NEXT_CURSOR]);
   });
 
+  test('a page that was requested early is dropped if the page before it is lost', async () => {
+    const { library, engine, transport } = await startSyncedEngine();
+    transport.pull
+      .mockImplementationOnce(async (_token, _since, _limit, onNextCursor) => {
+        onNextCursor?.(NEXT_CURSOR);
+        return buildFailure();
+      })
+      .mockResolvedValueOnce(buildPage({ plays: [PLAY] }, { serverTime: NEXT_CURSOR }));
+
+    await engine.sync();
+
+    expect(transport.pull.mock.calls.map(([, since]) => since)).toEqual([CURSOR, NEXT_CURSOR]);
+    expect(library.getState().syncState.lastPulledAt).toBe(CURSOR);
+  });
+
   test('after a timeout, pages hold 100 units until a sync succeeds', async () => {
     const { engine, transport } = await startSyncedEngine();
     transport.pull

@@ -44,7 +44,12 @@ test('signing in to the same account resumes from its cursor', async () => {
 
   await signInAndSync(engine);
 
-  expect(transport.pull).toHaveBeenCalledExactlyOnceWith(`token:${ANA}`, CURSOR, undefined);
+  expect(transport.pull).toHaveBeenCalledExactlyOnceWith(
+    `token:${ANA}`,
+    CURSOR,
+    undefined,
+    expect.any(Function),
+  );
 });
 
 describe('a stored token', () => {

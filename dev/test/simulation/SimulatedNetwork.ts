@@ -32,8 +32,13 @@ export class SimulatedNetwork {
 
   createTransport(deviceName: string): SyncTransport {
     return {
-      pull: (token, since, limit) =>
-        this.sendRequest(`${deviceName} pull`, () => this.server.pull(token, since, limit)),
+      pull: (token, since, limit, onNextCursor) =>
+        this.sendRequest(`${deviceName} pull`, async () => {
+          const reply = await this.server.pull(token, since, limit);
+          // The header arrives at once, even if the body is then delayed or lost.
+          if (reply.ok && reply.value.hasMore) onNextCursor?.(reply.value.serverTime);
+          return reply;
+        }),
       push: (token, changes, since) => {
         this.pushCount += 1;
         return this.sendRequest(`${deviceName} push`, () =>

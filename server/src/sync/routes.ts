@@ -1,4 +1,10 @@
-import { API_PATHS, HTTP_STATUS, pullQuerySchema, pushRequestSchema } from '@tracker/api';
+import {
+  API_PATHS,
+  HTTP_STATUS,
+  NEXT_CURSOR_HEADER,
+  pullQuerySchema,
+  pushRequestSchema,
+} from '@tracker/api';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
@@ -36,10 +42,11 @@ export function registerSyncRoutes(
   // onRequest runs before the body is read, so an anonymous client cannot make the server parse one.
   const options = { onRequest: authenticateRequest };
 
-  server.get(API_PATHS.sync, options, async (request) => {
+  server.get(API_PATHS.sync, options, async (request, reply) => {
     const { since = null, limit } = parseInput(pullQuerySchema, request.query);
     const page = await sync.pull(request.userId, since, limit);
     if (!page) throw new UnauthorizedError();
+    if (page.hasMore) reply.header(NEXT_CURSOR_HEADER, page.serverTime);
     return page;
   });
 

@@ -2,9 +2,9 @@ import type { LibraryState, Transaction } from '../../library';
 import { UNIT_TABLES } from '../../model';
 import { dispatchAccountEvent } from '../accountEvents';
 import type { Session } from '../authClient';
+import { countPageUnits } from '../pages';
 import { enqueueAllUnits } from '../queue';
 import { type SyncRun, unwrapResult } from '../SyncRun';
-import { countPageUnits } from './pull';
 
 export function recordSignIn(transaction: Transaction, { userId, email }: Session): void {
   const { userId: linkedUserId, signIn: previous } = transaction.state.syncState;
