@@ -2,13 +2,13 @@ import { dequal } from 'dequal';
 import pLimit from 'p-limit';
 
 import type { LibraryChange } from '../library';
-import { type Digest, getUnitKey, type Result } from '../model';
+import { type Digest, getUnitKey, type RejectedUnit, type Result } from '../model';
 import { dispatchAccountEvent } from './accountEvents';
 import type { AuthClient, AuthFailure, Session } from './authClient';
 import { deleteAccount } from './deleteAccount';
 import { computeDeviceDigest, updateDeviceDigest } from './deviceDigest';
 import { mergeWithAccount, recordSignIn } from './phases/link';
-import { enqueueRejectedUnits } from './queue';
+import { enqueueRejectedUnits, listRejectedUnits } from './queue';
 import { replaceDevice } from './replaceDevice';
 import { RetryTimer } from './RetryTimer';
 import { discardSession, loadSession, type SessionStore } from './sessionStore';
@@ -47,6 +47,7 @@ export class SyncEngine {
   private progress: SyncProgress | null = null;
   private failure: SyncFailure | null = null;
   private isConnectionSlow = false;
+  private rejectedUnits: RejectedUnit[];
   private status: SyncStatus;
 
   private constructor(
@@ -57,6 +58,7 @@ export class SyncEngine {
     this.unsubscribeFromLibrary = services.library.subscribe((change) => {
       this.handleLibraryChange(change);
     });
+    this.rejectedUnits = listRejectedUnits(services.library.getState());
     this.status = this.computeStatus();
   }
 
@@ -205,6 +207,7 @@ export class SyncEngine {
     if (state.pending === previousState.pending && state.syncState === previousState.syncState)
       return;
 
+    this.rejectedUnits = listRejectedUnits(state);
     // Sign out, Delete account and Delete all data each remove the sign-in.
     if (state.syncState.signIn === null) void this.revokeSession();
     else if (changedUnits.some((ref) => state.pending.has(getUnitKey(ref)))) void this.sync();
@@ -241,6 +244,7 @@ export class SyncEngine {
       isRunning: this.activeRun !== null,
       progress: this.session && this.progress,
       failure: this.failure,
+      rejectedUnits: this.rejectedUnits,
     });
   }
 

@@ -1,6 +1,5 @@
 import type { LibraryState, SyncState } from '../library';
 import type { RejectedUnit } from '../model';
-import { listRejectedUnits } from './queue';
 import type { SyncFailure, SyncProgress } from './SyncRun';
 
 export type SyncStatusKind =
@@ -14,16 +13,17 @@ export interface SyncActivity {
   progress: SyncProgress | null;
   /** Why the last sync failed. It stays set during a retry, until a sync succeeds. */
   failure: SyncFailure | null;
+  /** Cached, because a progress report would otherwise scan the whole queue. */
+  rejectedUnits: readonly RejectedUnit[];
 }
 
-export interface SyncStatus extends Pick<SyncActivity, 'progress' | 'failure'> {
+export interface SyncStatus extends Pick<SyncActivity, 'progress' | 'failure' | 'rejectedUnits'> {
   kind: SyncStatusKind;
   email: string | null;
   /** Whether the local data belongs to the signed-in account, with no choice left to make. */
   isLinked: boolean;
   /** Includes the rejected units. */
   pendingCount: number;
-  rejectedUnits: readonly RejectedUnit[];
   lastSyncedAtMs: number | null;
 }
 
@@ -37,7 +37,7 @@ export function computeSyncStatus(state: LibraryState, activity: SyncActivity): 
     progress: activity.progress,
     failure: activity.failure,
     pendingCount: state.pending.size,
-    rejectedUnits: isLinked ? listRejectedUnits(state) : [],
+    rejectedUnits: isLinked ? activity.rejectedUnits : [],
     lastSyncedAtMs: isLinked ? lastSyncedAtMs : null,
   };
 }
