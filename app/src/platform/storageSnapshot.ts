@@ -13,8 +13,11 @@ import { type Database, type LibrarySchema, STORE_NAMES } from './storageDatabas
 // The `snapshot` store has the pages by index, a manifest, and the keys written since page 0.
 
 export const MIN_SNAPSHOT_ENTRY_COUNT = 1000;
-/** Less than any snapshot's entry count, so deleting all data always discards the snapshot. */
-const MAX_STALE_KEY_COUNT = MIN_SNAPSHOT_ENTRY_COUNT / 2;
+/**
+ * Each costs a request at start-up. Far fewer than a snapshot has entries, so deleting all data
+ * always discards the snapshot.
+ */
+const MAX_STALE_KEY_COUNT = 100;
 /** Few enough that creating a page is not a long task. */
 const ENTRIES_PER_PAGE = 500;
 

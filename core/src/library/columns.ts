@@ -15,7 +15,10 @@ export interface ColumnTable<Row> {
 }
 
 export function encodeColumns<Row extends object>(rows: readonly Row[]): ColumnTable<Row> {
-  const fields = new Set(rows.flatMap((row) => Object.keys(row) as (keyof Row)[]));
+  const fields = new Set<keyof Row>();
+  for (const row of rows) {
+    for (const field in row) fields.add(field);
+  }
   const columns = [...fields].map((field) => encodeColumn(rows, field));
   return {
     rowCount: rows.length,
@@ -35,18 +38,21 @@ export function decodeColumns<Row>({ rowCount, firstRow, columns }: ColumnTable<
 
 function encodeColumn<Row>(rows: readonly Row[], field: keyof Row): Column<Row> {
   const values: Row[keyof Row][] = [];
-  const valueIndexesByJson = new Map<string, number>();
-  const valueIndexes = Uint32Array.from(rows, (row) => {
-    const json = JSON.stringify(row[field]);
-    let valueIndex = valueIndexesByJson.get(json);
+  const primitiveIndexes = new Map<unknown, number>();
+  const objectIndexes = new Map<unknown, number>();
+  const valueIndexes = rows.map(({ [field]: value }) => {
+    const isObject = typeof value === 'object' && value !== null;
+    const indexesByKey = isObject ? objectIndexes : primitiveIndexes;
+    const key = isObject ? JSON.stringify(value) : value;
+    let valueIndex = indexesByKey.get(key);
     if (valueIndex === undefined) {
       valueIndex = values.length;
-      values.push(row[field]);
-      valueIndexesByJson.set(json, valueIndex);
+      values.push(value);
+      indexesByKey.set(key, valueIndex);
     }
     return valueIndex;
   });
-  return { field, values, valueIndexes };
+  return { field, values, valueIndexes: new Uint32Array(valueIndexes) };
 }
 
 function decodeColumn<Row>(rows: Row[], { field, values, valueIndexes }: Column<Row>): void {
