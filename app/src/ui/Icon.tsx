@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
+import { createIconPath } from './iconPath';
 import { type IconName, ICONS } from './icons';
 import { useAppTheme } from './theme';
 
@@ -14,15 +16,24 @@ interface IconProps {
 
 export function Icon({ name, label, size = 20, color }: IconProps): ReactNode {
   const { colors } = useAppTheme();
-  const Glyph = ICONS[name];
+  const glyph = (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.glyph}>
+      <Path
+        d={createIconPath(ICONS[name])}
+        fill="none"
+        stroke={color ?? colors.onSurfaceVariant}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+  if (!label) return glyph;
   return (
-    <View
-      accessible={Boolean(label)}
-      role={label ? 'img' : undefined}
-      aria-label={label}
-      aria-hidden={!label}
-    >
-      <Glyph size={size} color={color ?? colors.onSurfaceVariant} />
+    <View accessible role="img" aria-label={label}>
+      {glyph}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ glyph: { flexShrink: 0 } });

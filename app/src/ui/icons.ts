@@ -1,61 +1,61 @@
 // Each icon is imported by path, because Metro would otherwise bundle the whole set.
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Calendar from 'lucide-react-native/icons/calendar';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
-import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
-import Crown from 'lucide-react-native/icons/crown';
-import Delete from 'lucide-react-native/icons/delete';
-import Dices from 'lucide-react-native/icons/dices';
-import Download from 'lucide-react-native/icons/download';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Flag from 'lucide-react-native/icons/flag';
-import Image from 'lucide-react-native/icons/image';
-import Info from 'lucide-react-native/icons/info';
-import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import LibraryBig from 'lucide-react-native/icons/library-big';
-import List from 'lucide-react-native/icons/list';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Merge from 'lucide-react-native/icons/merge';
-import Pause from 'lucide-react-native/icons/pause';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Play from 'lucide-react-native/icons/play';
-import Plus from 'lucide-react-native/icons/plus';
-import Puzzle from 'lucide-react-native/icons/puzzle';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Repeat from 'lucide-react-native/icons/repeat';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Search from 'lucide-react-native/icons/search';
-import Settings from 'lucide-react-native/icons/settings';
-import Share2 from 'lucide-react-native/icons/share-2';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Square from 'lucide-react-native/icons/square';
-import Table from 'lucide-react-native/icons/table';
-import Timer from 'lucide-react-native/icons/timer';
-import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Trophy from 'lucide-react-native/icons/trophy';
-import Upload from 'lucide-react-native/icons/upload';
-import User from 'lucide-react-native/icons/user';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
-import X from 'lucide-react-native/icons/x';
+import { __iconData as Archive } from 'lucide-react-native/icons/archive';
+import { __iconData as ArchiveArrowUp } from 'lucide-react-native/icons/archive-arrow-up';
+import { __iconData as ArrowLeft } from 'lucide-react-native/icons/arrow-left';
+import { __iconData as ArrowUpDown } from 'lucide-react-native/icons/arrow-up-down';
+import { __iconData as Calendar } from 'lucide-react-native/icons/calendar';
+import { __iconData as ChartLine } from 'lucide-react-native/icons/chart-line';
+import { __iconData as Check } from 'lucide-react-native/icons/check';
+import { __iconData as ChevronDown } from 'lucide-react-native/icons/chevron-down';
+import { __iconData as ChevronLeft } from 'lucide-react-native/icons/chevron-left';
+import { __iconData as ChevronRight } from 'lucide-react-native/icons/chevron-right';
+import { __iconData as ChevronUp } from 'lucide-react-native/icons/chevron-up';
+import { __iconData as ChevronsLeft } from 'lucide-react-native/icons/chevrons-left';
+import { __iconData as ChevronsRight } from 'lucide-react-native/icons/chevrons-right';
+import { __iconData as CircleExclamationPoint } from 'lucide-react-native/icons/circle-exclamation-point';
+import { __iconData as Clock } from 'lucide-react-native/icons/clock';
+import { __iconData as Crown } from 'lucide-react-native/icons/crown';
+import { __iconData as Delete } from 'lucide-react-native/icons/delete';
+import { __iconData as Dices } from 'lucide-react-native/icons/dices';
+import { __iconData as Download } from 'lucide-react-native/icons/download';
+import { __iconData as EllipsisVertical } from 'lucide-react-native/icons/ellipsis-vertical';
+import { __iconData as Flag } from 'lucide-react-native/icons/flag';
+import { __iconData as Image } from 'lucide-react-native/icons/image';
+import { __iconData as Info } from 'lucide-react-native/icons/info';
+import { __iconData as KeyboardOff } from 'lucide-react-native/icons/keyboard-off';
+import { __iconData as LayoutGrid } from 'lucide-react-native/icons/layout-grid';
+import { __iconData as LibraryBig } from 'lucide-react-native/icons/library-big';
+import { __iconData as List } from 'lucide-react-native/icons/list';
+import { __iconData as ListOrdered } from 'lucide-react-native/icons/list-ordered';
+import { __iconData as MapPin } from 'lucide-react-native/icons/map-pin';
+import { __iconData as Merge } from 'lucide-react-native/icons/merge';
+import { __iconData as Pause } from 'lucide-react-native/icons/pause';
+import { __iconData as Pencil } from 'lucide-react-native/icons/pencil';
+import { __iconData as Play } from 'lucide-react-native/icons/play';
+import { __iconData as Plus } from 'lucide-react-native/icons/plus';
+import { __iconData as Puzzle } from 'lucide-react-native/icons/puzzle';
+import { __iconData as RefreshCw } from 'lucide-react-native/icons/refresh-cw';
+import { __iconData as Repeat } from 'lucide-react-native/icons/repeat';
+import { __iconData as RotateCcw } from 'lucide-react-native/icons/rotate-ccw';
+import { __iconData as Search } from 'lucide-react-native/icons/search';
+import { __iconData as Settings } from 'lucide-react-native/icons/settings';
+import { __iconData as Share2 } from 'lucide-react-native/icons/share-2';
+import { __iconData as Sparkles } from 'lucide-react-native/icons/sparkles';
+import { __iconData as Square } from 'lucide-react-native/icons/square';
+import { __iconData as Table } from 'lucide-react-native/icons/table';
+import { __iconData as Timer } from 'lucide-react-native/icons/timer';
+import { __iconData as Trash } from 'lucide-react-native/icons/trash';
+import { __iconData as TriangleExclamationPoint } from 'lucide-react-native/icons/triangle-exclamation-point';
+import { __iconData as Trophy } from 'lucide-react-native/icons/trophy';
+import { __iconData as Upload } from 'lucide-react-native/icons/upload';
+import { __iconData as User } from 'lucide-react-native/icons/user';
+import { __iconData as UserPlus } from 'lucide-react-native/icons/user-plus';
+import { __iconData as Users } from 'lucide-react-native/icons/users';
+import { __iconData as X } from 'lucide-react-native/icons/x';
 
 export const ICONS = {
   archive: Archive,
-  'archive-restore': ArchiveRestore,
+  'archive-arrow-up': ArchiveArrowUp,
   'arrow-left': ArrowLeft,
   'arrow-up-down': ArrowUpDown,
   calendar: Calendar,
@@ -67,7 +67,7 @@ export const ICONS = {
   'chevron-up': ChevronUp,
   'chevrons-left': ChevronsLeft,
   'chevrons-right': ChevronsRight,
-  'circle-alert': CircleAlert,
+  'circle-exclamation-point': CircleExclamationPoint,
   clock: Clock,
   crown: Crown,
   delete: Delete,
@@ -100,7 +100,7 @@ export const ICONS = {
   table: Table,
   timer: Timer,
   trash: Trash,
-  'triangle-alert': TriangleAlert,
+  'triangle-exclamation-point': TriangleExclamationPoint,
   trophy: Trophy,
   upload: Upload,
   user: User,

@@ -9,8 +9,16 @@ import { Row } from './Row';
 
 const TONES = {
   info: { icon: 'info', background: 'surfaceVariant', text: 'onSurface' },
-  warning: { icon: 'triangle-alert', background: 'tertiaryContainer', text: 'onTertiaryContainer' },
-  error: { icon: 'circle-alert', background: 'errorContainer', text: 'onErrorContainer' },
+  warning: {
+    icon: 'triangle-exclamation-point',
+    background: 'tertiaryContainer',
+    text: 'onTertiaryContainer',
+  },
+  error: {
+    icon: 'circle-exclamation-point',
+    background: 'errorContainer',
+    text: 'onErrorContainer',
+  },
 } as const;
 
 interface NoticeProps {

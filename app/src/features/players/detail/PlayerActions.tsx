@@ -43,7 +43,7 @@ export function PlayerActions({ player, hasPlays }: PlayerActionsProps): ReactNo
   return (
     <Card>
       <ListRow
-        icon={archived ? 'archive-restore' : 'archive'}
+        icon={archived ? 'archive-arrow-up' : 'archive'}
         title={archived ? 'Un-archive' : 'Archive'}
         description={
           archived

@@ -20,7 +20,8 @@ export function CreateRecordRow({
 }: CreateRecordRowProps): ReactNode {
   const createOnce = useSingleFlight(onCreate);
   const error = nameSchema.safeParse(name).error?.issues[0]?.message;
-  if (error !== undefined) return <ListRow icon="circle-alert" title={error} isDestructive />;
+  if (error !== undefined)
+    return <ListRow icon="circle-exclamation-point" title={error} isDestructive />;
   return (
     <ListRow icon="plus" title={`Add “${name}”`} description={description} onPress={createOnce} />
   );
