@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  PixelRatio,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
-import { type AppTheme, type ColorName, useAppTheme } from './theme';
+import { type AppTheme, type ColorName, darkTheme, lightTheme, useAppTheme } from './theme';
 
 /** As in the system's own text styles, headlines scale less than body text: up to this size. */
 const MAX_SCALED_FONT_SIZE = 36;
@@ -21,17 +27,17 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { fonts, colors } = useAppTheme();
-  const font = fonts[variant];
+  const { fonts, dark } = useAppTheme();
+  const colorStyles = dark ? darkColorStyles : lightColorStyles;
   return (
     <NativeText
       role={headingLevel ? 'heading' : undefined}
       aria-level={headingLevel}
       // Unlike View, React Native's Text does not translate `aria-live` for Android.
       accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
-      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / font.fontSize)}
+      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / fonts[variant].fontSize)}
       numberOfLines={scaleLineLimit(numberOfLines)}
-      style={[font, { color: colors[color] }, style]}
+      style={[fontStyles[variant], colorStyles[color], style]}
       {...props}
     />
   );
@@ -42,3 +48,15 @@ function scaleLineLimit(numberOfLines: number | undefined): number | undefined {
   if (numberOfLines === undefined || numberOfLines === 1) return numberOfLines;
   return Math.ceil(numberOfLines * PixelRatio.getFontScale());
 }
+
+function createColorStyles({
+  colors: { elevation, ...colors },
+}: AppTheme): Record<string, TextStyle> {
+  const entries = Object.entries(colors).map(([name, color]) => [name, { color }] as const);
+  return StyleSheet.create(Object.fromEntries(entries));
+}
+
+// Text is the most frequent element, and a browser compiles an inline style again for each one.
+const fontStyles = StyleSheet.create({ ...lightTheme.fonts });
+const lightColorStyles = createColorStyles(lightTheme);
+const darkColorStyles = createColorStyles(darkTheme);

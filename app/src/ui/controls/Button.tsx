@@ -1,15 +1,12 @@
-import Color from 'color';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { Icon } from '../Icon';
 import type { IconName } from '../icons';
 import { Row } from '../layout/Row';
 import { Text } from '../Text';
 import { type ColorName, MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from '../theme';
-
-const RIPPLE_OPACITY = 0.16;
+import { RippleButton } from './RippleButton';
 
 interface ButtonProps {
   label: string;
@@ -28,14 +25,17 @@ export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, mode = 'text', icon, isDisabled, accessibilityLabel, style } = props;
   const { colors } = useAppTheme();
   const { text, background } = getButtonColors(props);
+  const labelText = (
+    <Text variant="labelLarge" color={text} selectable={false} style={styles.label}>
+      {label}
+    </Text>
+  );
   return (
-    <TouchableRipple
-      borderless
-      role="button"
-      aria-label={accessibilityLabel}
-      disabled={isDisabled}
-      rippleColor={Color(colors[text]).alpha(RIPPLE_OPACITY).string()}
-      onPress={() => void onPress()}
+    <RippleButton
+      accessibilityLabel={accessibilityLabel}
+      isDisabled={isDisabled}
+      contentColor={colors[text]}
+      onPress={onPress}
       style={[
         styles.button,
         mode === 'text' && styles.textButton,
@@ -44,13 +44,15 @@ export function Button(props: ButtonProps): ReactNode {
         style,
       ]}
     >
-      <Row style={styles.content}>
-        {icon && <Icon name={icon} size={18} color={colors[text]} />}
-        <Text variant="labelLarge" color={text} selectable={false} style={styles.label}>
-          {label}
-        </Text>
-      </Row>
-    </TouchableRipple>
+      {icon ? (
+        <Row style={styles.content}>
+          <Icon name={icon} size={18} color={colors[text]} />
+          {labelText}
+        </Row>
+      ) : (
+        labelText
+      )}
+    </RippleButton>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton as PaperIconButton } from 'react-native-paper';
 
+import { Icon } from '../Icon';
 import type { IconName } from '../icons';
 import { type ColorName, MIN_TOUCH_SIZE, useAppTheme } from '../theme';
+import { RippleButton } from './RippleButton';
 
 export interface IconButtonProps {
   icon: IconName;
@@ -24,27 +25,26 @@ export function IconButton({
   isDisabled,
 }: IconButtonProps): ReactNode {
   const { colors } = useAppTheme();
+  const iconColor = colors[isDisabled ? 'onSurfaceDisabled' : color];
   return (
-    <PaperIconButton
-      icon={icon}
-      size={size}
-      iconColor={colors[color]}
+    <RippleButton
       accessibilityLabel={label}
-      disabled={isDisabled}
-      onPress={() => void onPress()}
+      isDisabled={isDisabled}
+      contentColor={iconColor}
+      onPress={onPress}
       style={styles.button}
-      contentStyle={styles.content}
-    />
+    >
+      <Icon name={icon} size={size} color={iconColor} />
+    </RippleButton>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
+    alignItems: 'center',
+    justifyContent: 'center',
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     borderRadius: MIN_TOUCH_SIZE / 2,
-    margin: 0,
   },
-  // The focus ring follows this radius; the button would clip a square one.
-  content: { borderRadius: MIN_TOUCH_SIZE / 2 },
 });

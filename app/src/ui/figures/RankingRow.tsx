@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Touchable } from '../controls/Touchable';
+import { listRowStyles } from '../layout/ListRow';
 import { Row } from '../layout/Row';
 import { Text } from '../Text';
 import { spacing, useAppTheme } from '../theme';
@@ -38,7 +39,7 @@ export function RankingRow({
     <Touchable
       aria-label={detail ? `${name}: ${value}, ${detail}` : `${name}: ${value}`}
       onPress={onPress}
-      style={styles.row}
+      style={listRowStyles.row}
     >
       {leading}
       <View style={styles.body}>
@@ -71,14 +72,6 @@ export function RankingRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 56,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
   body: { flex: 1, gap: spacing.xs },
   figures: { rowGap: 0 },
   name: { flexGrow: 1, flexShrink: 1 },

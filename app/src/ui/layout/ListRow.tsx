@@ -41,12 +41,15 @@ export function ListRow({
   children,
 }: ListRowProps): ReactNode {
   const { colors } = useAppTheme();
-  const style = [styles.row, backgroundColor && { backgroundColor: colors[backgroundColor] }];
+  const style = [
+    listRowStyles.row,
+    backgroundColor && { backgroundColor: colors[backgroundColor] },
+  ];
   const content = (
     <>
       {icon && <Icon name={icon} size={22} color={isDestructive ? colors.error : colors.primary} />}
       {leading}
-      <View style={styles.text}>
+      <View style={listRowStyles.text}>
         <Text variant="titleMedium" color={isDestructive ? 'error' : 'onSurface'} numberOfLines={2}>
           {title}
         </Text>
@@ -82,7 +85,7 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create({
+export const listRowStyles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import type { Game } from '@tracker/core/model';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { coverStore } from '../../platform/coverStore';
 import { useLibraryState } from '../../state/library';
@@ -48,21 +48,20 @@ export function CoverImage({
 
   // The tile stays underneath, so it shows while the image loads and if it fails.
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
-      <InitialsTile name={game.name} color={color} size={size} borderRadius={radius.control} />
+    <InitialsTile name={game.name} color={color} size={size} borderRadius={radius.control}>
       {uri !== null && (
         <Image
           source={uri}
           recyclingKey={uri}
           accessibilityLabel=""
           cachePolicy={photoUri === null ? 'memory-disk' : 'memory'}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.image]}
         />
       )}
-    </View>
+    </InitialsTile>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radius.control, overflow: 'hidden' },
+  image: { borderRadius: radius.control },
 });

@@ -10,10 +10,18 @@ interface InitialsTileProps {
   color: string;
   size: number;
   borderRadius: number;
+  /** Drawn over the initials. */
+  children?: ReactNode;
 }
 
 /** Decorative: it always stands beside the full name. */
-export function InitialsTile({ name, color, size, borderRadius }: InitialsTileProps): ReactNode {
+export function InitialsTile({
+  name,
+  color,
+  size,
+  borderRadius,
+  children,
+}: InitialsTileProps): ReactNode {
   return (
     <View
       aria-hidden
@@ -25,6 +33,7 @@ export function InitialsTile({ name, color, size, borderRadius }: InitialsTilePr
       >
         {getInitials(name)}
       </Text>
+      {children}
     </View>
   );
 }
