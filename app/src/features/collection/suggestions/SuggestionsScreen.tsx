@@ -1,10 +1,10 @@
 import { type Suggestion, type SuggestionRequest, suggestGames } from '@tracker/core/stats';
-import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOpenScreen } from '../../../navigation/hooks';
 import { useLibraryView } from '../../../state/library';
-import { useLocalDay } from '../../../state/useLocalDay';
+import { useViewQuery } from '../../../state/useViewQuery';
 import { Button } from '../../../ui/controls/Button';
 import { formatCount } from '../../../ui/format';
 import { EmptyState } from '../../../ui/layout/EmptyState';
@@ -20,15 +20,10 @@ import { RequestFields } from './RequestFields';
 const EMPTY_REQUEST: SuggestionRequest = { playerIds: [], guestCount: 0, availableMinutes: null };
 
 export function SuggestionsScreen(): ReactNode {
-  const view = useLibraryView();
   const openScreen = useOpenScreen();
-  const { today } = useLocalDay();
   const [request, setRequest] = useState(EMPTY_REQUEST);
   const deferredRequest = useDeferredValue(request);
-  const suggestions = useMemo(
-    () => suggestGames(view, deferredRequest, today),
-    [view, deferredRequest, today],
-  );
+  const suggestions = useViewQuery(suggestGames, deferredRequest);
 
   return (
     <Screen title="What shall we play?" layout="fill">

@@ -28,11 +28,12 @@ interface PlayListProps extends Pick<
 
 /** Plays grouped by day. Headings are derived row by row, so nothing here is O(plays). */
 export function PlayList({ plays, firstPlayAction, ...listProps }: PlayListProps): ReactNode {
-  const { today } = useLocalDay();
+  const localDay = useLocalDay();
 
   return (
     <List
       data={plays}
+      extraData={localDay}
       keyExtractor={(play) => play.id}
       renderItem={({ item: play, index }) => {
         const day = getCalendarDate(play.playedAtMs);
@@ -41,7 +42,10 @@ export function PlayList({ plays, firstPlayAction, ...listProps }: PlayListProps
         return (
           <>
             {startsDay && (
-              <DayHeading label={formatDay(day, today)} action={index === 0 && firstPlayAction} />
+              <DayHeading
+                label={formatDay(day, localDay.today)}
+                action={index === 0 && firstPlayAction}
+              />
             )}
             <PlayRow play={play} />
           </>

@@ -1,11 +1,12 @@
-import { useMemo } from 'react';
-
 import type { StatsParams } from '../../../navigation/params';
-import { useLocalDay } from '../../../state/useLocalDay';
+import { useViewQuery } from '../../../state/useViewQuery';
 import { parseStatsScope, type StatsScope } from './statsScope';
 
-/** Returns a new object after midnight or a change of time zone; memoize figures on it. */
+function queryScope(_view: unknown, params: StatsParams | undefined, today: string): StatsScope {
+  return parseStatsScope(params, today);
+}
+
+/** Returns a new object after midnight or a change of time zone, so figures are computed again. */
 export function useStatsScope(params: StatsParams | undefined): StatsScope {
-  const localDay = useLocalDay();
-  return useMemo(() => parseStatsScope(params, localDay.today), [params, localDay]);
+  return useViewQuery(queryScope, params);
 }

@@ -1,11 +1,11 @@
 import { computeYearInReview, DEFINITIONS, listPlayYears } from '@tracker/core/stats';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 
 import { useOpenScreen, useStackNavigation } from '../../../navigation/hooks';
 import type { RouteProps } from '../../../navigation/screenDefinition';
 import { useOpenPlays } from '../../../navigation/useOpenPlays';
 import { useLibraryView } from '../../../state/library';
-import { useLocalDay } from '../../../state/useLocalDay';
+import { useViewQuery } from '../../../state/useViewQuery';
 import { Button } from '../../../ui/controls/Button';
 import { YearStepper } from '../../../ui/controls/YearStepper';
 import { FigureRow } from '../../../ui/figures/FigureRow';
@@ -33,14 +33,10 @@ export function YearInReviewScreen({ route }: RouteProps<'YearInReview'>): React
 
 function YearReview({ year }: { year: number }): ReactNode {
   const view = useLibraryView();
-  const localDay = useLocalDay();
   const navigation = useStackNavigation();
   const openScreen = useOpenScreen();
   const openPlays = useOpenPlays();
-  const review = useMemo(
-    () => computeYearInReview(view, year, localDay.today),
-    [view, year, localDay],
-  );
+  const review = useViewQuery(computeYearInReview, year);
   const stepper = (
     <YearStepper
       years={listPlayYears(view)}
