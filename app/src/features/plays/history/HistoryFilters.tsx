@@ -1,4 +1,3 @@
-import { sortByName } from '@tracker/core/rules';
 import type { PlayFilter } from '@tracker/core/stats';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -62,7 +61,7 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
       {openDialog === 'game' && (
         <GamePicker
           title="Filter by game"
-          items={sortByName(view.games.values())}
+          items={view.gamesByName}
           onSelect={({ id }) => updateFilter({ gameId: id })}
           onDismiss={closeDialog}
         />
@@ -70,7 +69,7 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
       {openDialog === 'player' && (
         <PlayerPicker
           title="Filter by player"
-          items={sortByName(view.players.values())}
+          items={view.playersByName}
           onSelect={({ id }) => updateFilter({ playerIds: [id] })}
           onDismiss={closeDialog}
         />

@@ -1,6 +1,5 @@
-import { sortByName } from '@tracker/core/rules';
 import { type ImportPlan, NEW_ME_ID, NEW_ME_NAME } from '@tracker/core/transfer';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '../../../ui/controls/Button';
 import { Card } from '../../../ui/layout/Card';
@@ -19,7 +18,7 @@ export function MeChooser({
   onChange,
 }: MeChooserProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const players = useMemo(() => sortByName(sampleView.players.values()), [sampleView]);
+  const players = sampleView.playersByName;
   const { me } = sampleView;
   const suggestion = suggestedMeId && sampleView.findPlayer(suggestedMeId);
 

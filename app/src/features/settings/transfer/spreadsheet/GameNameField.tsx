@@ -1,6 +1,3 @@
-import type { LibraryView } from '@tracker/core/library';
-import type { Game } from '@tracker/core/model';
-import { sortByName } from '@tracker/core/rules';
 import { type ReactNode, useState } from 'react';
 
 import { useLibraryView } from '../../../../state/library';
@@ -14,7 +11,7 @@ interface GameNameFieldProps {
 
 /** The name of a new game, or of one picked from the collection. */
 export function GameNameField({ value, onChange }: GameNameFieldProps): ReactNode {
-  const games = useLibraryView().derive(sortGames);
+  const games = useLibraryView().gamesByName;
   const [isPicking, setIsPicking] = useState(false);
   const pickAction = {
     icon: 'library-big',
@@ -44,8 +41,4 @@ export function GameNameField({ value, onChange }: GameNameFieldProps): ReactNod
       )}
     </>
   );
-}
-
-function sortGames(view: LibraryView): Game[] {
-  return sortByName(view.games.values());
 }
