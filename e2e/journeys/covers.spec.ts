@@ -37,6 +37,7 @@ async function expectCoverSizes(page: Page, expectedSizes: string[]) {
 async function saveGame(app: AppPage) {
   await app.getButton('Save').click();
   await expect(app.getHeading('River Trade')).toBeVisible();
+  await expect(app.page).toHaveURL(GAME_PATH);
 }
 
 test('a cover photo is downscaled and survives a reload until it is removed', async ({

@@ -10,6 +10,7 @@ import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
 import { useNavigationLayout } from './useNavigationLayout';
+import { usePreloadedTabCount } from './usePreloadedTabCount';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -19,6 +20,7 @@ const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 export function AppNavigator(): ReactNode {
   const { dark, colors } = useAppTheme();
   const tabBarPosition = useNavigationLayout() === 'bar' ? 'bottom' : 'left';
+  const preloadedTabCount = usePreloadedTabCount();
   const theme = {
     ...DefaultTheme,
     dark,
@@ -32,8 +34,12 @@ export function AppNavigator(): ReactNode {
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition }}
       >
-        {TABS.map((tab) => (
-          <Tabs.Screen key={tab.name} name={`${tab.name}Tab`}>
+        {TABS.map((tab, index) => (
+          <Tabs.Screen
+            key={tab.name}
+            name={`${tab.name}Tab`}
+            options={{ lazy: index >= preloadedTabCount }}
+          >
             {() => <TabStack tab={tab} />}
           </Tabs.Screen>
         ))}

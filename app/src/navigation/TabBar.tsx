@@ -30,9 +30,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const reportLayout = use(TabBarLayoutCallbackContext);
   const activeRoute = state.routes[state.index];
   const topScreenName = activeRoute && getFocusedRouteNameFromRoute(activeRoute);
-  if (!isRail && topScreenName && getScreenDefinition(topScreenName as ScreenName).hidesTabBar) {
-    return null;
-  }
+  const isHidden =
+    !isRail && topScreenName && getScreenDefinition(topScreenName as ScreenName).hidesTabBar;
 
   function selectTab(route: Route<string>): void {
     // The active tab's stack listens for this event and pops to its root.
@@ -64,8 +63,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View
       role="navigation"
-      onLayout={({ nativeEvent }) => reportLayout?.(nativeEvent.layout)}
-      style={[frameStyle, { paddingBottom: insets.bottom }]}
+      onLayout={({ nativeEvent }) => !isHidden && reportLayout?.(nativeEvent.layout)}
+      style={[frameStyle, { paddingBottom: insets.bottom }, isHidden && styles.hidden]}
     >
       {isRail ? (
         <ScrollView contentContainerStyle={styles.railContent}>{tabList}</ScrollView>
@@ -111,6 +110,7 @@ function TabButton({ tab, variant, isActive, onPress }: TabButtonProps): ReactNo
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   bar: { flexDirection: 'row' },
   railContent: { flexGrow: 1, justifyContent: 'center' },
   rail: { width: RAIL_WIDTH, gap: spacing.sm },

@@ -13,7 +13,6 @@ import { ServicesContext } from '../state/services';
 import { SnackbarProvider } from '../ui/overlays/Snackbar';
 import { TouchBlockerProvider } from '../ui/overlays/TouchBlocker';
 import { ThemeProvider } from '../ui/ThemeProvider';
-import { IndexWarmer } from './IndexWarmer';
 import { LibraryLoader } from './LibraryLoader';
 import { startLibrarySession } from './librarySession';
 import { RootErrorBoundary } from './ScreenErrorBoundary';
@@ -42,7 +41,6 @@ export function createApp(services: AppServices): ComponentType {
                       <PickedFilesProvider>
                         <TouchBlockerProvider>
                           <AppNavigator />
-                          <IndexWarmer />
                         </TouchBlockerProvider>
                       </PickedFilesProvider>
                     </SyncProvider>

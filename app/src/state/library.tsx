@@ -1,5 +1,5 @@
 import type { Library, LibraryState, LibraryView } from '@tracker/core/library';
-import { createContext, type ReactNode, useSyncExternalStore } from 'react';
+import { createContext, type ReactNode, useState, useSyncExternalStore } from 'react';
 
 import { useRequiredContext } from './useRequiredContext';
 
@@ -28,13 +28,8 @@ interface LibraryViewProviderProps {
 
 export function LibraryViewProvider({ isActive, children }: LibraryViewProviderProps): ReactNode {
   const library = useLibrary();
-  const view = useSyncExternalStore(
-    isActive ? library.subscribe : skipSubscription,
-    library.getView,
-  );
+  const [view, setView] = useState(library.getView);
+  const activeView = useLibraryState(() => (isActive ? library.getView() : null));
+  if (activeView && activeView !== view) setView(activeView);
   return <LibraryViewContext value={view}>{children}</LibraryViewContext>;
-}
-
-function skipSubscription(): () => void {
-  return () => undefined;
 }

@@ -38,8 +38,8 @@ export function GameStatistics({ stats }: { stats: GameStats }): ReactNode {
         </StatGrid>
       </Section>
       {stats.champion && <ChampionCard record={stats.champion} />}
-      <WinsSection stats={stats} />
       <Deferred>
+        <WinsSection stats={stats} />
         <ScoresSection stats={stats} />
         <Disclosure label="More statistics" isExpanded={isExpanded} onChange={setIsExpanded}>
           <TableSizesSection tableSizes={stats.tableSizes} />

@@ -2,6 +2,7 @@ import { doWinnersContradictScores, hasScore, listTeamNames } from '@tracker/cor
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DeferredMount } from '../../../ui/layout/Deferred';
 import { GameField } from './fields/GameField';
 import { MoreDetails } from './fields/MoreDetails';
 import { PlayedAtFields } from './fields/PlayedAtFields';
@@ -42,20 +43,24 @@ export function PlayFields({ playId }: { playId: string }): ReactNode {
           </>
         )}
         {scoringMode === 'none' && finishingOrderButton}
-        <AddParticipants gameId={gameId} group={participants.map(({ playerId }) => playerId)} />
+        <DeferredMount>
+          <AddParticipants gameId={gameId} group={participants.map(({ playerId }) => playerId)} />
+        </DeferredMount>
       </View>
-      {hasParticipants && sheetLabels.length > 0 && (
-        <ScoreSheet gameId={gameId} labels={sheetLabels} participants={participants} />
-      )}
-      <PlayedAtFields
-        initialPlayedAtMs={values.initialPlayedAtMs}
-        date={values.date}
-        time={values.time}
-      />
-      <RecentLocations location={values.location} />
-      <MoreDetails {...playValues} firstParticipantId={participants[0]?.id}>
-        {scoringMode !== 'none' && finishingOrderButton}
-      </MoreDetails>
+      <DeferredMount>
+        {hasParticipants && sheetLabels.length > 0 && (
+          <ScoreSheet gameId={gameId} labels={sheetLabels} participants={participants} />
+        )}
+        <PlayedAtFields
+          initialPlayedAtMs={values.initialPlayedAtMs}
+          date={values.date}
+          time={values.time}
+        />
+        <RecentLocations location={values.location} />
+        <MoreDetails {...playValues} firstParticipantId={participants[0]?.id}>
+          {scoringMode !== 'none' && finishingOrderButton}
+        </MoreDetails>
+      </DeferredMount>
     </>
   );
 }
