@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 
-import { type Expansion, type Game, groupBy, type Player, type UnitRecords } from '../model';
-import { compareStrings, sliceInterval, sortByName } from '../rules';
+import { type Expansion, type Game, groupBy, type Player } from '../model';
+import { sliceInterval, sortByName } from '../rules';
 import { UNKNOWN_GAME, UNKNOWN_PLAYER } from './placeholders';
 import { PlayIndex } from './PlayIndex';
 import { computeRedirects, resolveId } from './redirects';
@@ -13,8 +13,8 @@ import {
 } from './resolvedPlays';
 import { mergeSorted } from './sortedLists';
 import type { UnitMaps } from './state';
+import { getMeId, getVisibleGames, getVisiblePlayers } from './visibleRecords';
 
-type RecordTable = keyof MergeRedirects;
 type Derivation<Value> = (view: LibraryView) => Value;
 
 interface SharedValue {
@@ -104,12 +104,12 @@ export class LibraryView {
 
   /** The games that the user sees, by id. */
   get games(): ReadonlyMap<string, Game> {
-    return this.derive(resolveGames, (view) => listRecordDependencies(view, 'games'));
+    return getVisibleGames(this);
   }
 
   /** The players that the user sees, archived ones included, by id. */
   get players(): ReadonlyMap<string, Player> {
-    return this.derive(resolvePlayers, (view) => listRecordDependencies(view, 'players'));
+    return getVisiblePlayers(this);
   }
 
   get gamesByName(): readonly Game[] {
@@ -196,67 +196,4 @@ function sortPlayers({ players }: LibraryView): Player[] {
 function groupExpansionsByGame({ stored, redirects }: LibraryView): Map<string, Expansion[]> {
   const liveExpansions = [...stored.expansions.values()].filter(({ deletedAt }) => !deletedAt);
   return groupBy(sortByName(liveExpansions), ({ gameId }) => resolveId(redirects.games, gameId));
-}
-
-/** The ids of the records that are deleted, other than by a merge. */
-function findDeletedIds({ stored, redirects }: LibraryView): Record<RecordTable, string[]> {
-  const listIds = (table: RecordTable): string[] =>
-    [...stored[table].values()]
-      .filter(({ id, deletedAt }) => deletedAt !== null && !redirects[table].has(id))
-      .map(({ id }) => id);
-  return { games: listIds('games'), players: listIds('players') };
-}
-
-/** A deleted record stays hidden only while it has no live play. */
-function listHiddenIds(view: LibraryView, table: RecordTable): string[] {
-  const deletedIds = view.derive(findDeletedIds, ({ stored }) => [stored.games, stored.players]);
-  return table === 'games'
-    ? deletedIds.games.filter((id) => view.playIndex.getGamePlays(id).length === 0)
-    : deletedIds.players.filter((id) => view.playIndex.getPlayerPlays(id).length === 0);
-}
-
-function listRecordDependencies(view: LibraryView, table: RecordTable): unknown[] {
-  return [view.stored[table], ...listHiddenIds(view, table)];
-}
-
-function listVisibleRecords<Table extends RecordTable>(
-  view: LibraryView,
-  table: Table,
-): UnitRecords[Table][] {
-  const excludedIds = new Set([...view.redirects[table].keys(), ...listHiddenIds(view, table)]);
-  return [...view.stored[table].values()].filter(({ id }) => !excludedIds.has(id));
-}
-
-function resolveGames(view: LibraryView): Map<string, Game> {
-  const games = new Map<string, Game>();
-  for (const game of listVisibleRecords(view, 'games')) games.set(game.id, game);
-  return games;
-}
-
-/** A deleted player who has a live play reads as archived. */
-function resolvePlayers(view: LibraryView): Map<string, Player> {
-  const meId = getMeId(view);
-  const players = new Map<string, Player>();
-  for (const player of listVisibleRecords(view, 'players')) {
-    const isMe = player.id === meId;
-    const archived = player.archived || player.deletedAt !== null;
-    const isAsStored = isMe === player.isMe && archived === player.archived;
-    players.set(player.id, isAsStored ? player : { ...player, isMe, archived });
-  }
-  return players;
-}
-
-function getMeId(view: LibraryView): string | undefined {
-  return view.derive(findMeId, ({ stored }) => [stored.players]);
-}
-
-/** Two devices can each mark a different player as Me; the latest mark wins. */
-function findMeId({ stored, redirects }: LibraryView): string | undefined {
-  const [latest] = [...stored.players.values()]
-    .filter((player) => player.isMe && player.deletedAt === null)
-    .sort(
-      (left, right) =>
-        compareStrings(right.updatedAt, left.updatedAt) || compareStrings(left.id, right.id),
-    );
-  return latest && resolveId(redirects.players, latest.id);
 }

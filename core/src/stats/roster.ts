@@ -18,10 +18,11 @@ export function listRoster(view: LibraryView): readonly RosterEntry[] {
   return view.derive(buildRoster);
 }
 
-/** The players who have a play: by plays, then name. */
-export function listPlayersByPlayCount({ playersByName, playIndex }: LibraryView): Player[] {
-  const countPlays = ({ id }: Player): number => playIndex.getPlayerPlays(id).length;
-  return sortByCount(playersByName, countPlays).filter((player) => countPlays(player) > 0);
+/** The players who have a play: by plays, then in the roster's order. */
+export function listPlayersByPlayCount(view: LibraryView): Player[] {
+  return sortByCount(listRoster(view), ({ record }) => record.tally.playCount)
+    .filter(({ record }) => record.tally.playCount > 0)
+    .map(({ player }) => player);
 }
 
 function buildRoster(view: LibraryView): RosterEntry[] {

@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
@@ -93,7 +95,7 @@ function assertForUpdatedViews(check: (view: LibraryView) => void) {
 describe('an updated view', () => {
   it('has the records of a newly created view', () =>
     assertForUpdatedViews((view) => {
-      expect(readRecords(view)).toEqual(readRecords(LibraryView.create(view.stored)));
+      assert.deepStrictEqual(readRecords(view), readRecords(LibraryView.create(view.stored)));
     }));
 
   it('indexes exactly its plays, by game and by player', () =>
