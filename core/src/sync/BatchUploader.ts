@@ -2,14 +2,15 @@ import { countUnitRows, getUnitRef, type Unit } from '../model';
 import { SyncError, type SyncResult, type SyncRun } from './SyncRun';
 import type { PushReceipt } from './transport';
 
-const DEFAULT_BATCH_ROWS = 1500;
-const REDUCED_BATCH_ROWS = 200;
+const DEFAULT_LIMITS = { concurrency: 1, batchRows: 1500 };
 
 /** One batch can be in transit, one in validation and one in the database. */
-const MAX_CONCURRENCY = 3;
+const FAST_REPLY_LIMITS = { concurrency: 3, batchRows: 4000 };
 
-/** After a slower reply, concurrent batches would only queue, and come closer to the timeout. */
+/** After a slower reply, more rows in flight would only queue, and come closer to the timeout. */
 const MAX_FAST_REPLY_MS = 500;
+
+const REDUCED_BATCH_ROWS = 200;
 
 const TOO_LARGE_REASON = 'Too large for the server';
 
@@ -22,11 +23,12 @@ interface BatchRequest {
   result: Promise<SyncResult<PushReceipt>>;
 }
 
-/** Sends batches of whole units, several at a time while the server replies quickly. */
+/** Sends batches of whole units, larger and concurrent ones while the server replies quickly. */
 export class BatchUploader {
   private readonly requests: BatchRequest[] = [];
   private readonly totalUnitCount: number;
-  private unsentBatches: Unit[][];
+  private unsentUnits: readonly Unit[];
+  /** Lowered by a timeout or a 413. */
   private maxRows: number;
   private wasLastReplyFast = false;
 
@@ -35,8 +37,8 @@ export class BatchUploader {
     units: readonly Unit[],
   ) {
     this.totalUnitCount = units.length;
-    this.maxRows = run.isConnectionSlow ? REDUCED_BATCH_ROWS : DEFAULT_BATCH_ROWS;
-    this.unsentBatches = packBatches(units, this.maxRows);
+    this.maxRows = run.isConnectionSlow ? REDUCED_BATCH_ROWS : Infinity;
+    this.unsentUnits = units;
   }
 
   /** Null after the last batch. The later batches upload while the caller handles this one. */
@@ -50,7 +52,7 @@ export class BatchUploader {
       this.splitBatch(request.units);
       return this.waitForNextBatch();
     }
-    if (this.unsentBatches.length > 0) {
+    if (this.unsentUnits.length > 0) {
       this.startRequests();
       await this.run.yieldToEventLoop();
     }
@@ -58,10 +60,11 @@ export class BatchUploader {
   }
 
   private startRequests(): void {
-    this.reportProgress();
-    const concurrency = this.wasLastReplyFast ? MAX_CONCURRENCY : 1;
-    const startCount = Math.max(concurrency - this.requests.length, 0);
-    for (const units of this.unsentBatches.splice(0, startCount)) {
+    const { concurrency, batchRows } = this.wasLastReplyFast ? FAST_REPLY_LIMITS : DEFAULT_LIMITS;
+    while (this.requests.length < concurrency && this.unsentUnits.length > 0) {
+      const units = takeBatch(this.unsentUnits, Math.min(batchRows, this.maxRows));
+      if (units.length < this.totalUnitCount) this.reportProgress();
+      this.unsentUnits = this.unsentUnits.slice(units.length);
       this.requests.push({ units, result: this.pushBatch(units) });
     }
   }
@@ -80,37 +83,27 @@ export class BatchUploader {
 
   private splitBatch(oversizedBatch: Unit[]): void {
     this.maxRows = Math.min(this.maxRows, reduceRowLimit(oversizedBatch));
-    this.unsentBatches = packBatches([oversizedBatch, ...this.unsentBatches].flat(), this.maxRows);
+    this.unsentUnits = oversizedBatch.concat(this.unsentUnits);
   }
 
   private reportProgress(): void {
     const { totalUnitCount } = this;
-    const batches = [...this.requests.map(({ units }) => units), ...this.unsentBatches];
-    const needsSeveralRequests = batches.some(({ length }) => length < totalUnitCount);
-    if (!needsSeveralRequests) return;
-
-    const remainingCount = batches.reduce((count, { length }) => count + length, 0);
-    const unitCount = totalUnitCount - remainingCount;
+    const inFlightCount = this.requests.reduce((count, { units }) => count + units.length, 0);
+    const unitCount = totalUnitCount - this.unsentUnits.length - inFlightCount;
     this.run.reportProgress({ direction: 'upload', unitCount, totalUnitCount });
   }
 }
 
-/** A batch has at least one unit, even if that unit alone exceeds `maxRows`. */
-function packBatches(units: readonly Unit[], maxRows: number): Unit[][] {
-  const batches: Unit[][] = [];
-  let batchRowCount = 0;
+/** Takes at least one unit, even if that unit alone exceeds `maxRows`. */
+function takeBatch(units: readonly Unit[], maxRows: number): Unit[] {
+  const batch: Unit[] = [];
+  let rowCount = 0;
   for (const unit of units) {
-    const batch = batches.at(-1);
-    const rowCount = countUnitRows(unit);
-    if (batch && batchRowCount + rowCount <= maxRows) {
-      batch.push(unit);
-      batchRowCount += rowCount;
-    } else {
-      batches.push([unit]);
-      batchRowCount = rowCount;
-    }
+    rowCount += countUnitRows(unit);
+    if (rowCount > maxRows && batch.length > 0) break;
+    batch.push(unit);
   }
-  return batches;
+  return batch;
 }
 
 function reduceRowLimit(oversizedBatch: readonly Unit[]): number {

@@ -66,11 +66,13 @@ test('the pull after a push starts from the cursor in the receipt', async () => 
 });
 
 describe('a backup of several batches', () => {
-  const BATCH_PLAY_COUNT = 750;
-  const PLAYS = buildGuestPlays(11 * BATCH_PLAY_COUNT);
+  const FIRST_BATCH_PLAY_COUNT = 750;
+  const LATER_BATCH_PLAY_COUNT = 2000;
+  const PLAYS = buildGuestPlays(FIRST_BATCH_PLAY_COUNT + 4 * LATER_BATCH_PLAY_COUNT);
 
   function startWithBatches(batchCount: number) {
-    return startEngine({ plays: PLAYS.slice(0, batchCount * BATCH_PLAY_COUNT) });
+    const playCount = FIRST_BATCH_PLAY_COUNT + (batchCount - 1) * LATER_BATCH_PLAY_COUNT;
+    return startEngine({ plays: PLAYS.slice(0, playCount) });
   }
 
   function buildCursor(stampCount: number) {
@@ -92,8 +94,8 @@ describe('a backup of several batches', () => {
     await signInAndSync(engine);
 
     expect(reports).toEqual([
-      { direction: 'upload', unitCount: 0, totalUnitCount: 1500 },
-      { direction: 'upload', unitCount: 750, totalUnitCount: 1500 },
+      { direction: 'upload', unitCount: 0, totalUnitCount: 2750 },
+      { direction: 'upload', unitCount: 750, totalUnitCount: 2750 },
     ]);
   });
 
@@ -136,12 +138,12 @@ describe('a backup of several batches', () => {
   });
 
   test('acknowledges a buffered batch when the next one fails', async () => {
-    const { engine, transport } = await startWithBatches(11);
+    const { engine, transport } = await startWithBatches(5);
     transport.push.mockResolvedValue(buildFailure()).mockResolvedValueOnce(buildReceipt());
 
     await signInAndSync(engine);
 
-    expect(engine.getStatus().pendingCount).toBe(10 * BATCH_PLAY_COUNT);
+    expect(engine.getStatus().pendingCount).toBe(PLAYS.length - FIRST_BATCH_PLAY_COUNT);
   });
 });
 
