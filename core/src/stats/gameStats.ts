@@ -68,13 +68,7 @@ export interface GameBreakdown {
   expansions: ExpansionCount[];
 }
 
-export type GameStats = GameHighlights & GameBreakdown;
-
 /** `gameId` is the id of a game in `view.games`. */
-export function computeGameStats(view: LibraryView, gameId: string): GameStats {
-  return { ...computeGameHighlights(view, gameId), ...computeGameBreakdown(view, gameId) };
-}
-
 export function computeGameHighlights(view: LibraryView, gameId: string): GameHighlights {
   const filter: PlayFilter = { gameId };
   const plays = view.getGamePlays(gameId);

@@ -36,13 +36,7 @@ export interface PlayerBreakdown {
   opponents: Opponent[];
 }
 
-export type PlayerStats = PlayerHighlights & PlayerBreakdown;
-
 /** `playerId` is the id of a player in `view.players`. */
-export function computePlayerStats(view: LibraryView, playerId: string): PlayerStats {
-  return { ...computePlayerHighlights(view, playerId), ...computePlayerBreakdown(view, playerId) };
-}
-
 export function computePlayerHighlights(view: LibraryView, playerId: string): PlayerHighlights {
   const seats = getPlayerSeats(view, playerId);
   const tally = tallyPlayer(countSeats(selectPlays(view, {})), seats);

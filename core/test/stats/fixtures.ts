@@ -1,5 +1,11 @@
 import { LibraryView } from '../../src/library';
 import type { Game, Player } from '../../src/model';
+import {
+  computeGameBreakdown,
+  computeGameHighlights,
+  computePlayerBreakdown,
+  computePlayerHighlights,
+} from '../../src/stats';
 import { buildGame, buildPlay, buildPlayer, type TestRecords } from '../support';
 
 export const TODAY = '2024-06-15';
@@ -74,4 +80,12 @@ export function createView(outlines: PlayOutline[], records: TestRecords = {}) {
     expansions: mapById(records.expansions),
     plays: mapById(plays),
   });
+}
+
+export function computeGameStats(view: LibraryView, gameId: string) {
+  return { ...computeGameHighlights(view, gameId), ...computeGameBreakdown(view, gameId) };
+}
+
+export function computePlayerStats(view: LibraryView, playerId: string) {
+  return { ...computePlayerHighlights(view, playerId), ...computePlayerBreakdown(view, playerId) };
 }

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
-import { computeGameStats } from '../../src/stats';
 import { buildExpansion, buildGame } from '../support';
 import {
   ana,
   ben,
+  computeGameStats,
   createView,
   outlineScores,
   outlineWin,

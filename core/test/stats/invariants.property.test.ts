@@ -6,7 +6,7 @@ import { LibraryView } from '../../src/library';
 import { computeWinChance } from '../../src/rules';
 import * as stats from '../../src/stats';
 import { assertForLibraries } from './arbitraries';
-import { TODAY } from './fixtures';
+import { computeGameStats, computePlayerStats, TODAY } from './fixtures';
 import { isCompetitive, listWinners, selectPlays, sumValues } from './reference';
 
 /** Each month as a `PlayCount`. */
@@ -47,9 +47,9 @@ function computeEveryFigure(view: LibraryView, filter: stats.StatsFilter) {
     suggestions: stats.suggestGames(view, request, TODAY),
     yearInReview: stats.computeYearInReview(view, 2023, TODAY),
     playMilestones: view.plays.slice(0, 3).map(({ id }) => stats.listPlayMilestones(view, id)),
-    gameStats: [...view.games.keys()].map((gameId) => stats.computeGameStats(view, gameId)),
+    gameStats: [...view.games.keys()].map((gameId) => computeGameStats(view, gameId)),
     playerStats: [...view.players.keys()].map((playerId) => {
-      const playerStats = stats.computePlayerStats(view, playerId);
+      const playerStats = computePlayerStats(view, playerId);
       return {
         ...playerStats,
         months: listMonthCounts(playerStats.winsPerMonth),
@@ -111,7 +111,7 @@ describe('after random edits, deletions and merges', () => {
   it("a head-to-head's four outcomes sum to its competitive plays", () =>
     assertForLibraries((view) => {
       for (const playerId of view.players.keys()) {
-        for (const opponent of stats.computePlayerStats(view, playerId).opponents) {
+        for (const opponent of computePlayerStats(view, playerId).opponents) {
           const result = stats.computeHeadToHead(view, playerId, opponent);
           const outcomes = [result.wins, result.losses, result.bothWon, result.neitherWon];
 

@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
-import { computePlayerStats, listRoster } from '../../src/stats';
+import { listRoster } from '../../src/stats';
 import {
   ana,
   ben,
+  computePlayerStats,
   createSeat,
   createView,
   orleans,

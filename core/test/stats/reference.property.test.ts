@@ -2,10 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import type { Play } from '../../src/model';
 import {
-  computeGameStats,
   computeHIndex,
   computeOverview,
-  computePlayerStats,
   getMonthFilter,
   listPlayDays,
   listPlayedGames,
@@ -13,7 +11,7 @@ import {
   type WinRecord,
 } from '../../src/stats';
 import { assertForLibraries } from './arbitraries';
-import { TODAY } from './fixtures';
+import { computeGameStats, computePlayerStats, TODAY } from './fixtures';
 import * as reference from './reference';
 
 const { computeRate, findSeat, sortDescending } = reference;

@@ -1,5 +1,5 @@
 import type { Game } from '@tracker/core/model';
-import { computeGameStats } from '@tracker/core/stats';
+import { computeGameHighlights } from '@tracker/core/stats';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -21,8 +21,7 @@ import { RecordHeading } from '../../../ui/records/RecordHeading';
 import { Text } from '../../../ui/Text';
 import { formatPlayerRange } from '../gameText';
 import { DeleteGameDialog } from './DeleteGameDialog';
-import { ExpansionsSection } from './ExpansionsSection';
-import { GameFacts } from './GameFacts';
+import { GameSections } from './GameSections';
 import { GameStatistics } from './GameStatistics';
 
 export function GameDetailScreen({ route }: RouteProps<'GameDetail'>): ReactNode {
@@ -34,9 +33,9 @@ function GameDetail({ game }: { game: Game }): ReactNode {
   const gameId = game.id;
   const view = useLibraryView();
   const openScreen = useOpenScreen();
-  const stats = useViewQuery(computeGameStats, gameId);
+  const highlights = useViewQuery(computeGameHighlights, gameId);
   const [isDeleting, setIsDeleting] = useState(false);
-  const [lastPlay] = stats.recentPlays;
+  const [lastPlay] = highlights.recentPlays;
 
   return (
     <Screen
@@ -65,10 +64,9 @@ function GameDetail({ game }: { game: Game }): ReactNode {
           style={styles.action}
         />
       </Row>
-      {lastPlay && <GameStatistics stats={stats} />}
+      {lastPlay && <GameStatistics highlights={highlights} />}
       <Deferred>
-        <ExpansionsSection gameId={gameId} expansions={stats.expansions} />
-        <GameFacts game={game} stats={stats} />
+        <GameSections game={game} highlights={highlights} />
         {view.games.size > 1 && (
           <Card>
             <ListRow

@@ -1,5 +1,5 @@
 import type { Game } from '@tracker/core/model';
-import { DEFINITIONS, type GameStats } from '@tracker/core/stats';
+import { DEFINITIONS, type PlayCount } from '@tracker/core/stats';
 import type { ReactNode } from 'react';
 
 import { useOpenPlays } from '../../../navigation/useOpenPlays';
@@ -14,7 +14,13 @@ import { Text } from '../../../ui/Text';
 /** A price is stored without a currency. */
 const priceFormatter = new Intl.NumberFormat(undefined, { minimumFractionDigits: 2 });
 
-export function GameFacts({ game, stats }: { game: Game; stats: GameStats }): ReactNode {
+interface GameFactsProps {
+  game: Game;
+  plays: PlayCount;
+  costPerPlay: string | null;
+}
+
+export function GameFacts({ game, plays, costPerPlay }: GameFactsProps): ReactNode {
   const { scoringMode, acquiredOn, pricePaid, scoreSheetRows, notes } = game;
   const openPlays = useOpenPlays();
   return (
@@ -29,13 +35,13 @@ export function GameFacts({ game, stats }: { game: Game; stats: GameStats }): Re
           }}
         />
       </Section>
-      {stats.costPerPlay !== null && (
+      {costPerPlay !== null && (
         <Card>
           <FigureRow
             label="Cost per play"
-            value={priceFormatter.format(Number(stats.costPerPlay))}
+            value={priceFormatter.format(Number(costPerPlay))}
             explanation={DEFINITIONS.costPerPlay}
-            onPress={() => openPlays('Cost per play', stats.plays.filter)}
+            onPress={() => openPlays('Cost per play', plays.filter)}
           />
         </Card>
       )}

@@ -1,24 +1,16 @@
-import { DEFINITIONS, type GameStats } from '@tracker/core/stats';
-import { type ReactNode, useState } from 'react';
+import { DEFINITIONS, type GameHighlights } from '@tracker/core/stats';
+import type { ReactNode } from 'react';
 
 import { useOpenPlays } from '../../../navigation/useOpenPlays';
-import { Disclosure } from '../../../ui/controls/Disclosure';
 import { StatGrid, StatTile } from '../../../ui/figures/StatTile';
-import { formatHours, formatNumber, formatWeekdayDate, NO_VALUE } from '../../../ui/format';
-import { Card } from '../../../ui/layout/Card';
-import { Deferred } from '../../../ui/layout/Deferred';
+import { formatHours, formatNumber, NO_VALUE } from '../../../ui/format';
 import { Section } from '../../../ui/layout/Section';
-import { PlayRow } from '../../plays/history/PlayRow';
-import { RolesSection, StartPlayerCard } from './RolesSection';
-import { ScoresSection } from './ScoresSection';
-import { TableSizesSection } from './TableSizesSection';
-import { ChampionCard, WinsSection } from './WinsSection';
+import { ChampionCard } from './WinsSection';
 
-/** The figures of a game that has at least one play. */
-export function GameStatistics({ stats }: { stats: GameStats }): ReactNode {
-  const { plays, time, recentPlays } = stats;
+/** The headline figures of a game that has at least one play. */
+export function GameStatistics({ highlights }: { highlights: GameHighlights }): ReactNode {
+  const { plays, time, champion } = highlights;
   const openPlays = useOpenPlays();
-  const [isExpanded, setIsExpanded] = useState(false);
   const isTimed = time.plays.count > 0;
 
   return (
@@ -37,23 +29,7 @@ export function GameStatistics({ stats }: { stats: GameStats }): ReactNode {
           />
         </StatGrid>
       </Section>
-      {stats.champion && <ChampionCard record={stats.champion} />}
-      <Deferred>
-        <WinsSection stats={stats} />
-        <ScoresSection stats={stats} />
-        <Disclosure label="More statistics" isExpanded={isExpanded} onChange={setIsExpanded}>
-          <TableSizesSection tableSizes={stats.tableSizes} />
-          <RolesSection roles={stats.roles} />
-          {stats.startPlayer && <StartPlayerCard record={stats.startPlayer} />}
-        </Disclosure>
-        <Section title="Last plays">
-          <Card>
-            {recentPlays.map((play) => (
-              <PlayRow key={play.id} play={play} title={formatWeekdayDate(play.playedAtMs)} />
-            ))}
-          </Card>
-        </Section>
-      </Deferred>
+      {champion && <ChampionCard record={champion} />}
     </>
   );
 }

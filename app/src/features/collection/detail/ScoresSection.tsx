@@ -1,4 +1,4 @@
-import { DEFINITIONS, type GameStats, type ScoreFigure } from '@tracker/core/stats';
+import { DEFINITIONS, type GameBreakdown, type ScoreFigure } from '@tracker/core/stats';
 import type { ReactNode } from 'react';
 
 import { useOpenScreen } from '../../../navigation/hooks';
@@ -10,7 +10,7 @@ import { Card } from '../../../ui/layout/Card';
 import { Section } from '../../../ui/layout/Section';
 import { getParticipantName } from '../../plays/participantName';
 
-export function ScoresSection({ stats }: { stats: GameStats }): ReactNode {
+export function ScoresSection({ stats }: { stats: GameBreakdown }): ReactNode {
   const { bestScore, averageScore, typicalWinningScore } = stats;
   const view = useLibraryView();
   const openScreen = useOpenScreen();

@@ -1,4 +1,4 @@
-import { DEFINITIONS, type GameStats, type PlayerRecord } from '@tracker/core/stats';
+import { DEFINITIONS, type GameHighlights, type PlayerRecord } from '@tracker/core/stats';
 import { type ReactNode, useState } from 'react';
 
 import { useOpenPlays } from '../../../navigation/useOpenPlays';
@@ -17,7 +17,7 @@ import { PagedCard } from './PagedCard';
 const ORDER_LABELS = { wins: 'Wins', 'above-expected': 'Above expected' };
 const WINS_EXPLANATION = `Everyone who has played this game, by wins.\n\nWin rate: ${DEFINITIONS.winRate}`;
 
-export function WinsSection({ stats }: { stats: GameStats }): ReactNode {
+export function WinsSection({ stats }: { stats: GameHighlights }): ReactNode {
   const [selectedOrder, setSelectedOrder] = useState<keyof typeof ORDER_LABELS>('wins');
   const hasAboveExpected = stats.aboveExpected.length > 0;
   const order = hasAboveExpected ? selectedOrder : 'wins';

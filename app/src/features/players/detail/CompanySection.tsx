@@ -1,4 +1,4 @@
-import { DEFINITIONS, type PlayerStats } from '@tracker/core/stats';
+import { DEFINITIONS, type PlayerBreakdown } from '@tracker/core/stats';
 import type { ReactNode } from 'react';
 
 import { useOpenPlays } from '../../../navigation/useOpenPlays';
@@ -12,7 +12,7 @@ import { PlayerAvatar } from '../../../ui/records/PlayerAvatar';
 
 const COMPANY_COUNT = 3;
 
-export function CompanySection({ stats }: { stats: PlayerStats }): ReactNode {
+export function CompanySection({ stats }: { stats: PlayerBreakdown }): ReactNode {
   const view = useLibraryView();
   const openPlays = useOpenPlays();
   const { nemesis, opponents } = stats;

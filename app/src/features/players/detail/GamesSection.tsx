@@ -1,4 +1,4 @@
-import { DEFINITIONS, type PlayerStats } from '@tracker/core/stats';
+import { DEFINITIONS, type PlayerHighlights } from '@tracker/core/stats';
 import type { ReactNode } from 'react';
 
 import { useOpenScreen } from '../../../navigation/hooks';
@@ -14,7 +14,7 @@ import { GameRecordRow } from './GameRecordRow';
 
 const PREVIEW_GAME_COUNT = 5;
 
-export function TopGamesCard({ stats }: { stats: PlayerStats }): ReactNode {
+export function TopGamesCard({ stats }: { stats: PlayerHighlights }): ReactNode {
   const view = useLibraryView();
   const openPlays = useOpenPlays();
   const { favoriteGame, bestGame } = stats;
@@ -48,7 +48,11 @@ export function TopGamesCard({ stats }: { stats: PlayerStats }): ReactNode {
   );
 }
 
-export function GamesSection({ stats: { playerId, games } }: { stats: PlayerStats }): ReactNode {
+export function GamesSection({
+  stats: { playerId, games },
+}: {
+  stats: PlayerHighlights;
+}): ReactNode {
   const openScreen = useOpenScreen();
   return (
     <Section title="Record by game">

@@ -1,5 +1,10 @@
 import type { Player } from '@tracker/core/model';
-import { computePlayerStats, DEFINITIONS } from '@tracker/core/stats';
+import {
+  computePlayerBreakdown,
+  computePlayerHighlights,
+  DEFINITIONS,
+  type PlayerHighlights,
+} from '@tracker/core/stats';
 import type { ReactNode } from 'react';
 
 import { useOpenScreen } from '../../../navigation/hooks';
@@ -34,8 +39,8 @@ function PlayerDetail({ player }: { player: Player }): ReactNode {
   const playerId = player.id;
   const openScreen = useOpenScreen();
   const openPlays = useOpenPlays();
-  const stats = useViewQuery(computePlayerStats, playerId);
-  const { plays, overall } = stats;
+  const highlights = useViewQuery(computePlayerHighlights, playerId);
+  const { plays, overall } = highlights;
 
   return (
     <Screen
@@ -53,7 +58,7 @@ function PlayerDetail({ player }: { player: Player }): ReactNode {
           {joinDetails(
             player.isMe && 'Me',
             player.archived && 'Archived',
-            `${formatCount(stats.games.length, 'game')} played`,
+            `${formatCount(highlights.games.length, 'game')} played`,
           )}
         </Text>
       </RecordHeading>
@@ -89,19 +94,9 @@ function PlayerDetail({ player }: { player: Player }): ReactNode {
         </EmptyState>
       ) : (
         <>
-          <TopGamesCard stats={stats} />
+          <TopGamesCard stats={highlights} />
           <Deferred>
-            <Section title="Wins over time" explanation={DEFINITIONS.winsPerMonth}>
-              <MonthlyGraph
-                series={stats.winsPerMonth}
-                unit="win"
-                onOpenPlays={(filter) => openPlays('Wins', filter)}
-              />
-            </Section>
-            <HeadToHeadSection player={player} opponents={stats.opponents} />
-            <RecordSection stats={stats} />
-            <CompanySection stats={stats} />
-            <GamesSection stats={stats} />
+            <PlayerSections player={player} highlights={highlights} />
           </Deferred>
         </>
       )}
@@ -109,5 +104,30 @@ function PlayerDetail({ player }: { player: Player }): ReactNode {
         <PlayerActions player={player} hasPlays={plays.count > 0} />
       </Deferred>
     </Screen>
+  );
+}
+
+interface PlayerSectionsProps {
+  player: Player;
+  highlights: PlayerHighlights;
+}
+
+function PlayerSections({ player, highlights }: PlayerSectionsProps): ReactNode {
+  const openPlays = useOpenPlays();
+  const breakdown = useViewQuery(computePlayerBreakdown, player.id);
+  return (
+    <>
+      <Section title="Wins over time" explanation={DEFINITIONS.winsPerMonth}>
+        <MonthlyGraph
+          series={breakdown.winsPerMonth}
+          unit="win"
+          onOpenPlays={(filter) => openPlays('Wins', filter)}
+        />
+      </Section>
+      <HeadToHeadSection player={player} opponents={breakdown.opponents} />
+      <RecordSection record={highlights} breakdown={breakdown} />
+      <CompanySection stats={breakdown} />
+      <GamesSection stats={highlights} />
+    </>
   );
 }

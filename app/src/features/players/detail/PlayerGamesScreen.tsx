@@ -1,5 +1,5 @@
 import type { Player } from '@tracker/core/model';
-import { computePlayerStats } from '@tracker/core/stats';
+import { computePlayerHighlights } from '@tracker/core/stats';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -20,7 +20,7 @@ export function PlayerGamesScreen({ route }: RouteProps<'PlayerGames'>): ReactNo
 }
 
 function PlayerGames({ player }: { player: Player }): ReactNode {
-  const { games } = useViewQuery(computePlayerStats, player.id);
+  const { games } = useViewQuery(computePlayerHighlights, player.id);
   return (
     <Screen title="Record by game" layout="fill">
       <List

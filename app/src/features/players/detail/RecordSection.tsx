@@ -1,4 +1,10 @@
-import { DEFINITIONS, type PlayCount, type PlayerStats, type WinRecord } from '@tracker/core/stats';
+import {
+  DEFINITIONS,
+  type PlayCount,
+  type PlayerBreakdown,
+  type PlayerRecord,
+  type WinRecord,
+} from '@tracker/core/stats';
 import type { ReactNode } from 'react';
 
 import { useOpenPlays } from '../../../navigation/useOpenPlays';
@@ -12,9 +18,15 @@ import {
   formatDifference,
 } from '../../stats/aboveExpectedText';
 
-export function RecordSection({ stats }: { stats: PlayerStats }): ReactNode {
+interface RecordSectionProps {
+  record: PlayerRecord;
+  breakdown: PlayerBreakdown;
+}
+
+export function RecordSection({ record, breakdown }: RecordSectionProps): ReactNode {
   const openPlays = useOpenPlays();
-  const { competitive, coop, solo, aboveExpected, streaks } = stats;
+  const { competitive, aboveExpected } = record;
+  const { coop, solo, streaks } = breakdown;
   if ([competitive, coop, solo].every(({ plays }) => plays.count === 0)) return null;
 
   return (
@@ -31,8 +43,8 @@ export function RecordSection({ stats }: { stats: PlayerStats }): ReactNode {
           <FigureRow
             label="Wins above expected"
             value={formatDifference(aboveExpected.difference)}
-            description={describeAboveExpected(stats)}
-            explanation={`${explainLuck(stats)}\n\n${DEFINITIONS.aboveExpected}`}
+            description={describeAboveExpected(record)}
+            explanation={`${explainLuck(record)}\n\n${DEFINITIONS.aboveExpected}`}
             onPress={() => openPlays('Wins above expected', competitive.plays.filter)}
           />
         )}
