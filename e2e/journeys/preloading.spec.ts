@@ -11,10 +11,9 @@ const RECORDS = {
   plays: [buildPlay('first', game, [{ playerId: ana.id }])],
 };
 
-test.beforeEach(async ({ app, page }) => {
+test.beforeEach(async ({ app }) => {
   await app.open('/plays', RECORDS);
-  // Settings is the last tab to be preloaded.
-  await expect(page.getByText('Export JSON')).toBeAttached();
+  await app.waitForPreloadedTabs();
 });
 
 test('a preloaded tab does not mount its graph', async ({ page }) => {

@@ -33,6 +33,11 @@ export class AppPage {
     await this.page.getByRole('tab', { name }).click();
   }
 
+  async waitForPreloadedTabs() {
+    // Settings is the last tab to be preloaded.
+    await this.page.getByText('Export JSON').waitFor({ state: 'attached' });
+  }
+
   getButton(name: string | RegExp) {
     return this.page.getByRole('button', { name, exact: true });
   }
