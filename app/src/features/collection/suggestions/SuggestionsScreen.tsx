@@ -1,3 +1,4 @@
+import type { LibraryView } from '@tracker/core/library';
 import { type Suggestion, type SuggestionRequest, suggestGames } from '@tracker/core/stats';
 import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,22 +20,33 @@ import { RequestFields } from './RequestFields';
 
 const EMPTY_REQUEST: SuggestionRequest = { playerIds: [], guestCount: 0, availableMinutes: null };
 
+function querySuggestions(
+  view: LibraryView,
+  request: SuggestionRequest | null,
+  today: string,
+): Suggestion[] | null {
+  return request && suggestGames(view, request, today);
+}
+
 export function SuggestionsScreen(): ReactNode {
   const openScreen = useOpenScreen();
   const [request, setRequest] = useState(EMPTY_REQUEST);
-  const deferredRequest = useDeferredValue(request);
-  const suggestions = useViewQuery(suggestGames, deferredRequest);
+  // The fields are painted first, both on opening and after a tap.
+  const deferredRequest = useDeferredValue<SuggestionRequest | null>(request, null);
+  const suggestions = useViewQuery(querySuggestions, deferredRequest);
 
   return (
     <Screen title="What shall we play?" layout="fill">
       <List
         data={suggestions}
         keyExtractor={({ game }) => game.id}
-        renderItem={({ item }) => <SuggestionRow suggestion={item} request={deferredRequest} />}
+        renderItem={({ item }) =>
+          deferredRequest && <SuggestionRow suggestion={item} request={deferredRequest} />
+        }
         ListHeaderComponent={
           <View style={styles.header}>
             <RequestFields request={request} onChange={setRequest} />
-            {suggestions.length > 0 && (
+            {suggestions && suggestions.length > 0 && (
               <Text variant="titleLarge" headingLevel={2} aria-live="polite">
                 {formatCount(suggestions.length, 'game fits', 'games fit')}
               </Text>
@@ -42,12 +54,14 @@ export function SuggestionsScreen(): ReactNode {
           </View>
         }
         ListEmptyComponent={
-          <EmptyState
-            title="No owned game fits"
-            message="Allow more time, change who is here, or add a game that you own."
-          >
-            <Button mode="outlined" label="Add game" onPress={() => openScreen('AddGame')} />
-          </EmptyState>
+          suggestions && (
+            <EmptyState
+              title="No owned game fits"
+              message="Allow more time, change who is here, or add a game that you own."
+            >
+              <Button mode="outlined" label="Add game" onPress={() => openScreen('AddGame')} />
+            </EmptyState>
+          )
         }
       />
     </Screen>
