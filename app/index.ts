@@ -1,4 +1,5 @@
 import './src/platform/storageWarmup';
+import './src/platform/zodConfig';
 
 import { createHttpAuthClient, createHttpSyncTransport } from '@tracker/api';
 import { registerRootComponent } from 'expo';

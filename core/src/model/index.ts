@@ -1,5 +1,6 @@
 export * from './changes';
 export * from './collections';
+export * from './compileSchema';
 export * from './digest';
 export * from './fields';
 export * from './game';

@@ -1,5 +1,6 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 
+import { compileSchema } from './compileSchema';
 import { type Expansion, expansionSchema, type Game, gameSchema } from './game';
 import { type Play, playSchema } from './play';
 import { type Player, playerSchema } from './player';
@@ -28,16 +29,11 @@ export interface RejectedUnit extends UnitRef {
   reason: string;
 }
 
-/** A compiled schema parses several times as fast. Compiling on first use keeps start-up short. */
-function compileLazily<Value>(schema: z.ZodType<Value>): z.ZodType<Value> {
-  return z.lazy(() => z.compile(schema));
-}
-
 export const UNIT_SCHEMAS: { [Table in UnitTable]: z.ZodType<UnitRecords[Table]> } = {
-  games: compileLazily(gameSchema),
-  expansions: compileLazily(expansionSchema),
-  players: compileLazily(playerSchema),
-  plays: compileLazily(playSchema),
+  games: compileSchema(gameSchema),
+  expansions: compileSchema(expansionSchema),
+  players: compileSchema(playerSchema),
+  plays: compileSchema(playSchema),
 };
 
 export function getUnitRef({ table, record }: Unit): UnitRef {

@@ -1,6 +1,4 @@
-import * as z from 'zod';
-
-import { describeValidationError, type ScoringMode } from '../../model';
+import { compileSchema, describeValidationError, type ScoringMode } from '../../model';
 import { ImportError } from '../ImportError';
 import { joinNotes } from '../notes';
 import type { ImportNotice } from '../notices';
@@ -42,7 +40,7 @@ export async function readBgStats(
 
   const notices: ImportNotice[] = [];
   const catalog = readCatalog(file, notices);
-  const playSchema = z.compile(bgStatsPlaySchema);
+  const playSchema = compileSchema(bgStatsPlaySchema);
   const countEarlier = createOccurrenceCounter();
   const plays: SourcePlay[] = [];
   let photoCount = 0;
