@@ -46,8 +46,10 @@ function requestPage(run: SyncRun, since: string | null): PageRequest {
     announceCursor = resolve;
   });
 
-  const limit = run.isConnectionSlow ? REDUCED_PAGE_UNITS : undefined;
-  const result = run.pullPage(since, limit, announceCursor);
+  // Two pages that share a slow connection could both time out, where one alone would arrive.
+  const result = run.isConnectionSlow
+    ? run.pullPage(since, REDUCED_PAGE_UNITS)
+    : run.pullPage(since, undefined, announceCursor);
   return { result, nextCursor: Promise.race([announcedCursor, result.then(readNextCursor)]) };
 }
 

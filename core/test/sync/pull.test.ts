@@ -13,6 +13,7 @@ import {
   signInAndSync,
   startEngine,
   startSyncedEngine,
+  waitForIdle,
 } from './harness';
 
 const EARLIER = '2024-01-01T00:00:00.000Z';
@@ -134,6 +135,21 @@ describe('the cursor', () => {
 
     expect(transport.pull.mock.calls.map(([, since]) => since)).toEqual([CURSOR, NEXT_CURSOR]);
     expect(library.getState().syncState.lastPulledAt).toBe(CURSOR);
+  });
+
+  test('after a timeout, one page downloads at a time', async () => {
+    const { engine, transport } = await startSyncedEngine();
+    transport.pull.mockResolvedValueOnce(buildFailure({ kind: 'timeout' }));
+    await engine.sync();
+    transport.pull.mockClear().mockImplementationOnce((_token, _since, _limit, onNextCursor) => {
+      onNextCursor?.(NEXT_CURSOR);
+      return new Promise(() => {});
+    });
+
+    void engine.sync();
+    await waitForIdle();
+
+    expect(transport.pull).toHaveBeenCalledOnce();
   });
 
   test('after a timeout, pages hold 100 units until a sync succeeds', async () => {
