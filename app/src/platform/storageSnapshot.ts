@@ -69,8 +69,14 @@ export async function markKeysStale(
  * save waits for one page at most.
  */
 export async function writeSnapshot(database: Database): Promise<void> {
-  let hasMorePages = await runStep(database, startSnapshot);
-  while (hasMorePages) hasMorePages = await runStep(database, writeNextPage);
+  try {
+    let hasMorePages = await runStep(database, startSnapshot);
+    while (hasMorePages) hasMorePages = await runStep(database, writeNextPage);
+  } catch (error) {
+    // Near the quota, an incomplete snapshot would hold the space that saves need.
+    await database.clear('snapshot');
+    throw error;
+  }
 }
 
 /** A step resolves to whether more pages remain to be written. */

@@ -75,6 +75,21 @@ test('an interrupted snapshot is not read', async () => {
   expect(await storage.readSnapshot()).toBeNull();
 });
 
+test('a snapshot that exceeds the quota releases the space of its pages', async () => {
+  const { database } = await createLargeStorage();
+  const { put } = IDBObjectStore.prototype;
+  const putSpy = jest.spyOn(IDBObjectStore.prototype, 'put');
+  putSpy.mockImplementation(function (this: IDBObjectStore, value, key) {
+    if (key === 1) throw new Error('QuotaExceededError');
+    return put.call(this, value, key);
+  });
+
+  await expect(writeSnapshot(database)).rejects.toThrow('QuotaExceededError');
+  putSpy.mockRestore();
+
+  expect(await database.count('snapshot')).toBe(0);
+});
+
 test('deleting every value leaves no copy in the snapshot', async () => {
   const { storage, database } = await createStorageWithSnapshot();
   await storage.write(createBatch(createCovers(null)));
