@@ -10,7 +10,7 @@ import {
   writeEntry,
   writeJournaledChunk,
 } from './storageJournal';
-import { assertNoLostWrites, countWrite, WRITE_COUNT_KEY } from './storageLoss';
+import { assertNoLostWrites, countWrite, getWriteCountFile } from './storageLoss';
 
 export const createStorage: CreateStorage = () => {
   let instance: MMKV | undefined;
@@ -29,8 +29,8 @@ export const createStorage: CreateStorage = () => {
     const mmkv = getInstance();
     assertNoLostWrites(mmkv);
     const values = readCommittedValues(mmkv);
-    // Release 1.0.0 did not count its writes.
-    if (values.size > 0 && !mmkv.contains(WRITE_COUNT_KEY)) countWrite(mmkv);
+    // Release 1.0.0 has no count file, and accepting a loss deletes it.
+    if (values.size > 0 && !getWriteCountFile().exists) countWrite(mmkv);
     return values;
   }
 

@@ -26,16 +26,22 @@ export function countWrite(mmkv: MMKV): void {
 
 /** Throws a `StorageLossError` if MMKV has lost writes, or another error if its file is not open. */
 export function assertNoLostWrites(mmkv: MMKV): void {
-  const file = getWriteCountFile();
-  const expectedCount = (file.exists && Number(file.textSync())) || 0;
-  const actualCount = readWriteCount(mmkv);
-  if (actualCount >= expectedCount) return;
+  const lostWriteCount = readExpectedWriteCount() - readWriteCount(mmkv);
+  if (lostWriteCount <= 0) return;
 
-  // Only a write reveals a file that failed to open, whose data may be intact.
-  mmkv.set(WRITE_COUNT_KEY, actualCount);
-  throw new StorageLossError(expectedCount - actualCount, () =>
-    mmkv.set(WRITE_COUNT_KEY, expectedCount),
-  );
+  // Only a write tells an empty file from one that failed to open, whose data may be intact.
+  if (mmkv.getAllKeys().length === 0) mmkv.set(WRITE_COUNT_KEY, 0);
+  // Deleting needs no free space, so a full device can still open and export what is left.
+  throw new StorageLossError(lostWriteCount, () => getWriteCountFile().delete());
+}
+
+function readExpectedWriteCount(): number {
+  try {
+    return Number(getWriteCountFile().textSync()) || 0;
+  } catch {
+    // A count file that is absent or unreadable must not block an intact library.
+    return 0;
+  }
 }
 
 function readWriteCount(mmkv: MMKV): number {

@@ -61,7 +61,7 @@ function LoadFailureScreen({ state, onReopen }: LoadFailureScreenProps): ReactNo
       return (
         <FailureScreen
           title="Some saved data is missing"
-          message="This device's storage was damaged, which can happen after a sudden loss of power. Your latest changes, and possibly more, couldn't be recovered. Continue to see what is left. You can then bring plays back from your account or a backup file."
+          message="This device's storage was damaged, which can happen after a sudden loss of power. Your latest changes, and possibly more, couldn't be recovered. Continue to see what is left. You can then bring plays back from your account or a backup file, and choose any missing cover photos again."
         >
           <Button mode="contained" label="Continue" onPress={onReopen} />
         </FailureScreen>

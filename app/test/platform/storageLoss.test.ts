@@ -34,16 +34,33 @@ describe('a file recovered without its last write', () => {
     disk.mmkv.set(WRITE_COUNT_KEY, 1);
   });
 
+  function acceptLoss() {
+    return createStorage()
+      .readAll()
+      .catch((error: StorageLossError) => error.acceptLoss());
+  }
+
   test('is reported at every launch', async () => {
     await expect(createStorage().readAll()).rejects.toThrow(StorageLossError);
     await expect(createStorage().readAll()).rejects.toThrow(StorageLossError);
   });
 
   test('reads once the loss is accepted', async () => {
-    await createStorage()
-      .readAll()
-      .catch((error: StorageLossError) => error.acceptLoss());
+    await acceptLoss();
     expect(await createStorage().readAll()).toEqual(VALUES);
+  });
+
+  test('reads on a full device once the loss is accepted', async () => {
+    disk.remainingWriteCount = 0;
+    await acceptLoss();
+    expect(await createStorage().readAll()).toEqual(VALUES);
+  });
+
+  test('is reported again after a further loss', async () => {
+    await acceptLoss();
+    await createStorage().readAll();
+    disk.mmkv.clearAll();
+    await expect(createStorage().readAll()).rejects.toThrow(StorageLossError);
   });
 });
 
@@ -62,6 +79,13 @@ test('deleting all data is not a loss', async () => {
 
 test.each(['', 'corrupt'])('a count file that holds "%s" is not a loss', async (text) => {
   getWriteCountFile().write(text);
+  expect(await createStorage().readAll()).toEqual(VALUES);
+});
+
+test('a count file that cannot be read does not block the library', async () => {
+  jest.spyOn(File.prototype, 'textSync').mockImplementationOnce(() => {
+    throw new Error('The text encoding of the file cannot be determined');
+  });
   expect(await createStorage().readAll()).toEqual(VALUES);
 });
 
