@@ -137,6 +137,29 @@ describe('a backup of several batches', () => {
     expect(transport.pull.mock.lastCall?.[1]).toBe(buildCursor(10));
   });
 
+  test('stores each unit once when one of the concurrent batches gets a 413', async () => {
+    const { library, engine, transport } = await startWithBatches(3);
+    transport.push.mockResolvedValueOnce(buildReceipt()).mockResolvedValueOnce(TOO_LARGE);
+
+    await signInAndSync(engine);
+
+    const acceptedCalls = transport.push.mock.calls.filter((_, index) => index !== 1);
+    const acceptedIds = acceptedCalls.flatMap(([, { plays }]) => plays.map(({ id }) => id));
+    expect(acceptedIds.sort()).toEqual([...library.getState().plays.keys()].sort());
+  });
+
+  test('sends no further batch after a sign-out', async () => {
+    const { engine, transport } = await startWithBatches(5);
+    transport.push.mockResolvedValueOnce(buildReceipt()).mockImplementationOnce(async () => {
+      await engine.signOut();
+      return buildReceipt();
+    });
+
+    await signInAndSync(engine);
+
+    expect(transport.push).toHaveBeenCalledTimes(4);
+  });
+
   test('acknowledges a buffered batch when the next one fails', async () => {
     const { engine, transport } = await startWithBatches(5);
     transport.push.mockResolvedValue(buildFailure()).mockResolvedValueOnce(buildReceipt());
