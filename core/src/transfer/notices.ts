@@ -13,7 +13,8 @@ export const NOTICE_TITLES = {
   'unknown-winner': "Winners who aren't among the play's players weren't marked",
   'unreadable-cell': "Cells that couldn't be read were left blank",
   'formula-error': 'Cells with a formula error have no value to import',
-  'ambiguous-comma': 'Read as two players. If it is one name, remove its comma in the file',
+  'ambiguous-comma':
+    "Read as two players. If it is one name, set its column to “One player's name” or “List of players, surname first”, or remove its comma in the file",
   undated: 'Left out: no usable date',
   'quantity-limit': `Left out: a quantity over the limit of ${MAX_QUANTITY}`,
   'participant-limit': `Left out: more than the limit of ${MAX_PARTICIPANTS} players`,
@@ -21,7 +22,8 @@ export const NOTICE_TITLES = {
   'skipped-worksheet': 'Left out: sheets that hold no plays',
   'left-behind': 'Left behind: this app has no place for them',
   'shared-date': 'Rows with a blank date took the date above them',
-  'comma-name': 'Names with a comma were read as one player each',
+  'comma-name':
+    'Names with a comma were read as one player each. For two, set the column to “List of players”',
   'score-in-notes': "Scores that aren't usable numbers were moved to the play's notes",
   'duration-in-notes': `Durations over ${MAX_DURATION_MINUTES} minutes were moved to the play's notes`,
   'price-in-notes': "Prices that can't be added up with the rest were moved to the game's notes",

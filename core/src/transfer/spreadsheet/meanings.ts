@@ -18,6 +18,7 @@ const PLAY_MEANINGS = {
 const NAME_MEANINGS = {
   player: "One player's name",
   playerList: 'List of players',
+  surnameFirstList: 'List of players, surname first',
   placedPlayers: 'Who finished in this place',
   teamPlayers: 'Players of this team',
   opponents: 'My opponents',
@@ -94,6 +95,10 @@ function listMeanings<Meaning extends string>(labels: Record<Meaning, string>): 
 
 export function isNameMeaning(meaning: ColumnMeaning | undefined): boolean {
   return meaning !== undefined && meaning in NAME_MEANINGS;
+}
+
+export function isListMeaning(meaning: ColumnMeaning): boolean {
+  return meaning === 'playerList' || meaning === 'surnameFirstList';
 }
 
 export function isPlayerColumnMeaning(

@@ -1,10 +1,12 @@
 import { guessDateOrder, listDateOrders, listOrderDependentCells } from './cells/dates';
 import { parsePlayerList } from './cells/names';
 import { type Grid, readCell } from './grid';
+import { restorePlayerDetail } from './guess/detailColumns';
 import {
   type Column,
   type DateOrder,
   findColumn,
+  hasRowPerPlayer,
   listSampleRows,
   type SheetLayout,
   type SheetMapping,
@@ -64,7 +66,8 @@ export function findMappingProblem(grid: Grid, mapping: SheetMapping): string | 
 
 /**
  * A meaning that only one column can have is taken from the column that had it. Player columns
- * all hold the same kind of result, so changing the kind of one changes the others.
+ * all hold the same kind of result, so changing the kind of one changes the others. Once a row
+ * is one player's, so are its score and result.
  */
 export function setColumnMeaning(
   grid: Grid,
@@ -82,6 +85,10 @@ export function setColumnMeaning(
     return isReplaced ? { ...column, meaning: 'ignored' } : column;
   });
   const changed = { ...mapping, columns, literalColumns: undefined };
+  if (meaning === 'player' && hasRowPerPlayer(columns) && !hasRowPerPlayer(mapping.columns)) {
+    const rows = listSampleRows(grid, mapping);
+    changed.columns = columns.map((column) => restorePlayerDetail(column, rows));
+  }
   return meaning === 'date' ? resetDateOrder(grid, changed) : changed;
 }
 

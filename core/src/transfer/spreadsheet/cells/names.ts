@@ -104,12 +104,6 @@ export function parseNamePair(firstItem: string, secondItem: string): NamePair |
   return { text: `${first}, ${second}`, key: `${firstKey}, ${secondKey}`, firstKey, secondKey };
 }
 
-export function isNamePair(cell: string): boolean {
-  const [run = [], otherRun] = splitCommaRuns(cell);
-  const [first = '', second = '', third] = run;
-  return !otherRun && !third && parseNamePair(first, second) !== undefined;
-}
-
 /** The name key of one item, without its place, score or annotations. */
 export function getListedNameKey(item: string): string {
   return getNameKey(parseListedPlayer(item.replace(LEADING_PLACE_PATTERN, ''), true).name);

@@ -1,4 +1,3 @@
-import { groupBy } from '../../../model';
 import { getNameKey } from '../../../rules';
 import { type ParsedHeader, parseHeader } from '../cells/headers';
 import { parsePlayerList, splitNames } from '../cells/names';
@@ -36,14 +35,6 @@ export function listSeatColumns(columns: ColumnGuess[]): ColumnGuess[] {
 /** False if the dates were found only by their cells, so that no header is likely to be known. */
 export function isLanguageKnown(columns: ColumnGuess[]): boolean {
   return findColumn(columns, 'date')?.term !== undefined;
-}
-
-/** Empty if the sheet has neither column. */
-export function groupByDateAndGame(columns: ColumnGuess[], rows: Grid): Grid[] {
-  const keyColumns = columns.filter(({ meaning }) => meaning === 'date' || meaning === 'game');
-  if (keyColumns.length === 0) return [];
-  const groups = groupBy(rows, (row) => keyColumns.map(({ index }) => readCell(row, index)).join());
-  return [...groups.values()];
 }
 
 export function listNameKeys(cell: string): string[] {

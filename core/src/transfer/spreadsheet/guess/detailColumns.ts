@@ -2,9 +2,10 @@ import { parseDecimal } from '../../../rules';
 import { findHeaderTerm } from '../cells/headers';
 import { isFlag, isNumeric } from '../cells/values';
 import { type Grid, isMostly, readCell, type Row } from '../grid';
-import { hasRowPerPlayer, isAboutAuthor } from '../mapping';
+import { type Column, hasRowPerPlayer, isAboutAuthor } from '../mapping';
 import { type ColumnMeaning, isDetailMeaning } from '../meanings';
-import { type ColumnGuess, holdsLists } from './columnGuess';
+import { type ColumnGuess, createColumnGuess, holdsLists } from './columnGuess';
+import { guessFromHeader } from './fromHeader';
 
 /** One "Score" or "Result" in a row of several players is about the play, not about one of them. */
 export function guessPlayResults(columns: ColumnGuess[]): void {
@@ -17,6 +18,18 @@ export function guessPlayResults(columns: ColumnGuess[]): void {
     return isOnlyOne && !isRowAboutOnePlayer && !column.qualifier && holdsSingleValues(column);
   });
   for (const column of playColumns) column.meaning = getPlayMeaning(column);
+}
+
+/** Reverses `guessPlayResults` for one column, once the user says that a row is one player's. */
+export function restorePlayerDetail(column: Column, rows: Grid): Column {
+  const { index, header, meaning } = column;
+  if (!['winnerScore', 'outcome', 'labeledNote'].includes(meaning)) return column;
+  const cells = rows.map((row) => readCell(row, index)).filter(Boolean);
+  const guess = createColumnGuess(index, header, cells);
+  const ownMeaning = guessFromHeader(guess);
+  return isDetailMeaning(ownMeaning) && !guess.qualifier
+    ? { ...column, meaning: ownMeaning }
+    : column;
 }
 
 function holdsSingleValues(column: ColumnGuess): boolean {

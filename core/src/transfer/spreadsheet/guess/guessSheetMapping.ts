@@ -22,7 +22,6 @@ import { guessFromHeader } from './fromHeader';
 import { findHeaderRow } from './headerRow';
 import {
   guessOpponentColumn,
-  guessSurnameFirstColumn,
   guessTeamColumns,
   guessUnknownNameColumns,
   guessUnknownPlayerColumn,
@@ -37,6 +36,7 @@ import {
 } from './playColumns';
 import { guessPlayerColumns } from './playerColumns';
 import { omitSideTable } from './sideTable';
+import { guessSurnameFirstColumns } from './surnameFirstColumns';
 import { guessWinnerColumns } from './winnerColumns';
 
 const MAX_COLUMNS = 1000;
@@ -139,12 +139,12 @@ function guessColumns(headers: string[], rows: Grid): Column[] {
   guessWinnerColumns(columns, sampleRows);
   guessGameColumn(columns);
   guessUnknownPlayerColumn(columns);
-  guessSurnameFirstColumn(columns, sampleRows);
   guessPlayIdColumns(columns, sampleRows);
   guessQuantityColumn(columns, rows);
   guessPlayResults(columns);
   guessScoreParts(columns, sampleRows);
   guessRemainingColumns(columns);
+  guessSurnameFirstColumns(columns);
 
   return allColumns.map(({ index, header, meaning = 'ignored' }) => ({ index, header, meaning }));
 }

@@ -1,11 +1,8 @@
 import { getNameKey } from '../../../rules';
-import { isSingularHeader } from '../cells/headers';
-import { isNamePair } from '../cells/names';
-import { type Grid, isMostly, readCell } from '../grid';
+import { type Grid, isMostly } from '../grid';
 import { findColumn } from '../mapping';
 import {
   type ColumnGuess,
-  groupByDateAndGame,
   holdsLists,
   holdsText,
   isLanguageKnown,
@@ -65,18 +62,6 @@ export function guessUnknownPlayerColumn(columns: ColumnGuess[]): void {
   if (!nameColumn || !resultColumn) return;
   nameColumn.meaning = 'player';
   resultColumn.meaning = guessResult(resultColumn);
-}
-
-/** Under "Player", `Smith, Ada` is one name if the rows of a date and game each have another. */
-export function guessSurnameFirstColumn(columns: ColumnGuess[], rows: Grid): void {
-  const [column, otherColumn] = listSeatColumns(columns);
-  if (column?.meaning !== 'playerList' || otherColumn || !isSingularHeader(column.header)) return;
-  const winnerCells = findColumn(columns, 'winners')?.cells ?? [];
-  if (!isMostly([...column.cells, ...winnerCells], isNamePair)) return;
-
-  const isOnePlay = (group: Grid): boolean =>
-    new Set(group.map((row) => readCell(row, column.index))).size > 1;
-  if (isMostly(groupByDateAndGame(columns, rows), isOnePlay)) column.meaning = 'player';
 }
 
 function listUnknownColumns(columns: ColumnGuess[]): ColumnGuess[] {

@@ -3,7 +3,7 @@ import { isDate, isWrittenDate } from '../cells/dates';
 import { type Grid, isMostly, readCell } from '../grid';
 import { findColumn, hasRowPerPlayer } from '../mapping';
 import { isDetailMeaning, isRepeatableMeaning, isSeatMeaning } from '../meanings';
-import { type ColumnGuess, groupByDateAndGame, holdsText, listSeatColumns } from './columnGuess';
+import { type ColumnGuess, holdsText, listSeatColumns } from './columnGuess';
 
 const DATE_PARTS = ['year', 'month', 'day'] as const;
 /** Fewer quantities than this can count up by chance. */
@@ -57,10 +57,10 @@ export function guessGameColumn(columns: ColumnGuess[]): void {
 /** Where a play spans rows, its id is what those rows share, and not a number for each row. */
 export function guessPlayIdColumns(columns: ColumnGuess[], rows: Grid): void {
   if (!hasRowPerPlayer(columns)) return;
-  const isPlaySpanningRows = isMostly(
-    groupByDateAndGame(columns, rows),
-    ({ length }) => length > 1,
-  );
+  const keyColumns = columns.filter(({ meaning }) => meaning === 'date' || meaning === 'game');
+  const groups = groupBy(rows, (row) => keyColumns.map(({ index }) => readCell(row, index)).join());
+  const isPlaySpanningRows =
+    keyColumns.length > 0 && isMostly([...groups.values()], ({ length }) => length > 1);
 
   for (const column of columns) {
     if (column.term === 'rowGroup') column.meaning ??= 'playId';

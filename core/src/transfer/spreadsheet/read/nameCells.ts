@@ -1,17 +1,18 @@
 import { isSingularHeader, parseHeader } from '../cells/headers';
-import { type NamePair, parseNamePair, splitCommaRuns } from '../cells/names';
+import { listNamePairs } from '../cells/namePairs';
+import { type NamePair, splitCommaRuns } from '../cells/names';
 import { readCell, type Row } from '../grid';
 import { type Column, findColumn } from '../mapping';
 import { isPlayerColumnMeaning } from '../meanings';
 import type { Seating } from './seats';
 
 /**
- * What a cell says about its pairs being one name each.
- * - `explicit`: they are, as in `Smith, Ada; Jones, Ben` or under "Player 2".
- * - `result`: the pair won or placed as one, which a team or a tie also does.
+ * Why the pairs of a cell may be one name each. A team fits each of these too.
+ * - `delimited`: the pair stands apart, as in `Smith, Ada; Jones, Ben` or in a numbered column.
+ * - `result`: the pair won or placed as one.
  * - `weak`: the pair is under "Opponent", or on one side of "vs".
  */
-export type PairEvidence = 'explicit' | 'result' | 'weak' | 'none';
+type PairEvidence = 'delimited' | 'result' | 'weak' | 'none';
 
 export interface NameColumn extends Column {
   /** For a column that is one player's, whose cells hold results. */
@@ -43,7 +44,7 @@ export function listNameColumns(columns: readonly Column[], { seats }: Seating):
       ...column,
       playerName,
       isList,
-      evidence: isList ? getHeaderEvidence(column) : 'explicit',
+      evidence: isList ? getHeaderEvidence(column) : 'delimited',
     };
   });
   // The winners of a team game are several players as a matter of course.
@@ -57,7 +58,7 @@ export function listNameColumns(columns: readonly Column[], { seats }: Seating):
 function getHeaderEvidence({ header, meaning }: Column): PairEvidence {
   if (meaning === 'placedPlayers') return 'result';
   if (meaning === 'teamPlayers') return 'none';
-  if (/^(\d+|[A-F])$/.test(parseHeader(header).qualifier)) return 'explicit';
+  if (/^(\d+|[A-F])$/.test(parseHeader(header).qualifier)) return 'delimited';
   return isSingularHeader(header) ? 'weak' : 'none';
 }
 
@@ -76,7 +77,7 @@ export function readNameCells(row: Row, rowNumber: number, columns: NameColumn[]
     const evidence = getCellEvidence(column, text, runs);
     // Two players who both won are an ordinary cooperative play.
     const isSharedWin = evidence === 'result' && seatedCount === 2;
-    const pairs = runs.flatMap(listPairs);
+    const pairs = listNamePairs(runs);
     return { column, rowNumber, runs, pairs, evidence: isSharedWin ? 'none' : evidence };
   });
 }
@@ -86,13 +87,5 @@ function getCellEvidence(column: NameColumn, text: string, runs: string[][]): Pa
   if (runs.length === 1) return column.evidence;
   if (VERSUS_PATTERN.test(text)) return 'weak';
   const isDelimited = STRONG_SEPARATOR_PATTERN.test(text) || runs.every(({ length }) => length > 1);
-  return isDelimited ? 'explicit' : 'none';
-}
-
-/** The items two at a time. With an odd count, it is unknown which one is left over. */
-function listPairs(items: string[]): NamePair[] {
-  if (items.length % 2 === 1) return [];
-  return items.flatMap((item, index) =>
-    index % 2 === 0 ? (parseNamePair(item, items[index + 1] ?? '') ?? []) : [],
-  );
+  return isDelimited ? 'delimited' : 'none';
 }

@@ -3,7 +3,12 @@ import { NEW_ME_NAME } from '../../plan/options';
 import { parsePlayerList } from '../cells/names';
 import { isAbsenceMark, isFlag, isNumeric, parseFlag, parseKeyword } from '../cells/values';
 import { type Column, getColumnTitle } from '../mapping';
-import { type DetailMeaning, isPlayerColumnMeaning, type PlayerColumnMeaning } from '../meanings';
+import {
+  type DetailMeaning,
+  isListMeaning,
+  isPlayerColumnMeaning,
+  type PlayerColumnMeaning,
+} from '../meanings';
 import { applyDetails, type SheetParticipant } from './details';
 import type { Seat, Seating } from './seats';
 import type { SheetRow } from './SheetRow';
@@ -56,7 +61,7 @@ function combineMentions(mentions: Mention[]): SheetParticipant[] {
     const nameKey = getNameKey(participant.name);
     const first = firstMentions.get(nameKey) ?? mention;
     firstMentions.set(nameKey, first);
-    const isSameKind = first.column.meaning === column.meaning && column.meaning !== 'playerList';
+    const isSameKind = first.column.meaning === column.meaning && !isListMeaning(column.meaning);
     if (first.column === column || isSameKind) return [participant];
     Object.assign(first.participant, participant);
     return [];

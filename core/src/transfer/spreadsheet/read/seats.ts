@@ -3,7 +3,7 @@ import { findHeaderTerm, getHeaderKey, parseHeader } from '../cells/headers';
 import { hasBareScores, splitNames } from '../cells/names';
 import { type Grid, isMostly, readCell } from '../grid';
 import { type Column, findColumn, getColumnTitle, isAboutAuthor } from '../mapping';
-import { type DetailMeaning, isDetailMeaning, isSeatMeaning } from '../meanings';
+import { type DetailMeaning, isDetailMeaning, isListMeaning, isSeatMeaning } from '../meanings';
 
 export interface DetailColumn extends Column {
   meaning: DetailMeaning;
@@ -111,7 +111,7 @@ function findSeatByPosition(
   details: DetailColumn[],
   seats: Seat[],
 ): Seat | undefined {
-  if (seats.length === 1) return seats.find(({ column }) => column.meaning !== 'playerList');
+  if (seats.length === 1) return seats.find(({ column }) => !isListMeaning(column.meaning));
   const siblings = details.filter(({ meaning }) => meaning === detail.meaning);
   // "Score 5" beside an empty "Player 5" column must not be given to player 4.
   const isNumbered = /^\d+$/.test(parseHeader(detail.header).qualifier);
