@@ -49,9 +49,11 @@ export class LibraryView {
     const hasSameRedirects =
       (stored.games === this.stored.games && stored.players === this.stored.players) ||
       dequal(computeMergeRedirects(stored), this.redirects);
-    if (!hasSameRedirects) return LibraryView.create(stored);
-
     const changedIds = [...changedPlayIds];
+    // The shared caches would keep the text of a play that is removed without a tombstone.
+    const hasRemovedPlay = changedIds.some((id) => !stored.plays.has(id));
+    if (!hasSameRedirects || hasRemovedPlay) return LibraryView.create(stored);
+
     const unchangedPlays = changedIds.some((id) => this.stored.plays.has(id))
       ? this.plays.filter(({ id }) => !changedPlayIds.has(id))
       : this.plays;

@@ -10,6 +10,11 @@ export function classifyPlay(play: Play): PlayKind {
   return countWinners(play) > 0 ? 'competitive' : 'undecided';
 }
 
+/** Whether the result enters win rates, thresholds and score figures. */
+export function isCounted(kind: PlayKind): boolean {
+  return kind !== 'ignored';
+}
+
 /** The wins that each seat of a competitive play expects: winners ÷ seats. */
 export function computeWinChance(play: Play): number {
   return countWinners(play) / play.participants.length;

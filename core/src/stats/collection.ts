@@ -39,9 +39,8 @@ function summarizeGames({ playIndex }: LibraryView, games: readonly Game[]): Gam
   });
 }
 
-/** The games with `status`, or all games, by name. */
-function listGames({ gamesByName }: LibraryView, status?: CollectionStatus): readonly Game[] {
-  return status === undefined ? gamesByName : gamesByName.filter((game) => game.status === status);
+function filterByStatus(games: readonly Game[], status?: CollectionStatus): readonly Game[] {
+  return status === undefined ? games : games.filter((game) => game.status === status);
 }
 
 /** The games with `status`, or all games. Equal play counts go by last play; other ties by name. */
@@ -50,7 +49,7 @@ export function listCollection(
   sort: CollectionSort,
   status?: CollectionStatus,
 ): GameSummary[] {
-  const summaries = summarizeGames(view, listGames(view, status));
+  const summaries = summarizeGames(view, filterByStatus(view.gamesByName, status));
   switch (sort) {
     case 'name':
       return summaries;
@@ -63,8 +62,8 @@ export function listCollection(
   }
 }
 
-function findOwnedGames(view: LibraryView): Game[] {
-  return [...view.games.values()].filter(({ status }) => status === 'owned');
+function findOwnedGames(view: LibraryView): readonly Game[] {
+  return filterByStatus([...view.games.values()], 'owned');
 }
 
 function filterNeverPlayed({ playIndex }: LibraryView, games: readonly Game[]): Game[] {
@@ -94,7 +93,7 @@ export function getCollectionCounts(view: LibraryView): CollectionCounts {
 
 /** Owned games with no play at any time, by name. */
 export function listNeverPlayed(view: LibraryView): GameSummary[] {
-  return summarizeGames(view, filterNeverPlayed(view, listGames(view, 'owned')));
+  return summarizeGames(view, filterNeverPlayed(view, filterByStatus(view.gamesByName, 'owned')));
 }
 
 /** Owned games that have been played, the one with the oldest last play first. */

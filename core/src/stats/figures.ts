@@ -1,7 +1,7 @@
 import type { IndexedPlay, LibraryView } from '../library';
 import { computeWinPercent } from '../rules';
-import type { PlayFilter } from './playFilter';
-import { selectPlays } from './selection';
+import type { PlayFilter, PlaySubset } from './playFilter';
+import { isTimed, selectPlays } from './selection';
 
 /** A number of plays, and the filter that lists exactly those plays. */
 export interface PlayCount {
@@ -44,6 +44,18 @@ export function createWinRecord(plays: PlayCount, wins: PlayCount): WinRecord {
   return { plays, wins, winPercent: computeWinPercent(wins.count, plays.count) };
 }
 
+/** The plays of `subset` that all of `playerIds` took part in, and those that they all won. */
+export function countWinRecord(
+  view: LibraryView,
+  subset: PlaySubset,
+  playerIds: string[],
+): WinRecord {
+  return createWinRecord(
+    countPlays(view, { subset, playerIds }),
+    countPlays(view, { subset, winnerIds: playerIds }),
+  );
+}
+
 /** The higher exact rate first; cross-multiplied, so rounding never makes a tie. */
 export function compareWinRates(left: WinTally, right: WinTally): number {
   return right.winCount * (left.playCount || 1) - left.winCount * (right.playCount || 1);
@@ -65,9 +77,7 @@ export function computeMedian(values: readonly number[]): number | null {
 /** The median duration in whole minutes; null when no play has a duration. */
 export function computeTypicalMinutes(plays: readonly IndexedPlay[]): number | null {
   if (plays.length === 0) return null;
-  const median = computeMedian(
-    plays.map(({ minutes }) => minutes).filter((minutes) => minutes > 0),
-  );
+  const median = computeMedian(plays.filter(isTimed).map(({ minutes }) => minutes));
   return median === null ? null : Math.round(median);
 }
 

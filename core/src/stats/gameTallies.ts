@@ -3,7 +3,7 @@ import { sortByCount } from '../rules';
 import type { PlayCount } from './figures';
 import { findNewToMePlays } from './newToMe';
 import type { PlayFilter } from './playFilter';
-import { type PlaySelection, selectPlays } from './selection';
+import { isTimed, type PlaySelection, selectPlays } from './selection';
 
 export interface GameCount {
   gameId: string;
@@ -60,7 +60,7 @@ export function tallyGames({ view, filter, plays }: PlaySelection): GameTallies 
     if (play === newToMePlays[index]) newToMeGames.push(tally);
     tally.plays.count++;
     minutes += play.minutes;
-    if (play.minutes > 0) timedPlayCount++;
+    if (isTimed(play)) timedPlayCount++;
   }
 
   const timedPlays: PlayCount = { count: timedPlayCount, filter: { ...filter, subset: 'timed' } };

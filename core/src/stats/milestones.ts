@@ -24,9 +24,7 @@ export function listPlayMilestones(view: LibraryView, playId: string): PlayMiles
     record && view.playIndex.getGamePlays(record.gameId).find((play) => play.record === record);
   if (!play) return [];
   const winnerMilestones = play.seats.flatMap((seat) =>
-    seat?.isWinner && play.kind !== 'ignored'
-      ? listWinnerMilestones(view, play, seat.player.id)
-      : [],
+    seat ? listWinnerMilestones(view, play, seat.player.id) : [],
   );
   return [
     findRecordMilestone(view, play),
@@ -60,6 +58,7 @@ function listWinnerMilestones(
   playerId: string,
 ): (PlayMilestone | null)[] {
   const seats = getPlayerSeats(view, playerId);
+  if (!hasWon(play, seats)) return [];
   const earlierPlays = listEarlierPlays(view.playIndex.getPlayerPlays(playerId), play);
   return [
     findFirstWinMilestone(view, play, earlierPlays, seats),

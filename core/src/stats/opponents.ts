@@ -1,6 +1,6 @@
 import type { LibraryView } from '../library';
 import { sortByCount } from '../rules';
-import { countPlays, createWinRecord, type PlayCount, type WinRecord } from './figures';
+import { countPlays, countWinRecord, type PlayCount, type WinRecord } from './figures';
 import { listSeatsByPlayerName, tallyPlayer } from './playerTallies';
 import type { PlayFilter } from './playFilter';
 import type { SeatCounts } from './seatCounts';
@@ -85,9 +85,6 @@ export function computeHeadToHead(
     competitive: countPlays(view, { subset: 'competitive', playerIds }),
     bothWon: countPlays(view, { subset: 'competitive', winnerIds: playerIds }),
     neitherWon: countPlays(view, { subset: 'competitive', loserIds: playerIds }),
-    coop: createWinRecord(
-      countPlays(view, { subset: 'coop', playerIds }),
-      countPlays(view, { subset: 'coop', winnerIds: playerIds }),
-    ),
+    coop: countWinRecord(view, 'coop', playerIds),
   };
 }

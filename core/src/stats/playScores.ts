@@ -1,6 +1,6 @@
-import type { ResolvedPlay } from '../library';
+import type { IndexedPlay, ResolvedPlay } from '../library';
 import type { Game } from '../model';
-import { convertToHundredths, isBetterScore, isScoredMode } from '../rules';
+import { convertToHundredths, isBetterScore, isCounted, isScoredMode } from '../rules';
 
 /** The scores of one play, in hundredths. */
 export interface PlayScores {
@@ -12,10 +12,13 @@ export interface PlayScores {
   bestWinning: number | null;
 }
 
-/** Null unless `play` enters the score figures of `game`, which cover its current mode only. */
-export function summarizeScores(play: ResolvedPlay, game: Game): PlayScores | null {
+/** Null unless the play enters the score figures of `game`, which cover its current mode only. */
+export function summarizeScores(
+  { record: play, kind }: IndexedPlay,
+  game: Game,
+): PlayScores | null {
   const mode = game.scoringMode;
-  if (play.resultIgnored || play.scoringMode !== mode || !isScoredMode(mode)) return null;
+  if (!isCounted(kind) || play.scoringMode !== mode || !isScoredMode(mode)) return null;
 
   let count = 0;
   let total = 0;

@@ -1,11 +1,11 @@
 import type { IndexedPlay, LibraryView, PlayerSeats } from '../library';
 import { sortByCount } from '../rules';
-import { compareWinRates, createWinRecord, type WinRecord } from './figures';
+import { compareWinRates, countWinRecord, type WinRecord } from './figures';
 import { countByMonth, type MonthlySeries } from './monthlySeries';
 import { findNemesis, listOpponents, type Opponent } from './opponents';
 import { LazyPlayerRecord, type PlayerRecord } from './playerRecords';
 import { addPlays, createPlayerTally, type PlayerTally, tallyPlayer } from './playerTallies';
-import { countSeats, type SeatCounts } from './seatCounts';
+import { countSeats } from './seatCounts';
 import { getPlayerSeats, hasWon } from './seats';
 import { type PlaySelection, selectPlays } from './selection';
 import { computeStreaks, type Streaks } from './streaks';
@@ -59,29 +59,15 @@ export function computePlayerBreakdown(view: LibraryView, playerId: string): Pla
   const seats = getPlayerSeats(view, playerId);
   const played = selectPlays(view, { playerIds: [playerId] });
   const won = selectPlays(view, { winnerIds: [playerId] });
-  const seatCounts = countSeats(played);
-  const opponents = listOpponents(view, playerId, seatCounts, countSeats(won));
+  const opponents = listOpponents(view, playerId, countSeats(played), countSeats(won));
   return {
-    coop: createKindRecord(seatCounts, seats, 'coop'),
-    solo: createKindRecord(seatCounts, seats, 'solo'),
+    coop: countWinRecord(view, 'coop', [playerId]),
+    solo: countWinRecord(view, 'solo', [playerId]),
     winsPerMonth: computeWinsPerMonth(played.plays, won),
     streaks: computeStreaks(played.plays, seats),
     nemesis: findNemesis(opponents),
     opponents,
   };
-}
-
-function createKindRecord(
-  seatCounts: SeatCounts,
-  seats: PlayerSeats,
-  kind: 'coop' | 'solo',
-): WinRecord {
-  const kindCounts = seatCounts.filter(({ category }) => category.kind === kind);
-  const { playerId, overall } = tallyPlayer(kindCounts, seats);
-  return createWinRecord(
-    { count: overall.playCount, filter: { subset: kind, playerIds: [playerId] } },
-    { count: overall.winCount, filter: { subset: kind, winnerIds: [playerId] } },
-  );
 }
 
 /** The most recently played game first. */

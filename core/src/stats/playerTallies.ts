@@ -1,5 +1,5 @@
 import type { LibraryView, PlayCategory, PlayerSeats } from '../library';
-import { sortByName } from '../rules';
+import { isCounted, sortByName } from '../rules';
 import type { WinTally } from './figures';
 import type { SeatCounts } from './seatCounts';
 
@@ -31,7 +31,7 @@ export function addPlays(
   winCount: number,
 ): void {
   tally.playCount += playCount;
-  if (kind === 'ignored') return;
+  if (!isCounted(kind)) return;
   tally.overall.playCount += playCount;
   tally.overall.winCount += winCount;
   if (kind !== 'competitive') return;

@@ -27,7 +27,7 @@ export interface RecordScore extends ScoreFigure {
 /** The scored plays of a game, newest first. */
 export function listGameScores(view: LibraryView, gameId: string): PlayScores[] {
   const game = view.getGame(gameId);
-  return view
+  return view.playIndex
     .getGamePlays(gameId)
     .map((play) => summarizeScores(play, game))
     .filter((scores) => scores !== null);

@@ -1,4 +1,5 @@
 import { type IndexedPlay, type LibraryView, type PlayerSeats, resolveId } from '../library';
+import { isCounted } from '../rules';
 
 /** Follows merges, so that an id from a URL still resolves. */
 export function getPlayerSeats(view: LibraryView, playerId: string): PlayerSeats {
@@ -10,9 +11,9 @@ export function hasPlayed(play: IndexedPlay, { winning, losing }: PlayerSeats): 
 }
 
 export function hasWon(play: IndexedPlay, { winning }: PlayerSeats): boolean {
-  return play.kind !== 'ignored' && play.seats.includes(winning);
+  return isCounted(play.kind) && play.seats.includes(winning);
 }
 
 export function hasLost(play: IndexedPlay, { losing }: PlayerSeats): boolean {
-  return play.kind !== 'ignored' && play.seats.includes(losing);
+  return isCounted(play.kind) && play.seats.includes(losing);
 }

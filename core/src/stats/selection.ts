@@ -1,6 +1,6 @@
 import { type IndexedPlay, type LibraryView, type ResolvedPlay, resolveId } from '../library';
 import type { Participant } from '../model';
-import { foldText, getRangeInterval, sliceInterval } from '../rules';
+import { foldText, getRangeInterval, isCounted, sliceInterval } from '../rules';
 import { getCachedFoldText } from './cachedFoldText';
 import { findNewToMePlays } from './newToMe';
 import type { PlayFilter, PlaySubset } from './playFilter';
@@ -18,20 +18,24 @@ export interface PlaySelection {
 
 type PlayPredicate = (play: IndexedPlay) => boolean;
 
+export function isTimed({ minutes }: IndexedPlay): boolean {
+  return minutes > 0;
+}
+
 function hasParticipant(play: IndexedPlay, isMatch: (seat: Participant) => boolean): boolean {
   return play.record.participants.some(isMatch);
 }
 
-function findScores({ record }: IndexedPlay, view: LibraryView): PlayScores | null {
-  return summarizeScores(record, view.getGame(record.gameId));
+function findScores(play: IndexedPlay, view: LibraryView): PlayScores | null {
+  return summarizeScores(play, view.getGame(play.game.id));
 }
 
 const SUBSET_PREDICATES: Record<PlaySubset, (play: IndexedPlay, view: LibraryView) => boolean> = {
-  counted: (play) => play.kind !== 'ignored',
+  counted: (play) => isCounted(play.kind),
   competitive: (play) => play.kind === 'competitive',
   coop: (play) => play.kind === 'coop',
   solo: (play) => play.kind === 'solo',
-  timed: (play) => play.minutes > 0,
+  timed: isTimed,
   scored: (play, view) => findScores(play, view) !== null,
   'winner-scored': (play, view) => typeof findScores(play, view)?.bestWinning === 'number',
   'start-player': (play) =>

@@ -129,6 +129,16 @@ describe('an updated view', () => {
     expect(applyChanges(view, [renamedGame]).playIndex).toBe(view.playIndex);
   });
 
+  it('keeps no text of a play that is erased, as by Delete all data', () => {
+    const homePlay = { ...newPlay, record: { ...newPlay.record, location: 'Home' } };
+    const view = applyChanges(createInitialView(), [homePlay]);
+    expect([...view.playIndex.indexer.locations.keys()]).toEqual(['Home']);
+
+    const emptiedView = applyChanges(view, [{ ...homePlay, isRemoval: true }]);
+
+    expect([...emptiedView.playIndex.indexer.locations.keys()]).toEqual([]);
+  });
+
   it('keeps the sorted games when a play changes', () => {
     const view = createInitialView();
 

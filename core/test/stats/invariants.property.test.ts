@@ -68,6 +68,10 @@ function findPlayCounts(value: unknown): stats.PlayCount[] {
   return Object.values(value).flatMap(findPlayCounts);
 }
 
+function mapValues<Value>(map: ReadonlyMap<string, Value>, convert: (value: Value) => Value) {
+  return new Map([...map].map(([key, value]) => [key, convert(value)]));
+}
+
 describe('after random edits, deletions and merges', () => {
   it('every figure equals a fresh calculation', () =>
     assertForLibraries((view, filter) => {
@@ -77,6 +81,31 @@ describe('after random edits, deletions and merges', () => {
         computeEveryFigure(view, filter),
         computeEveryFigure(freshView, filter),
       );
+    }));
+
+  it('a view that is read after a newer one keeps its own figures', () =>
+    assertForLibraries((view, filter) => {
+      const { games, players, plays } = view.stored;
+      const newerView = view.update(
+        {
+          ...view.stored,
+          games: mapValues(games, (game) => ({ ...game, name: game.id, scoringMode: 'lowest' })),
+          players: mapValues(players, (one) => ({ ...one, name: one.id, isMe: !one.isMe })),
+          plays: mapValues(plays, (play) => ({ ...play, resultIgnored: !play.resultIgnored })),
+        },
+        new Set(plays.keys()),
+      );
+      const searchFilter = { ...filter, search: 'r' };
+      stats.computeOverview(newerView, filter, TODAY);
+      stats.filterPlays(newerView, searchFilter);
+
+      const readFigures = (source: LibraryView) =>
+        evaluateGetters([
+          stats.computeOverview(source, filter, TODAY),
+          stats.listRoster(source),
+          stats.filterPlays(source, searchFilter).map(({ id }) => id),
+        ]);
+      assert.deepStrictEqual(readFigures(view), readFigures(LibraryView.create(view.stored)));
     }));
 
   it('every count equals the length of its drill-down', () =>
