@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import {
-  PixelRatio,
   StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -11,6 +10,9 @@ import { type AppTheme, type ColorName, darkTheme, lightTheme, useAppTheme } fro
 
 /** As in the system's own text styles, headlines scale less than body text: up to this size. */
 const MAX_SCALED_FONT_SIZE = 36;
+
+/** The system's font scale. With `useWindowDimensions`, every text would render on each resize. */
+export const FontScaleContext = createContext(1);
 
 export interface TextProps extends NativeTextProps {
   variant?: Exclude<`${keyof AppTheme['fonts']}`, 'default'>;
@@ -28,6 +30,7 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { fonts, dark } = useAppTheme();
+  const fontScale = use(FontScaleContext);
   const colorStyles = dark ? darkColorStyles : lightColorStyles;
   return (
     <NativeText
@@ -36,7 +39,7 @@ export function Text({
       // Unlike View, React Native's Text does not translate `aria-live` for Android.
       accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / fonts[variant].fontSize)}
-      numberOfLines={scaleLineLimit(numberOfLines)}
+      numberOfLines={scaleLineLimit(numberOfLines, fontScale)}
       style={[fontStyles[variant], colorStyles[color], style]}
       {...props}
     />
@@ -44,9 +47,9 @@ export function Text({
 }
 
 /** Gives wrapping text more lines at a large font scale, so that no more of it is truncated. */
-function scaleLineLimit(numberOfLines: number | undefined): number | undefined {
+function scaleLineLimit(numberOfLines: number | undefined, fontScale: number): number | undefined {
   if (numberOfLines === undefined || numberOfLines === 1) return numberOfLines;
-  return Math.ceil(numberOfLines * PixelRatio.getFontScale());
+  return Math.ceil(numberOfLines * fontScale);
 }
 
 function createColorStyles({

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { FontScaleContext } from './Text';
 import { darkTheme, lightTheme } from './theme';
 import { useIsMotionReduced } from './useIsMotionReduced';
 
@@ -16,12 +17,15 @@ const PAPER_SETTINGS = {
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const isMotionReduced = useIsMotionReduced();
+  const { fontScale } = useWindowDimensions();
   return (
-    <PaperProvider
-      theme={isMotionReduced ? { ...theme, animation: { scale: 0 } } : theme}
-      settings={PAPER_SETTINGS}
-    >
-      {children}
-    </PaperProvider>
+    <FontScaleContext value={fontScale}>
+      <PaperProvider
+        theme={isMotionReduced ? { ...theme, animation: { scale: 0 } } : theme}
+        settings={PAPER_SETTINGS}
+      >
+        {children}
+      </PaperProvider>
+    </FontScaleContext>
   );
 }
