@@ -41,3 +41,12 @@ test("the history's days follow a change of time zone", async ({ app, changeTime
 
   await expect(app.page.getByRole('heading', { level: 2 })).toHaveText(['Mon, Jan 1, 2024']);
 });
+
+test('the years that have plays follow a change of time zone', async ({ app, changeTimeZone }) => {
+  await app.open('/stats/year-in-review/2024', RECORDS);
+  await expect(app.getButton('Previous year')).toBeEnabled();
+
+  await changeTimeZone('Asia/Tokyo');
+
+  await expect(app.getButton('Previous year')).toBeDisabled();
+});

@@ -16,6 +16,7 @@ import { View } from 'react-native';
 import { useOpenScreen, useStackNavigation } from '../../../navigation/hooks';
 import type { RouteProps } from '../../../navigation/screenDefinition';
 import { useLibraryView } from '../../../state/library';
+import { useViewQuery } from '../../../state/useViewQuery';
 import { Button } from '../../../ui/controls/Button';
 import { YearStepper } from '../../../ui/controls/YearStepper';
 import { FigureRow } from '../../../ui/figures/FigureRow';
@@ -104,7 +105,8 @@ function YearSections({
 }): ReactNode {
   const view = useLibraryView();
   const [year, setYear] = useState(initialYear);
-  const years = [parseCalendarDate(scope.today).getFullYear(), ...listPlayYears(view)];
+  const playYears = useViewQuery(listPlayYears, undefined);
+  const years = [parseCalendarDate(scope.today).getFullYear(), ...playYears];
   const { challenge, playDays } = useMemo(
     () => ({
       challenge: computeChallenge(view, scope.filter, year),

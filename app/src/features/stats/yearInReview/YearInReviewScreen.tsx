@@ -37,9 +37,10 @@ function YearReview({ year }: { year: number }): ReactNode {
   const openScreen = useOpenScreen();
   const openPlays = useOpenPlays();
   const review = useViewQuery(computeYearInReview, year);
+  const years = useViewQuery(listPlayYears, undefined);
   const stepper = (
     <YearStepper
-      years={listPlayYears(view)}
+      years={years}
       year={year}
       onChange={(nextYear) => navigation.setParams({ year: nextYear })}
     />
