@@ -1,3 +1,5 @@
+import { buildPlayer } from '@tracker/core/testing';
+
 import { expect, test } from '../support/fixtures';
 import { newestPlay, records } from '../support/gameNight';
 
@@ -108,6 +110,22 @@ test('a phone in landscape shows one screen at a time', async ({ app, page }) =>
   await page.setViewportSize({ width: 844, height: 390 });
   await app.open(`/plays/play/${newestPlay.id}`, records);
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(['Play']);
+});
+
+test('a list keeps its scroll offset when the phone is rotated', async ({ app, page }) => {
+  const players = Array.from({ length: 50 }, (_, index) => buildPlayer(`Player ${index + 10}`));
+  await app.open('/players', { players });
+  await app.getText('Player 10').hover();
+  await page.mouse.wheel(0, 10_000);
+  await expect(app.getText('Player 55')).toBeInViewport();
+  await app.selectTab('Settings');
+
+  await page.setViewportSize({ width: 640, height: 360 });
+  await expect(page.getByRole('tablist')).toHaveCSS('flex-direction', 'column');
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.selectTab('Players');
+
+  await expect(app.getText('Player 55')).toBeInViewport();
 });
 
 test.describe('on a tablet', () => {

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '../ui/theme';
 import { linking } from './linking';
@@ -19,7 +19,7 @@ const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 export function AppNavigator(): ReactNode {
   const { dark, colors } = useAppTheme();
-  const tabBarPosition = useNavigationLayout() === 'bar' ? 'bottom' : 'left';
+  const hasRail = useNavigationLayout() !== 'bar';
   const preloadedTabCount = usePreloadedTabCount();
   const theme = {
     ...DefaultTheme,
@@ -31,8 +31,18 @@ export function AppNavigator(): ReactNode {
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
       <Tabs.Navigator
         backBehavior={BACK_BEHAVIOR}
-        tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false, tabBarPosition }}
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state, navigation }) =>
+          !hasRail && <TabBar state={state} navigation={navigation} />
+        }
+        // Changing `tabBarPosition` would reinsert the screens. A browser then resets their scroll
+        // offsets without a scroll event, which leaves each FlashList blank.
+        layout={({ state, navigation, children }) => (
+          <View style={styles.frame}>
+            {hasRail && <TabBar isRail state={state} navigation={navigation} />}
+            {children}
+          </View>
+        )}
       >
         {TABS.map((tab, index) => (
           <Tabs.Screen
@@ -47,3 +57,5 @@ export function AppNavigator(): ReactNode {
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({ frame: { flex: 1, flexDirection: 'row' } });

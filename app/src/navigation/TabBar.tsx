@@ -2,6 +2,7 @@ import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navi
 import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
 import { type ReactNode, use } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Touchable } from '../ui/controls/Touchable';
 import { Icon } from '../ui/Icon';
@@ -9,7 +10,6 @@ import { Text } from '../ui/Text';
 import { radius, spacing, useAppTheme } from '../ui/theme';
 import type { ScreenName } from './params';
 import { getScreenDefinition, type TabDefinition, TABS } from './tabs';
-import { useNavigationLayout } from './useNavigationLayout';
 
 const RAIL_WIDTH = 84;
 /** Five labels have to fit across a phone, so they scale less than other text. */
@@ -23,10 +23,16 @@ const TAB_COLORS = {
   rail: { indicator: 'feltHighlight', active: 'onFelt', inactive: 'onFeltVariant' },
 } as const;
 
+interface TabBarProps {
+  state: BottomTabBarProps['state'];
+  navigation: Pick<BottomTabBarProps['navigation'], 'emit' | 'navigate'>;
+  isRail?: boolean;
+}
+
 /** A bottom bar on a phone, a rail in a wide window. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, navigation, isRail = false }: TabBarProps): ReactNode {
   const { colors } = useAppTheme();
-  const isRail = useNavigationLayout() !== 'bar';
+  const insets = useSafeAreaInsets();
   const reportLayout = use(TabBarLayoutCallbackContext);
   const activeRoute = state.routes[state.index];
   const topScreenName = activeRoute && getFocusedRouteNameFromRoute(activeRoute);
