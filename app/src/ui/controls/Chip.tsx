@@ -48,6 +48,8 @@ export function Chip({
         <PaperChip
           mode="outlined"
           compact
+          // By default it is an animated 0, for which Paper builds a shadow's interpolations.
+          elevation={0}
           maxFontSizeMultiplier={
             label.length > MAX_FULLY_SCALED_LENGTH ? MAX_LONG_LABEL_SCALE : undefined
           }
