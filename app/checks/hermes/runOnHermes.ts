@@ -18,6 +18,9 @@ const HERMES_PATH =
     ? require.resolve('hermes-engine-cli/osx-bin/hermes')
     : require.resolve('hermes-engine-cli/linux64-bin/hermes');
 
+/** Optimized as a release build is, and with the heap limit that React Native sets. */
+const HERMES_OPTIONS = ['-O', '-w', '-gc-max-heap=3GiB'];
+
 /** Bundles a module that calls `runProgram` into syntax that the Hermes 0.12 VM accepts. */
 export async function bundleForHermes(entryUrl: URL): Promise<string> {
   const { outputFiles } = await build({
@@ -58,7 +61,7 @@ export async function runOnHermes(
     const inputLiteral = JSON.stringify(JSON.stringify(input));
     const prelude = `'use strict'; var programInput = JSON.parse(${inputLiteral});`;
     await writeFile(programPath, prelude + bundle);
-    const { stdout } = await promisify(execFile)(HERMES_PATH, ['-O', '-w', programPath], {
+    const { stdout } = await promisify(execFile)(HERMES_PATH, [...HERMES_OPTIONS, programPath], {
       env: { ...process.env, TZ: timeZone },
     });
     const output = JSON.parse(stdout) as ProgramOutput;
